@@ -1,0 +1,271 @@
+CREATE TYPE "public"."approval_decision" AS ENUM('pending', 'approved', 'rejected', 'withdrawn');--> statement-breakpoint
+CREATE TYPE "public"."direction" AS ENUM('internal', 'incoming', 'outgoing');--> statement-breakpoint
+CREATE TYPE "public"."document_status" AS ENUM('draft', 'registered', 'in_review', 'signing', 'approved', 'rejected', 'sent', 'archived');--> statement-breakpoint
+CREATE TYPE "public"."urgency" AS ENUM('normal', 'urgent', 'most_urgent');--> statement-breakpoint
+CREATE TYPE "public"."membership_status" AS ENUM('pending', 'active', 'declined', 'removed');--> statement-breakpoint
+CREATE TYPE "public"."role" AS ENUM('member', 'approver', 'secretariat', 'admin');--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"token_hash" text NOT NULL,
+	"device_id" text NOT NULL,
+	"device_name" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"last_seen_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "sessions_token_hash_unique" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_codes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"channel" text NOT NULL,
+	"address" text NOT NULL,
+	"ip_address" text NOT NULL,
+	"code_hash" text NOT NULL,
+	"failure_count" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"used_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"phone" text,
+	"email" text,
+	"display_name" text DEFAULT '' NOT NULL,
+	"search_key" text DEFAULT '' NOT NULL,
+	"language" text DEFAULT 'lo' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "users_phone_unique" UNIQUE("phone"),
+	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "acting_appointments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"principal_id" uuid NOT NULL,
+	"deputy_id" uuid NOT NULL,
+	"start_date" date NOT NULL,
+	"end_date" date NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"revoked_at" timestamp (3) with time zone,
+	CONSTRAINT "acting_appointments_date_order" CHECK ("acting_appointments"."end_date" >= "acting_appointments"."start_date"),
+	CONSTRAINT "acting_appointments_distinct_users" CHECK ("acting_appointments"."principal_id" <> "acting_appointments"."deputy_id")
+);
+--> statement-breakpoint
+CREATE TABLE "approvals" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"document_id" uuid NOT NULL,
+	"submitter_id" uuid NOT NULL,
+	"round" integer NOT NULL,
+	"step_index" integer NOT NULL,
+	"step_count" integer NOT NULL,
+	"unit_id" uuid NOT NULL,
+	"approver_id" uuid,
+	"acting_for_id" uuid,
+	"decision" "approval_decision" DEFAULT 'pending' NOT NULL,
+	"comment" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"decided_at" timestamp (3) with time zone,
+	CONSTRAINT "approvals_not_by_submitter" CHECK ("approvals"."approver_id" <> "approvals"."submitter_id")
+);
+--> statement-breakpoint
+CREATE TABLE "attachments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"document_id" uuid NOT NULL,
+	"file_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"superseded_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "audit_events" (
+	"id" bigserial PRIMARY KEY NOT NULL,
+	"document_id" uuid NOT NULL,
+	"actor_id" uuid NOT NULL,
+	"acting_for_id" uuid,
+	"action" text NOT NULL,
+	"new_status" "document_status",
+	"comment" text,
+	"params" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "documents" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"unit_id" uuid NOT NULL,
+	"direction" "direction" NOT NULL,
+	"status" "document_status" NOT NULL,
+	"urgency" "urgency" NOT NULL,
+	"title" text NOT NULL,
+	"counterparty" text,
+	"sender_ref_no" text,
+	"sender_date" date,
+	"due_date" date,
+	"search_key" text NOT NULL,
+	"ref_no" text,
+	"ref_no_key" text,
+	"register_year" integer,
+	"is_visible_to_all_units" boolean NOT NULL,
+	"access_unit_ids" uuid[] NOT NULL,
+	"reader_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"is_visible_to_secretariat" boolean DEFAULT false NOT NULL,
+	"approval_round" integer DEFAULT 0 NOT NULL,
+	"submitter_id" uuid,
+	"revision" integer DEFAULT 1 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"listed_at" timestamp (3) with time zone NOT NULL,
+	"sent_to_secretariat_at" timestamp (3) with time zone,
+	"registered_at" timestamp (3) with time zone,
+	"submitted_at" timestamp (3) with time zone,
+	"completed_at" timestamp (3) with time zone,
+	"rejected_at" timestamp (3) with time zone,
+	"discarded_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "registers" (
+	"org_id" uuid NOT NULL,
+	"direction" "direction" NOT NULL,
+	"year" integer NOT NULL,
+	"suffix" text NOT NULL,
+	"next_number" integer NOT NULL,
+	CONSTRAINT "registers_org_id_direction_year_pk" PRIMARY KEY("org_id","direction","year")
+);
+--> statement-breakpoint
+CREATE TABLE "files" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"uploader_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"mime" text NOT NULL,
+	"size_bytes" integer NOT NULL,
+	"sha256" text NOT NULL,
+	"page_count" integer NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"claimed_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "idempotency_keys" (
+	"user_id" uuid NOT NULL,
+	"key" uuid NOT NULL,
+	"target" text NOT NULL,
+	"response_body" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "idempotency_keys_user_id_key_pk" PRIMARY KEY("user_id","key")
+);
+--> statement-breakpoint
+CREATE TABLE "notifications" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"org_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"actor_id" uuid,
+	"document_id" uuid,
+	"subject_id" uuid,
+	"params" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"deduplication_key" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"read_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "memberships" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"org_id" uuid NOT NULL,
+	"unit_id" uuid,
+	"role" "role" DEFAULT 'member' NOT NULL,
+	"position" text,
+	"status" "membership_status" NOT NULL,
+	"requested_at" timestamp (3) with time zone NOT NULL,
+	"activated_at" timestamp (3) with time zone,
+	"removed_at" timestamp (3) with time zone,
+	CONSTRAINT "memberships_active_has_unit" CHECK ("memberships"."status" <> 'active' or "memberships"."unit_id" is not null)
+);
+--> statement-breakpoint
+CREATE TABLE "organisations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"search_key" text NOT NULL,
+	"join_code" text NOT NULL,
+	"time_zone" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "organisations_join_code_unique" UNIQUE("join_code")
+);
+--> statement-breakpoint
+CREATE TABLE "units" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"parent_unit_id" uuid,
+	"head_user_id" uuid
+);
+--> statement-breakpoint
+CREATE TABLE "socket_io_attachments" (
+	"id" bigserial PRIMARY KEY NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now(),
+	"payload" "bytea"
+);
+--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "acting_appointments" ADD CONSTRAINT "acting_appointments_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "acting_appointments" ADD CONSTRAINT "acting_appointments_principal_id_users_id_fk" FOREIGN KEY ("principal_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "acting_appointments" ADD CONSTRAINT "acting_appointments_deputy_id_users_id_fk" FOREIGN KEY ("deputy_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "approvals" ADD CONSTRAINT "approvals_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "approvals" ADD CONSTRAINT "approvals_document_id_documents_id_fk" FOREIGN KEY ("document_id") REFERENCES "public"."documents"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "approvals" ADD CONSTRAINT "approvals_submitter_id_users_id_fk" FOREIGN KEY ("submitter_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "approvals" ADD CONSTRAINT "approvals_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "approvals" ADD CONSTRAINT "approvals_approver_id_users_id_fk" FOREIGN KEY ("approver_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "approvals" ADD CONSTRAINT "approvals_acting_for_id_users_id_fk" FOREIGN KEY ("acting_for_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attachments" ADD CONSTRAINT "attachments_document_id_documents_id_fk" FOREIGN KEY ("document_id") REFERENCES "public"."documents"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attachments" ADD CONSTRAINT "attachments_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "audit_events" ADD CONSTRAINT "audit_events_document_id_documents_id_fk" FOREIGN KEY ("document_id") REFERENCES "public"."documents"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "audit_events" ADD CONSTRAINT "audit_events_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "audit_events" ADD CONSTRAINT "audit_events_acting_for_id_users_id_fk" FOREIGN KEY ("acting_for_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "documents" ADD CONSTRAINT "documents_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "documents" ADD CONSTRAINT "documents_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "documents" ADD CONSTRAINT "documents_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "documents" ADD CONSTRAINT "documents_submitter_id_users_id_fk" FOREIGN KEY ("submitter_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "registers" ADD CONSTRAINT "registers_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "files" ADD CONSTRAINT "files_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "files" ADD CONSTRAINT "files_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_document_id_documents_id_fk" FOREIGN KEY ("document_id") REFERENCES "public"."documents"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "units" ADD CONSTRAINT "units_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "units" ADD CONSTRAINT "units_parent_unit_id_units_id_fk" FOREIGN KEY ("parent_unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "units" ADD CONSTRAINT "units_head_user_id_users_id_fk" FOREIGN KEY ("head_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sign_in_codes_address_created_at_index" ON "sign_in_codes" USING btree ("address","created_at");--> statement-breakpoint
+CREATE INDEX "sign_in_codes_ip_address_created_at_index" ON "sign_in_codes" USING btree ("ip_address","created_at");--> statement-breakpoint
+CREATE INDEX "acting_appointments_deputy_id_end_date_index" ON "acting_appointments" USING btree ("deputy_id","end_date");--> statement-breakpoint
+CREATE INDEX "acting_appointments_principal_id_end_date_index" ON "acting_appointments" USING btree ("principal_id","end_date");--> statement-breakpoint
+CREATE UNIQUE INDEX "approvals_document_id_round_step_index_index" ON "approvals" USING btree ("document_id","round","step_index");--> statement-breakpoint
+CREATE UNIQUE INDEX "approvals_one_pending" ON "approvals" USING btree ("document_id") WHERE "approvals"."decision" = 'pending';--> statement-breakpoint
+CREATE INDEX "approvals_pending" ON "approvals" USING btree ("org_id","approver_id") WHERE "approvals"."decision" = 'pending';--> statement-breakpoint
+CREATE INDEX "approvals_approver_id_decided_at_id_index" ON "approvals" USING btree ("approver_id","decided_at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "attachments_document_id_file_id_index" ON "attachments" USING btree ("document_id","file_id");--> statement-breakpoint
+CREATE INDEX "attachments_file_id_index" ON "attachments" USING btree ("file_id");--> statement-breakpoint
+CREATE INDEX "audit_events_document_id_id_index" ON "audit_events" USING btree ("document_id","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "documents_register_number" ON "documents" USING btree ("org_id","direction","register_year","ref_no_key");--> statement-breakpoint
+CREATE INDEX "documents_by_direction" ON "documents" USING btree ("org_id","direction","listed_at","id");--> statement-breakpoint
+CREATE INDEX "documents_by_status" ON "documents" USING btree ("org_id","status","direction","listed_at","id");--> statement-breakpoint
+CREATE INDEX "documents_by_owner" ON "documents" USING btree ("owner_id","status");--> statement-breakpoint
+CREATE INDEX "documents_to_register" ON "documents" USING btree ("org_id") WHERE "documents"."sent_to_secretariat_at" is not null;--> statement-breakpoint
+CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "notifications_user_id_org_id_created_at_id_index" ON "notifications" USING btree ("user_id","org_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "notifications_unread" ON "notifications" USING btree ("user_id","org_id") WHERE "notifications"."read_at" is null;--> statement-breakpoint
+CREATE UNIQUE INDEX "notifications_deduplication" ON "notifications" USING btree ("user_id","deduplication_key") WHERE "notifications"."deduplication_key" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "memberships_one_open" ON "memberships" USING btree ("user_id","org_id") WHERE "memberships"."status" in ('pending', 'active');--> statement-breakpoint
+CREATE INDEX "memberships_user_id_org_id_index" ON "memberships" USING btree ("user_id","org_id");--> statement-breakpoint
+CREATE INDEX "memberships_org_id_status_role_index" ON "memberships" USING btree ("org_id","status","role");--> statement-breakpoint
+CREATE INDEX "memberships_unit_id_index" ON "memberships" USING btree ("unit_id");--> statement-breakpoint
+CREATE INDEX "units_org_id_index" ON "units" USING btree ("org_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "units_one_root" ON "units" USING btree ("org_id") WHERE "units"."parent_unit_id" is null;

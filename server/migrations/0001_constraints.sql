@@ -1,0 +1,14 @@
+CREATE EXTENSION IF NOT EXISTS btree_gist;
+--> statement-breakpoint
+ALTER TABLE "acting_appointments" ADD CONSTRAINT "acting_appointments_no_overlap"
+  EXCLUDE USING gist ("org_id" WITH =, "principal_id" WITH =, daterange("start_date", "end_date", '[]') WITH &&)
+  WHERE ("revoked_at" IS NULL);
+--> statement-breakpoint
+CREATE FUNCTION reject_audit_event_change() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  RAISE EXCEPTION 'audit_events is append-only: % is not allowed', TG_OP;
+END;
+$$;
+--> statement-breakpoint
+CREATE TRIGGER "audit_events_append_only" BEFORE UPDATE OR DELETE OR TRUNCATE ON "audit_events"
+  FOR EACH STATEMENT EXECUTE FUNCTION reject_audit_event_change();

@@ -1,0 +1,48 @@
+import type { BaseLogger } from 'pino';
+import type { FileStorage } from './adapters/fileStorage.ts';
+import type { Mailer, PushSender, SmsSender } from './adapters/senders.ts';
+import type { WorkerPool } from './adapters/workerPool.ts';
+import type { Clock } from './clock.ts';
+import type { Database, PooledDatabase } from './database/connection.ts';
+import type { Role } from './modules/organisations/tables.ts';
+import type { Realtime } from './plugins/realtime.ts';
+
+/** What an entry point hands to `buildApp`. */
+export interface Dependencies {
+  database: PooledDatabase;
+  clock: Clock;
+  /** Keys the hashes of sign-in codes. */
+  secret: string;
+  requestsPerMinute: number;
+  fileStorage: FileStorage;
+  workerPool: WorkerPool;
+  mailer: Mailer;
+  smsSender: SmsSender | null;
+  pushSender: PushSender | null;
+}
+
+export type CommitCallback = (context: AppContext) => unknown;
+
+/** The first argument of every operation. */
+export interface AppContext extends Omit<Dependencies, 'database'> {
+  /** The pool or, inside `runInTransaction`, the transaction. */
+  database: Database;
+  realtime: Realtime;
+  log: Pick<BaseLogger, 'info' | 'warn' | 'error'>;
+  /** Present only inside `runInTransaction`. */
+  commitCallbacks?: CommitCallback[];
+}
+
+export interface UserContext extends AppContext {
+  userId: string;
+}
+
+/** A user with an active membership of the organisation `orgId`. */
+export interface MemberContext extends UserContext {
+  orgId: string;
+  unitId: string;
+  role: Role;
+  timeZone: string;
+  /** The current date (YYYY-MM-DD) in the organisation's time zone. */
+  today: string;
+}

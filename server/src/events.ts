@@ -1,0 +1,17 @@
+import { z } from 'zod';
+import { documentStatusSchema } from './modules/documents/schemas.ts';
+
+/** Events that the server emits. Each is a hint: the app reads the data itself over REST. */
+export const serverEventsSchema = z
+  .object({
+    'document:status': z.object({
+      orgId: z.uuid(),
+      documentId: z.uuid(),
+      status: documentStatusSchema,
+    }),
+    'membership:changed': z.object({ orgId: z.uuid() }),
+    'notification:new': z.object({ orgId: z.uuid() }),
+  })
+  .meta({ id: 'ServerEvents' });
+
+export type ServerEvents = z.infer<typeof serverEventsSchema>;

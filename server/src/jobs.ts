@@ -1,0 +1,54 @@
+import { sql } from 'drizzle-orm';
+import { Logger, run, type Runner, type RunnerOptions } from 'graphile-worker';
+import type pg from 'pg';
+import type { AppContext } from './context.ts';
+import { removeExpiredSignInRecords } from './modules/accounts/removeExpiredSignInRecords.ts';
+import { removeExpiredIdempotencyKeys } from './modules/idempotency/runOnce.ts';
+
+/** Background jobs. A job can run more than once, so each must be idempotent. */
+const jobs = {
+  removeExpiredSignInRecords,
+  removeExpiredIdempotencyKeys,
+} satisfies Record<string, (context: AppContext, payload: never) => Promise<void>>;
+
+type JobName = keyof typeof jobs;
+
+/** Cron schedules in UTC. One process of a cluster runs each occurrence. */
+const schedules: Partial<Record<JobName, string>> = {
+  removeExpiredSignInRecords: '10 * * * *',
+  removeExpiredIdempotencyKeys: '20 19 * * *',
+};
+
+/** Adds a job in the caller's transaction, so it runs only if that commits. */
+export async function enqueueJob<Name extends JobName>(
+  { database }: AppContext,
+  name: Name,
+  payload: Parameters<(typeof jobs)[Name]>[1],
+): Promise<void> {
+  await database.execute(
+    sql`select graphile_worker.add_job(${name}, ${JSON.stringify(payload)}::json, max_attempts => 10)`,
+  );
+}
+
+export function createJobRunnerOptions(context: AppContext, pool: pg.Pool): RunnerOptions {
+  const taskEntries = Object.entries<(context: AppContext, payload: never) => Promise<void>>(
+    jobs,
+  ).map(([name, job]) => [name, (payload: unknown) => job(context, payload as never)]);
+  return {
+    pgPool: pool,
+    concurrency: 2,
+    noHandleSignals: true,
+    taskList: Object.fromEntries(taskEntries),
+    logger: new Logger(({ taskIdentifier }) => (level, _message, meta) => {
+      if (level === 'error')
+        context.log.error({ err: meta?.error, job: taskIdentifier }, 'job failed');
+    }),
+  };
+}
+
+export function startJobRunner(context: AppContext, pool: pg.Pool): Promise<Runner> {
+  const crontab = Object.entries(schedules)
+    .map(([name, schedule]) => `${schedule} ${name}`)
+    .join('\n');
+  return run({ ...createJobRunnerOptions(context, pool), crontab });
+}

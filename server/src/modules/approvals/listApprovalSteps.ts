@@ -1,0 +1,56 @@
+import { and, eq } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import type { MemberContext } from '../../context.ts';
+import { users } from '../accounts/tables.ts';
+import type { DocumentRow } from '../documents/tables.ts';
+import { units } from '../organisations/tables.ts';
+import { buildRemainingChain, buildSubmissionChain, type ChainStep } from './buildApprovalChain.ts';
+import type { ApprovalStep } from './stepSchema.ts';
+import { approvals } from './tables.ts';
+
+const principals = alias(users, 'principals');
+
+function convertToUpcomingStep({ unitName, head }: ChainStep): ApprovalStep {
+  return {
+    approvalId: null,
+    unitName,
+    approver: head,
+    actingFor: null,
+    decision: 'upcoming',
+    decidedAt: null,
+  };
+}
+
+export async function previewApprovalSteps(context: MemberContext): Promise<ApprovalStep[]> {
+  return (await buildSubmissionChain(context)).map(convertToUpcomingStep);
+}
+
+/** Returns the steps of the latest round, followed by those still to come. */
+export async function listApprovalSteps(
+  context: MemberContext,
+  document: DocumentRow,
+): Promise<ApprovalStep[]> {
+  const rows = await context.database
+    .select({
+      approval: approvals,
+      unitName: units.name,
+      approver: { id: users.id, displayName: users.displayName },
+      actingFor: { id: principals.id, displayName: principals.displayName },
+    })
+    .from(approvals)
+    .innerJoin(units, eq(units.id, approvals.unitId))
+    .leftJoin(users, eq(users.id, approvals.approverId))
+    .leftJoin(principals, eq(principals.id, approvals.actingForId))
+    .where(and(eq(approvals.documentId, document.id), eq(approvals.round, document.approvalRound)))
+    .orderBy(approvals.stepIndex);
+
+  const steps = rows.map(({ approval, ...step }) => ({
+    ...step,
+    approvalId: approval.id,
+    decision: approval.decision,
+    decidedAt: approval.decidedAt,
+  }));
+  const pendingApproval = rows.find(row => row.approval.decision === 'pending')?.approval;
+  const remainingChain = pendingApproval ? await buildRemainingChain(context, pendingApproval) : [];
+  return [...steps, ...remainingChain.slice(1).map(convertToUpcomingStep)];
+}

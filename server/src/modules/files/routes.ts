@@ -1,0 +1,36 @@
+import { Readable } from 'node:stream';
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import { z } from 'zod';
+import { AppError } from '../../errors.ts';
+import { getMemberContext } from '../../plugins/authentication.ts';
+import { nameSchema, orgParamsSchema } from '../../schemas.ts';
+import { mimeTypes } from './mimeTypes.ts';
+import { storedFileSchema } from './schemas.ts';
+import { assertFileSize, uploadFile } from './uploadFile.ts';
+
+export const fileRoutes: FastifyPluginAsyncZod = async app => {
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser('*', (_request, payload, done) => done(null, payload));
+
+  app.post(
+    '/orgs/:orgId/files',
+    {
+      config: { ignoresIdempotencyKey: true },
+      schema: {
+        summary: 'Upload a file',
+        description:
+          'The request body is the content of the file. Its type is read from that content.',
+        consumes: [mimeTypes.unknown],
+        params: orgParamsSchema,
+        querystring: z.object({ name: nameSchema }),
+        body: z.unknown().meta({ format: 'binary' }),
+        response: { 200: storedFileSchema },
+      },
+    },
+    async request => {
+      if (!(request.body instanceof Readable)) throw new AppError('FILE_EMPTY');
+      assertFileSize(Number(request.headers['content-length'] ?? 0));
+      return uploadFile(getMemberContext(request), request.query.name, request.body);
+    },
+  );
+};

@@ -1,0 +1,31 @@
+import { desc, eq, sql } from 'drizzle-orm';
+import type { UserContext } from '../../context.ts';
+import type { OwnMembership } from './schemas.ts';
+import { memberships, organisations, units } from './tables.ts';
+
+/** Returns one membership per organisation: the open one or, failing that, the latest. */
+export function listOwnMemberships({ database, userId }: UserContext): Promise<OwnMembership[]> {
+  return database
+    .selectDistinctOn([organisations.name, memberships.orgId], {
+      id: memberships.id,
+      orgId: memberships.orgId,
+      orgName: organisations.name,
+      timeZone: organisations.timeZone,
+      status: memberships.status,
+      role: memberships.role,
+      position: memberships.position,
+      unitId: memberships.unitId,
+      unitName: units.name,
+      requestedAt: memberships.requestedAt,
+    })
+    .from(memberships)
+    .innerJoin(organisations, eq(organisations.id, memberships.orgId))
+    .leftJoin(units, eq(units.id, memberships.unitId))
+    .where(eq(memberships.userId, userId))
+    .orderBy(
+      organisations.name,
+      memberships.orgId,
+      desc(sql`${memberships.status} in ('pending', 'active')`),
+      desc(memberships.requestedAt),
+    );
+}

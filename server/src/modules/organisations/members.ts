@@ -1,0 +1,46 @@
+import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import type { AppContext, MemberContext } from '../../context.ts';
+import { afterCommit } from '../../database/transaction.ts';
+import { AppError } from '../../errors.ts';
+import { memberships, type Role } from './tables.ts';
+
+export function isActiveMember(orgId: string): SQL {
+  return sql`(${memberships.orgId} = ${orgId} and ${memberships.status} = 'active')`;
+}
+
+export async function listUserIdsWithRole(
+  { database }: AppContext,
+  orgId: string,
+  role: Role,
+): Promise<string[]> {
+  const rows = await database
+    .select({ userId: memberships.userId })
+    .from(memberships)
+    .where(and(isActiveMember(orgId), eq(memberships.role, role)));
+  return rows.map(row => row.userId);
+}
+
+/** Throws MEMBER_UNKNOWN, naming `field`, unless every user is an active member. */
+export async function assertMembersExist(
+  { database, orgId }: MemberContext,
+  userIds: string[],
+  field: string,
+): Promise<void> {
+  const memberCount = await database.$count(
+    memberships,
+    and(isActiveMember(orgId), inArray(memberships.userId, userIds)),
+  );
+  if (memberCount !== new Set(userIds).size) throw new AppError('MEMBER_UNKNOWN', { field });
+}
+
+/** Tells the user and the organisation's admins to reload memberships. */
+export async function publishMembershipChange(
+  context: AppContext,
+  orgId: string,
+  userId: string,
+): Promise<void> {
+  const adminIds = await listUserIdsWithRole(context, orgId, 'admin');
+  afterCommit(context, ({ realtime }) =>
+    realtime.emitToUsers([userId, ...adminIds], 'membership:changed', { orgId }),
+  );
+}

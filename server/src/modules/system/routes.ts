@@ -1,0 +1,30 @@
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import { z } from 'zod';
+import { emptySchema } from '../../schemas.ts';
+
+const capabilitiesSchema = z.object({ canSendSms: z.boolean() }).meta({ id: 'Capabilities' });
+
+export const systemRoutes: FastifyPluginAsyncZod = async app => {
+  app.get(
+    '/health/live',
+    {
+      config: { isPublic: true },
+      schema: { summary: 'Check that the process answers', response: { 200: emptySchema } },
+    },
+    async () => ({}),
+  );
+
+  app.get(
+    '/capabilities',
+    {
+      config: { isPublic: true },
+      schema: {
+        summary: 'List the optional services of this server',
+        response: { 200: capabilitiesSchema },
+      },
+    },
+    async ({ context }) => ({
+      canSendSms: context.smsSender !== null,
+    }),
+  );
+};

@@ -1,0 +1,29 @@
+import { AppError, type ErrorDetail } from '../errors.ts';
+import { inspectUpload } from './inspectUpload.ts';
+import { renderPage } from './renderPage.ts';
+
+const tasks = {
+  inspectUpload,
+  renderPage,
+};
+
+export type TaskName = keyof typeof tasks;
+export type TaskInput<Name extends TaskName> = Parameters<(typeof tasks)[Name]>[0];
+export type TaskOutput<Name extends TaskName> = Awaited<ReturnType<(typeof tasks)[Name]>>;
+export type TaskResponse = { output: unknown } | { refusal: ErrorDetail };
+
+/** The worker thread's entry. An AppError is returned as data because cloning drops its class. */
+export default async function runTask({
+  name,
+  input,
+}: {
+  name: TaskName;
+  input: never;
+}): Promise<TaskResponse> {
+  try {
+    return { output: await tasks[name](input) };
+  } catch (error) {
+    if (error instanceof AppError) return { refusal: error.toDetail() };
+    throw error;
+  }
+}

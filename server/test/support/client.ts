@@ -1,0 +1,63 @@
+import { io } from 'socket.io-client';
+import { onTestFinished, vi } from 'vitest';
+
+/** Calls the API under `prefix`. Each call resolves to `{ status, body, headers, bytes }`. */
+export function createClient(server, token = undefined, prefix = '') {
+  async function send(method, path, payload = undefined, headers = {}) {
+    const response = await server.app.inject({
+      method,
+      url: `${prefix}${path}`,
+      payload,
+      headers: token ? { authorization: `Bearer ${token}`, ...headers } : headers,
+    });
+    const isJson = response.headers['content-type']?.startsWith('application/json');
+    return {
+      status: response.statusCode,
+      body: isJson ? response.json() : null,
+      headers: response.headers,
+      bytes: response.rawPayload,
+    };
+  }
+
+  return {
+    send,
+    get: path => send('GET', path),
+    post: (path, body = {}, headers = {}) => send('POST', path, body, headers),
+    put: (path, body) => send('PUT', path, body),
+    delete: path => send('DELETE', path),
+    upload: (name, bytes) =>
+      send('POST', `/files?name=${encodeURIComponent(name)}`, Buffer.from(bytes), {
+        'content-type': 'application/octet-stream',
+      }),
+  };
+}
+
+/** Returns the body of a response that a test needs in order to proceed. */
+export async function requireSuccess(responsePromise) {
+  const { status, body } = await responsePromise;
+  if (status !== 200)
+    throw new Error(`Expected status 200, received ${status} ${JSON.stringify(body)}`);
+  return body;
+}
+
+/** Connects a socket for the current test and records its events. */
+export async function connectSocket(server, { token, userId }) {
+  const socket = io(server.url, {
+    auth: { token },
+    transports: ['websocket'],
+    reconnection: false,
+  });
+  onTestFinished(() => socket.close());
+  const events = [];
+  socket.onAny((name, payload) => events.push({ name, payload }));
+  await new Promise((resolve, reject) => socket.on('connect', resolve).on('connect_error', reject));
+
+  /** Returns the payloads of `name` so far. A marker event first flushes those still in transit. */
+  async function getEvents(name) {
+    const marker = crypto.randomUUID();
+    server.context.realtime.emitToUsers([userId], 'marker', marker);
+    await vi.waitUntil(() => events.some(event => event.payload === marker), { timeout: 10_000 });
+    return events.filter(event => event.name === name).map(event => event.payload);
+  }
+  return { socket, getEvents };
+}
