@@ -35,6 +35,6 @@ export function createWorkerPool(workerUrl: URL): WorkerPool {
       if ('refusal' in response) throw new AppError(response.refusal.code, response.refusal.params);
       return response.output as TaskOutput<Name>;
     },
-    close: () => pool.destroy(),
+    close: () => pool.close(),
   };
 }

@@ -2,6 +2,8 @@ import swagger from '@fastify/swagger';
 import type { FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, jsonSchemaTransformObject } from 'fastify-type-provider-zod';
 import { errorDetailSchema } from '../errors.ts';
+// Loading this module registers the socket event schemas.
+import '../events.ts';
 
 const DESCRIPTION =
   'Socket.IO connections pass the session token as `auth.token`. ' +

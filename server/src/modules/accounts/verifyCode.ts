@@ -24,16 +24,14 @@ export function createSession(
       context,
       and(eq(sessions.userId, userId), eq(sessions.deviceId, deviceId)),
     );
-    await context.database
-      .insert(sessions)
-      .values({
-        userId,
-        tokenHash: hashToken(token),
-        deviceId,
-        deviceName,
-        createdAt: now,
-        lastSeenAt: now,
-      });
+    await context.database.insert(sessions).values({
+      userId,
+      tokenHash: hashToken(token),
+      deviceId,
+      deviceName,
+      createdAt: now,
+      lastSeenAt: now,
+    });
     return token;
   });
 }

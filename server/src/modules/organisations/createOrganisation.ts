@@ -53,17 +53,15 @@ export function createOrganisation(
     const { id: rootUnitId } = getOnlyRow(
       await database.insert(units).values({ orgId, name, headUserId: adminId }).returning(),
     );
-    await database
-      .insert(memberships)
-      .values({
-        userId: adminId,
-        orgId,
-        unitId: rootUnitId,
-        role: 'admin',
-        status: 'active',
-        requestedAt: now,
-        activatedAt: now,
-      });
+    await database.insert(memberships).values({
+      userId: adminId,
+      orgId,
+      unitId: rootUnitId,
+      role: 'admin',
+      status: 'active',
+      requestedAt: now,
+      activatedAt: now,
+    });
     return { orgId, joinCode, rootUnitId, adminId };
   });
 }
