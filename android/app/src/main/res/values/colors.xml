@@ -1,0 +1,3 @@
+<resources>
+    <color name="primary">#1a237e</color>
+</resources>

@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useFormats } from '../../hooks/useFormats';
+import { colors, spacing, tones } from '../../theme';
+import type { Schema } from '../../types/api';
+import { Card } from '../Card';
+import { Row } from '../Stack';
+import { Caption, Text } from '../Text';
+import { StatusChip, UrgencyChip, useDueText } from './DocumentChips';
+
+interface DocumentCardProps {
+  document: Schema<'DocumentSummary'>;
+  /** Shown under the title. */
+  children?: ReactNode;
+}
+
+export function DocumentCard({ document, children }: DocumentCardProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatDay } = useFormats();
+  const due = useDueText(document);
+
+  return (
+    <Card
+      onPress={() => navigation.navigate('Document', { documentId: document.id })}
+      style={styles.card}
+    >
+      <Row align="flex-start">
+        <Row fill wrap>
+          <Text variant="small" weight="bold" color={colors.primary} numberOfLines={1}>
+            {document.refNo ?? t('documents.noNumber')}
+          </Text>
+          <UrgencyChip urgency={document.urgency} />
+        </Row>
+        <StatusChip document={document} />
+      </Row>
+      <Text variant="label" numberOfLines={2}>
+        {document.title}
+      </Text>
+      {children}
+      <Row>
+        <Caption numberOfLines={1} style={styles.counterparty}>
+          {document.counterparty ?? formatDay(document.listedAt)}
+        </Caption>
+        {due && (
+          <Caption
+            weight={due.isPressing ? 'bold' : 'regular'}
+            color={due.isPressing ? tones.danger.text : colors.textSecondary}
+          >
+            {due.text}
+          </Caption>
+        )}
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.xs },
+  counterparty: { flex: 1 },
+});

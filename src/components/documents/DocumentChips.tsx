@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { useFormats } from '../../hooks/useFormats';
+import { countDaysBetween } from '../../i18n/formats';
+import type { Tone } from '../../theme';
+import type { Schema } from '../../types/api';
+import { Chip } from '../Chip';
+
+const statusTones: Record<Schema<'DocumentStatus'>, Tone> = {
+  draft: 'neutral',
+  registered: 'info',
+  in_review: 'warning',
+  signing: 'violet',
+  approved: 'success',
+  rejected: 'danger',
+  sent: 'success',
+  archived: 'neutral',
+};
+export const documentStatuses = Object.keys(statusTones) as Schema<'DocumentStatus'>[];
+
+export function StatusChip({ document }: { document: Schema<'DocumentSummary'> }) {
+  const { t } = useTranslation();
+  return (
+    <Chip label={t(`documents.statuses.${document.status}`)} tone={statusTones[document.status]} />
+  );
+}
+
+export function UrgencyChip({ urgency }: { urgency: Schema<'Urgency'> }) {
+  const { t } = useTranslation();
+  if (urgency === 'normal') return null;
+  return <Chip label={t(`documents.urgencies.${urgency}`)} tone="danger" icon="lightning-bolt" />;
+}
+
+/** The due date in words. `isPressing` means that an open document is due today or overdue. */
+export function useDueText({
+  dueDate,
+  isOpen,
+}: Schema<'DocumentSummary'>): { text: string; isPressing: boolean } | null {
+  const { t } = useTranslation();
+  const { getDate, formatDate } = useFormats();
+  if (!dueDate) return null;
+  const overdueDays = countDaysBetween(dueDate, getDate());
+  if (!isOpen || overdueDays < 0)
+    return { text: t('documents.dueOn', { date: formatDate(dueDate) }), isPressing: false };
+  return {
+    text:
+      overdueDays === 0 ? t('documents.dueToday') : t('documents.overdue', { count: overdueDays }),
+    isPressing: true,
+  };
+}
+
+export function DueChip({ document }: { document: Schema<'DocumentSummary'> }) {
+  const due = useDueText(document);
+  return (
+    due && (
+      <Chip label={due.text} icon="clock-outline" tone={due.isPressing ? 'danger' : 'neutral'} />
+    )
+  );
+}

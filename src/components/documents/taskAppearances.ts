@@ -1,0 +1,10 @@
+import type { Tone } from '../../theme';
+import type { Schema } from '../../types/api';
+import type { IconName } from '../Icon';
+
+export const taskAppearances: Record<Schema<'DocumentTaskKind'>, { icon: IconName; tone: Tone }> = {
+  approve: { icon: 'check-decagram-outline', tone: 'warning' },
+  register: { icon: 'book-edit-outline', tone: 'info' },
+  revise: { icon: 'file-undo-outline', tone: 'danger' },
+  draft: { icon: 'file-edit-outline', tone: 'neutral' },
+};

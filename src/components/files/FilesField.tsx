@@ -1,0 +1,103 @@
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import type { FileSource } from '../../device/types';
+import { hasErrorCode } from '../../errors';
+import { useAccountServices, useServices } from '../../hooks/useServices';
+import type { Schema } from '../../types/api';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { Field, type FieldProps } from '../Field';
+import type { IconName } from '../Icon';
+import { ErrorNotice } from '../Notice';
+import { Row } from '../Stack';
+import { UploadRow, type FormFile } from './UploadRow';
+
+export const fileSourceIcons: Record<FileSource, IconName> = {
+  camera: 'camera-outline',
+  photos: 'image-outline',
+  files: 'paperclip',
+};
+
+export function toFormFile({
+  id,
+  name,
+  mime,
+  sizeBytes,
+  pageCount,
+}: Schema<'StoredFile'>): FormFile {
+  return { key: id, fileId: id, name, mime, sizeBytes, pageCount };
+}
+
+/** Returns the ids of the files, or null while any of them is not uploaded. */
+export function getUploadedFileIds(files: FormFile[]): string[] | null {
+  const fileIds = files.flatMap(file => file.fileId ?? []);
+  return fileIds.length === files.length ? fileIds : null;
+}
+
+/** Shows why a picker failed and, for a denied permission, the way to the phone's settings. */
+export function PickerErrorNotice({ error }: { error: unknown }) {
+  const { t } = useTranslation();
+  const { device } = useServices();
+  return (
+    <>
+      <ErrorNotice error={error} />
+      {hasErrorCode(error, 'CAMERA_DENIED') && (
+        <Button
+          label={t('common.openSettings')}
+          variant="plain"
+          onPress={device.openSystemSettings}
+        />
+      )}
+    </>
+  );
+}
+
+interface FilesFieldProps extends FieldProps {
+  files: FormFile[];
+  /** Receives an updater, because uploads finish concurrently. */
+  onChange(update: (files: FormFile[]) => FormFile[]): void;
+}
+
+export function FilesField({ files, onChange, ...field }: FilesFieldProps) {
+  const { t } = useTranslation();
+  const { files: fileStore } = useAccountServices();
+  const pick = useMutation({
+    mutationFn: fileStore.pick,
+    onSuccess: pickedFiles =>
+      onChange(current => [...current, ...pickedFiles.map(file => ({ ...file, fileId: null }))]),
+  });
+
+  return (
+    <Field {...field}>
+      <Card>
+        {files.map(file => (
+          <UploadRow
+            key={file.key}
+            file={file}
+            onUploaded={storedFile =>
+              onChange(current =>
+                current.map(other =>
+                  other.key === file.key ? { ...toFormFile(storedFile), key: file.key } : other,
+                ),
+              )
+            }
+            onRemove={() => onChange(current => current.filter(other => other.key !== file.key))}
+          />
+        ))}
+        <PickerErrorNotice error={pick.error} />
+        <Row>
+          {(Object.keys(fileSourceIcons) as FileSource[]).map(source => (
+            <Button
+              key={source}
+              fill
+              variant="tinted"
+              icon={fileSourceIcons[source]}
+              label={t(`files.sources.${source}`)}
+              onPress={() => pick.mutate(source)}
+            />
+          ))}
+        </Row>
+      </Card>
+    </Field>
+  );
+}

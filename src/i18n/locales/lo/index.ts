@@ -1,0 +1,33 @@
+import approvals from './approvals.json';
+import common from './common.json';
+import documents from './documents.json';
+import errors from './errors.json';
+import files from './files.json';
+import home from './home.json';
+import joinRequests from './joinRequests.json';
+import menu from './menu.json';
+import organisations from './organisations.json';
+import pin from './pin.json';
+import queue from './queue.json';
+import roles from './roles.json';
+import settings from './settings.json';
+import signIn from './signIn.json';
+import tabs from './tabs.json';
+
+export default {
+  approvals,
+  common,
+  documents,
+  errors,
+  files,
+  home,
+  joinRequests,
+  menu,
+  organisations,
+  pin,
+  queue,
+  roles,
+  settings,
+  signIn,
+  tabs,
+};

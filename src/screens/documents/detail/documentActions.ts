@@ -1,0 +1,47 @@
+import type { ButtonVariant } from '../../../components/Button';
+import type { IconName } from '../../../components/Icon';
+import type { ErrorDetail } from '../../../errors';
+import type { Schema } from '../../../types/api';
+
+/** The server's `decide` action has two buttons. */
+export type ActionName = Exclude<Schema<'DocumentActionType'>, 'decide'> | 'approve' | 'reject';
+
+export interface OfferedAction {
+  name: ActionName;
+  blockedBy: ErrorDetail | null;
+}
+
+interface ActionAppearance {
+  icon: IconName;
+  /** The variant of the button that confirms the action. */
+  variant: ButtonVariant;
+  /** The action is rare, so it never takes a place in the footer. */
+  isMenuOnly?: boolean;
+  /** The action is queued or can be prepared without a connection. */
+  worksOffline?: boolean;
+}
+
+/** In order of prominence: the first two actions on offer become the footer's buttons. */
+export const actionAppearances: Record<ActionName, ActionAppearance> = {
+  approve: { icon: 'check', variant: 'success', worksOffline: true },
+  reject: { icon: 'close', variant: 'danger', worksOffline: true },
+  register: { icon: 'book-edit-outline', variant: 'primary' },
+  return_to_owner: { icon: 'undo-variant', variant: 'primary' },
+  send_to_secretariat: { icon: 'tray-arrow-up', variant: 'primary' },
+  revise: { icon: 'file-undo-outline', variant: 'primary' },
+  mark_sent: { icon: 'send-check-outline', variant: 'primary' },
+  submit: { icon: 'arrow-up-bold-outline', variant: 'primary' },
+  withdraw: { icon: 'undo-variant', variant: 'danger' },
+  edit: { icon: 'pencil-outline', variant: 'primary', isMenuOnly: true, worksOffline: true },
+  comment: { icon: 'comment-outline', variant: 'primary', isMenuOnly: true },
+  archive: { icon: 'archive-outline', variant: 'danger', isMenuOnly: true },
+  discard: { icon: 'delete-outline', variant: 'danger', isMenuOnly: true },
+};
+
+export function listOfferedActions({ actions }: Schema<'DocumentDetail'>): OfferedAction[] {
+  return (Object.keys(actionAppearances) as ActionName[]).flatMap(name => {
+    const type = name === 'approve' || name === 'reject' ? 'decide' : name;
+    const action = actions.find(candidate => candidate.type === type);
+    return action ? [{ name, blockedBy: action.blockedBy }] : [];
+  });
+}

@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { QueryBody } from '../../components/QueryView';
+import { TabScreen } from '../../components/TabScreen';
+import { useHome } from '../../hooks/useHome';
+import type { Schema } from '../../types/api';
+import { GreetingCard } from './GreetingCard';
+import { OrganisationPill } from './OrganisationPill';
+import { QuickActions } from './QuickActions';
+import { TaskFigures, TaskList } from './TaskSection';
+
+function countTasks({ taskGroups, joinRequestCount }: Schema<'Home'>): number {
+  return taskGroups.reduce((total, group) => total + group.count, joinRequestCount);
+}
+
+export function HomeScreen() {
+  const { t } = useTranslation();
+  const query = useHome();
+  return (
+    <TabScreen
+      title={t('tabs.Home')}
+      subtitle={<OrganisationPill />}
+      dataUpdatedAt={query.dataUpdatedAt}
+    >
+      <QueryBody query={query}>
+        {home => (
+          <>
+            <GreetingCard taskCount={countTasks(home)} />
+            <TaskFigures home={home} />
+            <TaskList taskGroups={home.taskGroups} />
+            <QuickActions />
+          </>
+        )}
+      </QueryBody>
+    </TabScreen>
+  );
+}

@@ -1,0 +1,149 @@
+import { v4 as createUuid } from 'uuid';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { AppError, hasErrorCode, isRefusal, toErrorDetail, type ErrorDetail } from '../../errors';
+import type { StoredValue } from '../storedValue';
+import type { ActionType, NewAction, StoredAction } from './actions';
+
+export interface QueueItem<Type extends ActionType = ActionType> extends StoredAction<Type> {
+  /** Set once the action will never be sent. The item then stays until the user dismisses it. */
+  refusal: ErrorDetail | null;
+}
+
+export interface ActionQueue {
+  store: StoreApi<{ items: QueueItem[] }>;
+  restore(): Promise<void>;
+  /** Resolves once the action is stored, which is before it is sent. */
+  enqueue<Type extends ActionType>(action: NewAction<Type>): Promise<void>;
+  dismiss(id: string): Promise<void>;
+  /** Sends waiting actions now, ignoring their backoff. */
+  flush(): void;
+  /** `listener` receives each action that was sent or refused. Returns the unsubscriber. */
+  subscribeToOutcomes(listener: (item: QueueItem) => void): () => void;
+  close(): void;
+}
+
+export interface ActionQueueOptions {
+  storedItems: StoredValue<QueueItem[]>;
+  send(action: StoredAction): Promise<void>;
+  initialBackoffMs?: number;
+}
+
+/** The server keeps idempotency keys for 90 days, so a replay within this time is safe. */
+const ACTION_LIFETIME_MS = 30 * 24 * 60 * 60 * 1000;
+const MAXIMUM_BACKOFF_FACTOR = 60;
+
+export function createActionQueue({
+  storedItems,
+  send,
+  initialBackoffMs = 1000,
+}: ActionQueueOptions): ActionQueue {
+  const store = createStore<{ items: QueueItem[] }>(() => ({ items: [] }));
+  const backoffs = new Map<string, { failureCount: number; retryAt: number }>();
+  const outcomeListeners = new Set<(item: QueueItem) => void>();
+  let lastUpdate: Promise<unknown> = Promise.resolve();
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let isSending = false;
+  let isClosed = false;
+
+  /** Stores the change before it shows. Updates run one at a time, so none overwrites another. */
+  function updateItems(update: (items: QueueItem[]) => QueueItem[]): Promise<void> {
+    const result = lastUpdate.then(async () => {
+      const items = update(store.getState().items);
+      await storedItems.write(items);
+      store.setState({ items });
+    });
+    lastUpdate = result.catch(() => {});
+    return result;
+  }
+
+  /** The oldest waiting item of each subject. */
+  function listSendableItems(): QueueItem[] {
+    const firstItems = new Map<string, QueueItem>();
+    for (const item of store.getState().items) {
+      if (!item.refusal && !firstItems.has(item.subjectId)) firstItems.set(item.subjectId, item);
+    }
+    return [...firstItems.values()];
+  }
+
+  const getRetryTime = (item: QueueItem): number => backoffs.get(item.id)?.retryAt ?? 0;
+
+  function postponeItems(items: QueueItem[]): void {
+    const jitter = 0.5 + Math.random() / 2;
+    const failureCount = Math.max(...items.map(item => backoffs.get(item.id)?.failureCount ?? 0));
+    const retryAt =
+      Date.now() + initialBackoffMs * Math.min(2 ** failureCount, MAXIMUM_BACKOFF_FACTOR) * jitter;
+    for (const item of items) backoffs.set(item.id, { failureCount: failureCount + 1, retryAt });
+  }
+
+  /** Resolves to the refusal, or to null on success. Rejects if the action should be sent again. */
+  async function attemptItem(item: QueueItem): Promise<ErrorDetail | null> {
+    if (Date.now() - item.createdAt > ACTION_LIFETIME_MS)
+      return { code: 'ACTION_EXPIRED', params: {} };
+    try {
+      await send(item);
+      return null;
+    } catch (error) {
+      if (isRefusal(error)) return toErrorDetail(error);
+      throw error;
+    }
+  }
+
+  async function sendItem(item: QueueItem): Promise<void> {
+    try {
+      const refusal = await attemptItem(item);
+      // A newer queue may own the stored items by now. It replays this action under the same key.
+      if (isClosed) return;
+      const outcome = { ...item, refusal };
+      await updateItems(items =>
+        refusal
+          ? items.map(other => (other.id === item.id ? outcome : other))
+          : items.filter(other => other.id !== item.id),
+      );
+      backoffs.delete(item.id);
+      outcomeListeners.forEach(listener => listener(outcome));
+    } catch (error) {
+      if (hasErrorCode(error, 'UNAUTHENTICATED')) isClosed = true;
+      else postponeItems([item]);
+    }
+  }
+
+  async function sendDueItems(): Promise<void> {
+    if (isSending) return;
+    isSending = true;
+    clearTimeout(retryTimer);
+    const findDueItem = () => listSendableItems().find(item => getRetryTime(item) <= Date.now());
+    for (let item = findDueItem(); item && !isClosed; item = findDueItem()) await sendItem(item);
+    isSending = false;
+
+    const retryTimes = listSendableItems().map(getRetryTime);
+    if (retryTimes.length > 0 && !isClosed)
+      retryTimer = setTimeout(sendDueItems, Math.min(...retryTimes) - Date.now());
+  }
+
+  return {
+    store,
+    async restore() {
+      store.setState({ items: (await storedItems.read()) ?? [] });
+    },
+    async enqueue(action) {
+      const item: QueueItem = { ...action, id: createUuid(), createdAt: Date.now(), refusal: null };
+      await updateItems(items => [...items, item]).catch(() => {
+        throw new AppError('STORAGE_FAILED');
+      });
+      void sendDueItems();
+    },
+    dismiss: id => updateItems(items => items.filter(item => item.id !== id || !item.refusal)),
+    flush() {
+      backoffs.clear();
+      void sendDueItems();
+    },
+    subscribeToOutcomes(listener) {
+      outcomeListeners.add(listener);
+      return () => outcomeListeners.delete(listener);
+    },
+    close() {
+      isClosed = true;
+      clearTimeout(retryTimer);
+    },
+  };
+}
