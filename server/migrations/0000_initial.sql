@@ -104,6 +104,7 @@ CREATE TABLE "documents" (
 	"sender_ref_no" text,
 	"sender_date" date,
 	"due_date" date,
+	"ocr_text" text,
 	"search_key" text NOT NULL,
 	"ref_no" text,
 	"ref_no_key" text,
@@ -146,6 +147,14 @@ CREATE TABLE "files" (
 	"page_count" integer NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"claimed_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "holidays" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"name" text NOT NULL,
+	"repeats_yearly" boolean DEFAULT false NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "idempotency_keys" (
@@ -231,6 +240,7 @@ ALTER TABLE "documents" ADD CONSTRAINT "documents_submitter_id_users_id_fk" FORE
 ALTER TABLE "registers" ADD CONSTRAINT "registers_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "holidays" ADD CONSTRAINT "holidays_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -259,6 +269,7 @@ CREATE INDEX "documents_by_direction" ON "documents" USING btree ("org_id","dire
 CREATE INDEX "documents_by_status" ON "documents" USING btree ("org_id","status","direction","listed_at","id");--> statement-breakpoint
 CREATE INDEX "documents_by_owner" ON "documents" USING btree ("owner_id","status");--> statement-breakpoint
 CREATE INDEX "documents_to_register" ON "documents" USING btree ("org_id") WHERE "documents"."sent_to_secretariat_at" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "holidays_org_id_date_index" ON "holidays" USING btree ("org_id","date");--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_org_id_created_at_id_index" ON "notifications" USING btree ("user_id","org_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_unread" ON "notifications" USING btree ("user_id","org_id") WHERE "notifications"."read_at" is null;--> statement-breakpoint

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { z } from 'zod';
+import { isLoopbackUrl } from './adapters/loopback.ts';
 
 const fileContentSchema = z.string().transform((path, context) => {
   try {
@@ -9,6 +10,13 @@ const fileContentSchema = z.string().transform((path, context) => {
     return z.NEVER;
   }
 });
+
+const serviceUrlSchema = z
+  .url({ protocol: /^https?$/, abort: true })
+  .refine(
+    url => url.startsWith('https:') || isLoopbackUrl(url),
+    'must use https:// unless it is on loopback',
+  );
 
 export const databaseConfigSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
@@ -23,6 +31,9 @@ export const serverConfigSchema = databaseConfigSchema.extend({
   STORAGE_DIRECTORY: z.string(),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string(),
+  LANGUAGE_MODEL_URL: serviceUrlSchema.optional(),
+  LANGUAGE_MODEL_NAME: z.string().default('default'),
+  LANGUAGE_MODEL_API_KEY: z.string().optional(),
   REQUESTS_PER_MINUTE: z.coerce.number().int().positive().default(1200),
   LOG_LEVEL: z.enum(['error', 'warn', 'info', 'debug']).default('info'),
 });

@@ -1,10 +1,14 @@
 import { AppError, type ErrorDetail } from '../errors.ts';
+import { writeWorkbook } from '../spreadsheet.ts';
+import { extractText } from './extractText.ts';
 import { inspectUpload } from './inspectUpload.ts';
 import { renderPage } from './renderPage.ts';
 
 const tasks = {
   inspectUpload,
   renderPage,
+  extractText,
+  writeWorkbook,
 };
 
 export type TaskName = keyof typeof tasks;

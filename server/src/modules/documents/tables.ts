@@ -58,6 +58,8 @@ export const documents = pgTable(
     senderRefNo: text(),
     senderDate: date(),
     dueDate: date(),
+    /** The text that was recognised on the phone, as the clerk corrected it. */
+    ocrText: text(),
     /** The search keys of the number, title and counterparty fields, one per line. */
     searchKey: text().notNull(),
 
