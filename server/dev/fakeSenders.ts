@@ -30,6 +30,10 @@ export function createFakeSenders(onCode?: (sentCode: SentCode) => void): FakeSe
     mailer: { send: (to, _subject, text) => recordCode(to, text) },
     smsSender: { send: recordCode },
     pushSender: {
+      getSubscription: userId => ({
+        serverUrl: 'https://push.example.la',
+        topic: `sample-${userId}`,
+      }),
       async send(userId, title, body, data) {
         sentPushes.push({ userId, title, body, data });
       },

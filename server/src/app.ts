@@ -28,6 +28,8 @@ export interface AppOptions {
   logLevel: string;
   /** Null serves plain HTTP, which only the dev entry and the tests do. */
   tls: TlsOptions | null;
+  /** Comma-separated addresses or ranges whose X-Forwarded-For header is believed. */
+  trustedProxies?: string;
 }
 
 export async function buildApp(
@@ -37,6 +39,7 @@ export async function buildApp(
   const app = Fastify({
     logger: createLoggerOptions(options.logLevel),
     https: options.tls,
+    trustProxy: options.trustedProxies,
   }) as unknown as FastifyInstance;
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);

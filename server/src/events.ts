@@ -10,7 +10,7 @@ export const serverEventsSchema = z
       status: documentStatusSchema,
     }),
     'membership:changed': z.object({ orgId: z.uuid() }),
-    'notification:new': z.object({ orgId: z.uuid() }),
+    'notification:changed': z.object({ orgId: z.uuid() }),
   })
   .meta({ id: 'ServerEvents' });
 

@@ -3,10 +3,14 @@ import { Logger, run, type Runner, type RunnerOptions } from 'graphile-worker';
 import type pg from 'pg';
 import type { AppContext } from './context.ts';
 import { removeExpiredSignInRecords } from './modules/accounts/removeExpiredSignInRecords.ts';
+import { removeOrphanedUploads } from './modules/files/removeOrphanedUploads.ts';
 import { removeExpiredIdempotencyKeys } from './modules/idempotency/runOnce.ts';
+import { sendDueReminders } from './modules/notifications/sendDueReminders.ts';
 
 /** Background jobs. A job can run more than once, so each must be idempotent. */
 const jobs = {
+  sendDueReminders,
+  removeOrphanedUploads,
   removeExpiredSignInRecords,
   removeExpiredIdempotencyKeys,
 } satisfies Record<string, (context: AppContext, payload: never) => Promise<void>>;
@@ -15,6 +19,8 @@ type JobName = keyof typeof jobs;
 
 /** Cron schedules in UTC. One process of a cluster runs each occurrence. */
 const schedules: Partial<Record<JobName, string>> = {
+  sendDueReminders: '0 * * * *',
+  removeOrphanedUploads: '30 * * * *',
   removeExpiredSignInRecords: '10 * * * *',
   removeExpiredIdempotencyKeys: '20 19 * * *',
 };

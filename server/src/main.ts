@@ -1,4 +1,3 @@
-import { createDirectoryStorage } from './adapters/fileStorage.ts';
 import { createSmtpMailer } from './adapters/smtpMailer.ts';
 import { createWorkerPool } from './adapters/workerPool.ts';
 import { buildApp } from './app.ts';
@@ -6,10 +5,13 @@ import { systemClock } from './clock.ts';
 import { parseConfig, serverConfigSchema } from './config.ts';
 import { openMigratedDatabase } from './database/migrate.ts';
 import { startJobRunner } from './jobs.ts';
+import { collectMetrics, serveMetrics } from './metrics.ts';
+import { createFileStorage, createPushSender, createSmsSender } from './productionAdapters.ts';
 import { runCommand, stopOnSignal } from './runCommand.ts';
 
 await runCommand(async () => {
   const config = parseConfig(serverConfigSchema, process.env);
+  const tls = { cert: config.TLS_CERTIFICATE_FILE, key: config.TLS_KEY_FILE };
   const database = await openMigratedDatabase(config.DATABASE_URL);
   const workerPool = createWorkerPool(new URL('./workers/main.js', import.meta.url));
 
@@ -20,16 +22,19 @@ await runCommand(async () => {
       clock: systemClock,
       secret: config.SECRET,
       requestsPerMinute: config.REQUESTS_PER_MINUTE,
-      fileStorage: createDirectoryStorage(config.STORAGE_DIRECTORY),
+      fileStorage: await createFileStorage(config),
       mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
-      smsSender: null,
-      pushSender: null,
+      smsSender: createSmsSender(config),
+      pushSender: createPushSender(config),
     },
-    {
-      logLevel: config.LOG_LEVEL,
-      tls: { cert: config.TLS_CERTIFICATE_FILE, key: config.TLS_KEY_FILE, minVersion: 'TLSv1.2' },
-    },
+    { logLevel: config.LOG_LEVEL, tls, trustedProxies: config.TRUSTED_PROXIES },
   );
+  if (config.METRICS_PORT !== undefined) {
+    await serveMetrics(collectMetrics(app, database.$client), tls, {
+      host: config.METRICS_HOST,
+      port: config.METRICS_PORT,
+    });
+  }
   const jobRunner = await startJobRunner(app.context, database.$client);
   await app.listen({ host: config.HOST, port: config.PORT });
 

@@ -3,6 +3,7 @@ import { approvalRoutes } from './modules/approvals/routes.ts';
 import { documentRoutes } from './modules/documents/routes.ts';
 import { fileRoutes } from './modules/files/routes.ts';
 import { homeRoutes } from './modules/home/routes.ts';
+import { notificationRoutes } from './modules/notifications/routes.ts';
 import { organisationRoutes } from './modules/organisations/routes.ts';
 import { systemRoutes } from './modules/system/routes.ts';
 
@@ -11,6 +12,7 @@ export const routePlugins = [
   accountRoutes,
   organisationRoutes,
   homeRoutes,
+  notificationRoutes,
   fileRoutes,
   documentRoutes,
   approvalRoutes,

@@ -46,6 +46,7 @@ it('has only the expected public routes', () => {
     '/auth/verify',
     '/capabilities',
     '/health/live',
+    '/health/ready',
   ]);
 });
 

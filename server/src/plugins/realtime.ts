@@ -18,6 +18,8 @@ export interface Realtime {
     payload: ServerEvents[Name],
   ): void;
   disconnectSession(sessionId: string): void;
+  /** Counts the sockets of this process. */
+  countSockets(): number;
 }
 
 const MAXIMUM_PAYLOAD_BYTES = 100_000;
@@ -46,6 +48,7 @@ export function createRealtime(io: Server): Realtime {
       if (userIds.length === 0) return;
       io.to(userIds.map(userId => `user:${userId}`)).emit<string>(name, payload);
     },
+    countSockets: () => io.engine.clientsCount,
     disconnectSession(sessionId) {
       io.in(`session:${sessionId}`).disconnectSockets(true);
     },

@@ -1,9 +1,24 @@
 import { io } from 'socket.io-client';
 import { onTestFinished, vi } from 'vitest';
 
-/** Calls the API under `prefix`. Each call resolves to `{ status, body, headers, bytes }`. */
+/** Adds the HTTP verbs to `send`. Each call resolves to `{ status, body, headers, bytes }`. */
+export function createVerbs(send) {
+  return {
+    send,
+    get: path => send('GET', path),
+    post: (path, body = {}, headers = {}) => send('POST', path, body, headers),
+    put: (path, body) => send('PUT', path, body),
+    delete: path => send('DELETE', path),
+    upload: (name, bytes) =>
+      send('POST', `/files?name=${encodeURIComponent(name)}`, Buffer.from(bytes), {
+        'content-type': 'application/octet-stream',
+      }),
+  };
+}
+
+/** Calls the API in process, under `prefix`. */
 export function createClient(server, token = undefined, prefix = '') {
-  async function send(method, path, payload = undefined, headers = {}) {
+  return createVerbs(async (method, path, payload = undefined, headers = {}) => {
     const response = await server.app.inject({
       method,
       url: `${prefix}${path}`,
@@ -17,19 +32,7 @@ export function createClient(server, token = undefined, prefix = '') {
       headers: response.headers,
       bytes: response.rawPayload,
     };
-  }
-
-  return {
-    send,
-    get: path => send('GET', path),
-    post: (path, body = {}, headers = {}) => send('POST', path, body, headers),
-    put: (path, body) => send('PUT', path, body),
-    delete: path => send('DELETE', path),
-    upload: (name, bytes) =>
-      send('POST', `/files?name=${encodeURIComponent(name)}`, Buffer.from(bytes), {
-        'content-type': 'application/octet-stream',
-      }),
-  };
+  });
 }
 
 /** Returns the body of a response that a test needs in order to proceed. */
@@ -46,6 +49,7 @@ export async function connectSocket(server, { token, userId }) {
     auth: { token },
     transports: ['websocket'],
     reconnection: false,
+    ca: server.ca,
   });
   onTestFinished(() => socket.close());
   const events = [];
@@ -59,5 +63,5 @@ export async function connectSocket(server, { token, userId }) {
     await vi.waitUntil(() => events.some(event => event.payload === marker), { timeout: 10_000 });
     return events.filter(event => event.name === name).map(event => event.payload);
   }
-  return { socket, getEvents };
+  return { socket, events, getEvents };
 }

@@ -30,7 +30,7 @@ export async function notifyUsers(
   const notifiedIds = rows.map(row => row.userId);
   const { orgId, kind } = notification;
   afterCommit(context, context => {
-    context.realtime.emitToUsers(notifiedIds, 'notification:new', { orgId });
+    context.realtime.emitToUsers(notifiedIds, 'notification:changed', { orgId });
     sendPush(context, notifiedIds, 'notification', { orgId, kind });
   });
 }

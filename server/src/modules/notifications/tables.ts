@@ -13,6 +13,8 @@ export const notificationKinds = [
   'draft_returned',
   'draft_registered',
   'document_commented',
+  'document_due',
+  'document_overdue',
   'approval_requested',
   'document_approved',
   'document_rejected',

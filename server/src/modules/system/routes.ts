@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { emptySchema } from '../../schemas.ts';
@@ -12,6 +13,21 @@ export const systemRoutes: FastifyPluginAsyncZod = async app => {
       schema: { summary: 'Check that the process answers', response: { 200: emptySchema } },
     },
     async () => ({}),
+  );
+
+  app.get(
+    '/health/ready',
+    {
+      config: { isPublic: true },
+      schema: {
+        summary: 'Check that the process can reach its database',
+        response: { 200: emptySchema },
+      },
+    },
+    async ({ context }) => {
+      await context.database.execute(sql`select 1`);
+      return {};
+    },
   );
 
   app.get(
