@@ -26,6 +26,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' },
+    { name: 'benchmark', testDir: 'e2e/benchmark', testMatch: '*.benchmark.ts' },
     { name: 'screenshots', testDir: 'e2e/screenshots', testMatch: '*.capture.ts' },
   ],
 });

@@ -87,7 +87,9 @@ export const test = base.extend({
       }
       const { user, memberships } = await call('GET', '/me');
       return {
+        token,
         userId: user.id,
+        orgId: memberships[0].orgId,
         call: (method, path, body) => call(method, `/orgs/${memberships[0].orgId}${path}`, body),
       };
     });

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, MINIMUM_TARGET_SIZE, radii, shadows, spacing } from '../theme';
 import { IconButton } from './Button';
 import { ConnectionBanner } from './ConnectionBanner';
+import { RefusalBanner } from './RefusalBanner';
 import { Column, Row } from './Stack';
 import { Caption, Text } from './Text';
 
@@ -22,6 +23,8 @@ export interface ScreenProps {
   footer?: ReactNode;
   /** When the data on screen was loaded, which the offline banner shows. */
   dataUpdatedAt?: number;
+  /** The screen shows refused actions itself. */
+  hidesRefusals?: boolean;
   children: ReactNode;
 }
 
@@ -36,6 +39,7 @@ export function Screen({
   tabs,
   footer,
   dataUpdatedAt,
+  hidesRefusals,
   children,
 }: ScreenProps) {
   const { t } = useTranslation();
@@ -74,6 +78,7 @@ export function Screen({
         {tabs}
       </View>
       <ConnectionBanner dataUpdatedAt={dataUpdatedAt} />
+      {!hidesRefusals && <RefusalBanner />}
       <View style={[styles.body, !footer && { marginBottom: bottomInset }]}>{children}</View>
       {footer ? (
         <View style={[styles.footer, { paddingBottom: spacing.md + bottomInset }]}>{footer}</View>

@@ -9,7 +9,7 @@ export const accountKeys = {
 };
 
 export function useAccount() {
-  return useApiQuery(accountKeys.account, api => api.GET('/me'));
+  return useApiQuery(accountKeys.account, api => api.GET('/me'), { isEssential: true });
 }
 
 export function useUpdateProfile() {

@@ -1,4 +1,5 @@
 import {
+  infiniteQueryOptions,
   useInfiniteQuery,
   useMutation,
   useQuery,
@@ -11,6 +12,7 @@ import {
 import { useRef } from 'react';
 import { v4 as createUuid } from 'uuid';
 import { getData, type ApiCall, type ApiClient } from '../services/api/apiClient';
+import type { AccountServices } from '../services/openAccount';
 import type { Page } from '../types/api';
 import { useAccountServices } from './useServices';
 
@@ -18,15 +20,50 @@ interface QueryOptions {
   enabled?: boolean;
   /** Keeps the result, such as that of a search, out of the persisted cache. */
   isTransient?: boolean;
+  /** The app needs the result in order to open offline, so the cache never evicts it. */
+  isEssential?: boolean;
 }
 
-const TRANSIENT_OPTIONS = { meta: { isTransient: true }, gcTime: 5 * 60 * 1000 };
+type Request<Data> = (api: ApiClient) => ApiCall<Data>;
+type PageRequest<Item> = (api: ApiClient, cursor: string | undefined) => ApiCall<Page<Item>>;
+
+const TRANSIENT_LIFETIME_MS = 5 * 60 * 1000;
+
+function getCacheOptions({ isTransient, isEssential }: QueryOptions) {
+  return {
+    meta: { isTransient, isEssential },
+    ...(isTransient && { gcTime: TRANSIENT_LIFETIME_MS }),
+  };
+}
+
+function getPagedOptions<Item>(api: ApiClient, queryKey: QueryKey, request: PageRequest<Item>) {
+  return infiniteQueryOptions({
+    queryKey,
+    queryFn: ({ pageParam }) => getData(request(api, pageParam ?? undefined)),
+    initialPageParam: null as string | null,
+    getNextPageParam: page => page.nextCursor,
+  });
+}
+
+function flattenPages<Item>({ pages }: { pages: Page<Item>[] }): Item[] {
+  return pages.flatMap(page => page.items);
+}
+
+/** Pairs a key with its request, for a query that is both shown and fetched ahead. */
+export function defineQuery<Data>(queryKey: QueryKey, request: Request<Data>) {
+  return [queryKey, request] as const;
+}
+
+export function definePagedQuery<Item>(queryKey: QueryKey, request: PageRequest<Item>) {
+  return [queryKey, request] as const;
+}
 
 export function useApiQuery<Data>(
   queryKey: QueryKey,
-  request: (api: ApiClient) => ApiCall<Data>,
+  request: Request<Data>,
   {
     isTransient,
+    isEssential,
     ...options
   }: QueryOptions &
     Pick<UseQueryOptions<Data>, 'staleTime' | 'placeholderData' | 'refetchInterval'> = {},
@@ -35,33 +72,52 @@ export function useApiQuery<Data>(
   return useQuery({
     queryKey,
     queryFn: () => getData(request(api)),
-    ...(isTransient && TRANSIENT_OPTIONS),
+    ...getCacheOptions({ isTransient, isEssential }),
     ...options,
   });
 }
 
 export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
 
-function flattenPages<Item>({ pages }: { pages: Page<Item>[] }): Item[] {
-  return pages.flatMap(page => page.items);
-}
-
 /** A cursor-paged list whose `data` is the items of all loaded pages. */
 export function usePagedQuery<Item>(
   queryKey: QueryKey,
-  request: (api: ApiClient, cursor: string | undefined) => ApiCall<Page<Item>>,
-  { isTransient, enabled }: QueryOptions = {},
+  request: PageRequest<Item>,
+  options: QueryOptions = {},
 ): PagedQuery<Item> {
   const { api } = useAccountServices();
   return useInfiniteQuery({
-    queryKey,
-    queryFn: ({ pageParam }) => getData(request(api, pageParam ?? undefined)),
-    initialPageParam: null as string | null,
-    getNextPageParam: page => page.nextCursor,
+    ...getPagedOptions(api, queryKey, request),
+    ...getCacheOptions(options),
     select: flattenPages,
-    enabled,
-    ...(isTransient && TRANSIENT_OPTIONS),
+    enabled: options.enabled,
   });
+}
+
+/** Returns the cached result unless an event or a reconnect has invalidated it. */
+export function fetchApiQuery<Data>(
+  { api, queryClient }: AccountServices,
+  queryKey: QueryKey,
+  request: Request<Data>,
+): Promise<Data> {
+  return queryClient.fetchQuery({
+    queryKey,
+    queryFn: () => getData(request(api)),
+    staleTime: Infinity,
+  });
+}
+
+export async function fetchPagedQuery<Item>(
+  { api, queryClient }: AccountServices,
+  queryKey: QueryKey,
+  request: PageRequest<Item>,
+): Promise<Item[]> {
+  return flattenPages(
+    await queryClient.fetchInfiniteQuery({
+      ...getPagedOptions(api, queryKey, request),
+      staleTime: Infinity,
+    }),
+  );
 }
 
 interface MutationOptions<Data, Variables> {

@@ -1,13 +1,16 @@
-import { useApiQuery, usePagedQuery } from './useApi';
+import { definePagedQuery, useApiQuery, usePagedQuery } from './useApi';
 import { useMembership } from './useMembership';
 
 export type InboxView = 'waiting' | 'decided';
 
-export function useInbox(view: InboxView) {
-  const { orgId } = useMembership();
-  return usePagedQuery([orgId, 'documents', 'approvals', view], (api, cursor) =>
+export function defineInboxQuery(orgId: string, view: InboxView) {
+  return definePagedQuery([orgId, 'documents', 'approvals', view], (api, cursor) =>
     api.GET('/orgs/{orgId}/approvals', { params: { path: { orgId }, query: { view, cursor } } }),
   );
+}
+
+export function useInbox(view: InboxView) {
+  return usePagedQuery(...defineInboxQuery(useMembership().orgId, view));
 }
 
 export function useApprovalChain() {
@@ -15,9 +18,6 @@ export function useApprovalChain() {
   return useApiQuery(
     [orgId, 'units', 'approvalChain'],
     api => api.GET('/orgs/{orgId}/approval-chain', { params: { path: { orgId } } }),
-    {
-      staleTime: 0,
-      isTransient: true,
-    },
+    { staleTime: 0, isTransient: true },
   );
 }

@@ -2,7 +2,13 @@ import { useQueryClient } from '@tanstack/react-query';
 import type { ApiCall, ApiClient } from '../services/api/apiClient';
 import { invalidateDocument } from '../services/cache/invalidation';
 import type { RequestBody, Schema } from '../types/api';
-import { useApiMutation, useApiQuery, usePagedQuery } from './useApi';
+import {
+  definePagedQuery,
+  defineQuery,
+  useApiMutation,
+  useApiQuery,
+  usePagedQuery,
+} from './useApi';
 import { useMembership } from './useMembership';
 
 export interface DocumentFilters {
@@ -22,32 +28,41 @@ export const documentKeys = {
   timeline: (orgId: string, documentId: string) => [orgId, 'document', documentId, 'timeline'],
 };
 
-export function useDocumentList(filters: DocumentFilters) {
-  const { orgId } = useMembership();
-  return usePagedQuery(
-    documentKeys.list(orgId, filters),
-    (api, cursor) =>
-      api.GET('/orgs/{orgId}/documents', {
-        params: { path: { orgId }, query: { ...filters, cursor } },
-      }),
-    { isTransient: Boolean(filters.search) },
+export function defineDocumentListQuery(orgId: string, filters: DocumentFilters) {
+  return definePagedQuery(documentKeys.list(orgId, filters), (api, cursor) =>
+    api.GET('/orgs/{orgId}/documents', {
+      params: { path: { orgId }, query: { ...filters, cursor } },
+    }),
   );
 }
 
-export function useDocument(documentId: string) {
-  const { orgId } = useMembership();
-  return useApiQuery(documentKeys.detail(orgId, documentId), api =>
+export function defineDocumentQuery(orgId: string, documentId: string) {
+  return defineQuery(documentKeys.detail(orgId, documentId), api =>
     api.GET('/orgs/{orgId}/documents/{documentId}', { params: { path: { orgId, documentId } } }),
   );
 }
 
-export function useTimeline(documentId: string) {
-  const { orgId } = useMembership();
-  return usePagedQuery(documentKeys.timeline(orgId, documentId), (api, cursor) =>
+export function defineTimelineQuery(orgId: string, documentId: string) {
+  return definePagedQuery(documentKeys.timeline(orgId, documentId), (api, cursor) =>
     api.GET('/orgs/{orgId}/documents/{documentId}/timeline', {
       params: { path: { orgId, documentId }, query: { cursor } },
     }),
   );
+}
+
+export function useDocumentList(filters: DocumentFilters) {
+  const { orgId } = useMembership();
+  return usePagedQuery(...defineDocumentListQuery(orgId, filters), {
+    isTransient: Boolean(filters.search),
+  });
+}
+
+export function useDocument(documentId: string) {
+  return useApiQuery(...defineDocumentQuery(useMembership().orgId, documentId));
+}
+
+export function useTimeline(documentId: string) {
+  return usePagedQuery(...defineTimelineQuery(useMembership().orgId, documentId));
 }
 
 /** A write that returns a document's state, after which everything showing that document refreshes. */

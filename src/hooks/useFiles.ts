@@ -4,12 +4,13 @@ import type { Schema } from '../types/api';
 import { useAccountServices, useServices } from './useServices';
 
 /** Downloads `path` unless the phone has it. `data` is a local URI. */
-export function useCachedFile(path: string) {
+export function useCachedFile(path: string, enabled = true) {
   const { files } = useAccountServices();
   const [progress, setProgress] = useState(0);
   const query = useQuery({
     queryKey: ['file', path],
     queryFn: async () => (await files.download(path, { onProgress: setProgress })).uri,
+    enabled,
     meta: { isTransient: true },
     staleTime: Infinity,
     gcTime: 0,

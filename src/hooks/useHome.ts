@@ -3,7 +3,9 @@ import { useMembership } from './useMembership';
 
 export function useHome() {
   const { orgId } = useMembership();
-  return useApiQuery([orgId, 'home'], api =>
-    api.GET('/orgs/{orgId}/home', { params: { path: { orgId } } }),
+  return useApiQuery(
+    [orgId, 'home'],
+    api => api.GET('/orgs/{orgId}/home', { params: { path: { orgId } } }),
+    { isEssential: true },
   );
 }

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 import { subscribeToServerEvent, type ServerEvents } from '../services/api/socket';
-import { invalidateDocument } from '../services/cache/invalidation';
+import { invalidateAreas, invalidateDocument } from '../services/cache/invalidation';
 import { accountKeys } from './useAccount';
 import { useAccountServices } from './useServices';
 
@@ -22,6 +22,10 @@ export function useLiveUpdates(): void {
 
   useServerEvent('document:status', ({ orgId, documentId }) =>
     invalidateDocument(queryClient, orgId, documentId),
+  );
+
+  useServerEvent('notification:changed', ({ orgId }) =>
+    invalidateAreas(queryClient, orgId, ['notifications', 'home']),
   );
 
   useServerEvent('membership:changed', ({ orgId }) => {

@@ -8,7 +8,9 @@ import { DocumentTasksScreen } from '../screens/documents/DocumentTasksScreen';
 import { EditDocumentScreen } from '../screens/documents/form/EditDocumentScreen';
 import { NewDocumentScreen } from '../screens/documents/form/NewDocumentScreen';
 import { FileViewerScreen } from '../screens/files/FileViewerScreen';
+import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
 import { OrganisationsScreen } from '../screens/organisations/OrganisationsScreen';
+import { OutboxScreen } from '../screens/outbox/OutboxScreen';
 import { ChangePinScreen } from '../screens/settings/ChangePinScreen';
 import { DevicesScreen } from '../screens/settings/DevicesScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
@@ -43,12 +45,14 @@ export function RootNavigator() {
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Main" component={MainNavigator} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="Outbox" component={OutboxScreen} />
       <Stack.Screen name="Devices" component={DevicesScreen} />
       <Stack.Screen name="ChangePin" component={ChangePinScreen} />
 
       {membership && (
         <Stack.Group>
           <Stack.Screen name="Organisations" component={OrganisationsScreen} />
+          <Stack.Screen name="Notifications" component={NotificationsScreen} />
           <Stack.Screen name="Document" component={DocumentScreen} />
           <Stack.Screen name="NewDocument" component={NewDocumentScreen} />
           <Stack.Screen name="EditDocument" component={EditDocumentScreen} />

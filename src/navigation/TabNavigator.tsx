@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { usePrefetch } from '../hooks/usePrefetch';
 import { ApprovalsScreen } from '../screens/approvals/ApprovalsScreen';
 import { DocumentsScreen } from '../screens/documents/DocumentsScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
@@ -8,6 +9,7 @@ import { TabBar } from './TabBar';
 const Tabs = createBottomTabNavigator<TabParams>();
 
 export function TabNavigator() {
+  usePrefetch();
   return (
     <Tabs.Navigator tabBar={props => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tabs.Screen name="Home" component={HomeScreen} />

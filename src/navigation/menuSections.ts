@@ -34,6 +34,7 @@ export const menuSections: Record<'work' | 'organisation' | 'account', MenuItem[
     },
   ],
   account: [
+    { route: 'Outbox', label: 'queue.waiting', icon: 'progress-upload', isVisible: isMember },
     { route: 'Settings', label: 'settings.title', icon: 'cog-outline', isVisible: () => true },
   ],
 };

@@ -23,6 +23,8 @@ export type RootStackParams = {
   Organisations: undefined;
   Settings: undefined;
   Devices: undefined;
+  Outbox: undefined;
+  Notifications: undefined;
   ChangePin: undefined;
 
   Document: { documentId: string };

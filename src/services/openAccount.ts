@@ -24,6 +24,8 @@ export interface AccountServices {
   formDrafts: FormDrafts;
   /** Reconnects, sends waiting actions and refreshes what is on screen. */
   catchUp(): void;
+  /** Brings the stored files back within their limits. */
+  evictFiles(): Promise<void>;
   close(): void;
   /** Closes the services and deletes what they stored, except queued actions and their files. */
   erase(): Promise<void>;
@@ -70,6 +72,8 @@ export async function openAccount(
   const listQueuedFileKeys = (): string[] =>
     queue.store.getState().items.flatMap(item => item.fileKeys ?? []);
 
+  const evictFiles = (): Promise<void> => files.evict(listQueuedFileKeys());
+
   function catchUp(): void {
     queue.flush();
     void queryClient.invalidateQueries(undefined, { cancelRefetch: false });
@@ -78,7 +82,7 @@ export async function openAccount(
   }
 
   await Promise.all([cache.restore(), queue.restore(), formDrafts.restore()]);
-  files.evict(listQueuedFileKeys()).catch(() => {});
+  evictFiles().catch(() => {});
 
   socket.on('connect', catchUp);
   socket.on('connect_error', connection.probe);
@@ -86,6 +90,10 @@ export async function openAccount(
   const unsubscribers = [
     connection.store.subscribe(({ isOnline }) => isOnline && catchUp()),
     device.subscribeToNetworkChange(connection.probe),
+    // A refusal means that the action was taken on stale data.
+    queue.subscribeToOutcomes(
+      ({ orgId, refusal }) => refusal && queryClient.invalidateQueries({ queryKey: [orgId] }),
+    ),
   ];
   catchUp();
 
@@ -113,6 +121,7 @@ export async function openAccount(
     queue,
     formDrafts,
     catchUp,
+    evictFiles,
     close,
     erase,
   };

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
 import { useErrorText } from '../../hooks/useErrorText';
@@ -16,29 +16,38 @@ interface PageImageProps {
   size: Schema<'PageSize'>;
   /** The height follows from the page's proportions. */
   width: number;
+  /** Postpones the download. */
+  isDeferred?: boolean;
   onLoad?(aspectRatio: number): void;
 }
 
 const A4_ASPECT_RATIO = 210 / 297;
 
 /** One page, rendered by the server and cached on the phone. */
-export function PageImage({ fileUrl, pageNumber, size, width, onLoad }: PageImageProps) {
+export function PageImage({
+  fileUrl,
+  pageNumber,
+  size,
+  width,
+  isDeferred,
+  onLoad,
+}: PageImageProps) {
   const { t } = useTranslation();
   const {
     data: uri,
     error,
     refetch,
-  } = useCachedFile(getPageImagePath(fileUrl, pageNumber, size)).query;
+  } = useCachedFile(getPageImagePath(fileUrl, pageNumber, size), !isDeferred).query;
   const errorText = useErrorText()(error);
   const [aspectRatio, setAspectRatio] = useState<number>();
 
+  const applySize = useEffectEvent((imageWidth: number, imageHeight: number) => {
+    setAspectRatio(imageWidth / imageHeight);
+    onLoad?.(imageWidth / imageHeight);
+  });
   useEffect(() => {
-    if (uri)
-      Image.getSize(uri, (imageWidth, imageHeight) => setAspectRatio(imageWidth / imageHeight));
+    if (uri) Image.getSize(uri, (imageWidth, imageHeight) => applySize(imageWidth, imageHeight));
   }, [uri]);
-  useEffect(() => {
-    if (aspectRatio) onLoad?.(aspectRatio);
-  }, [aspectRatio, onLoad]);
 
   function renderContent() {
     if (uri)

@@ -20,12 +20,13 @@ const MAXIMUM_ZOOM = 3;
 const ZOOM_STEP = 1.5;
 const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 40 };
 
-/** The pages of a file. Only those near the screen are downloaded, so the first shows at once. */
+/** The pages of a file. The page on screen has the link to itself, and its neighbours follow. */
 export function PageList({ file }: { file: Schema<'LinkedFile'> }) {
   const { t } = useTranslation();
   const { width } = useWindowDimensions();
   const [zoom, setZoom] = useState(1);
   const [pageNumber, setPageNumber] = useState(1);
+  const [loadedPageNumbers, setLoadedPageNumbers] = useState<number[]>([]);
   const pageNumbers = Array.from({ length: file.pageCount }, (_, index) => index + 1);
 
   const scaleZoom = (factor: number): void =>
@@ -40,7 +41,7 @@ export function PageList({ file }: { file: Schema<'LinkedFile'> }) {
 
   return (
     <GestureDetector gesture={pinch}>
-      <View style={styles.container}>
+      <View role="document" aria-label={file.name} style={styles.container}>
         <ScrollView horizontal bounces={false}>
           <FlatList
             data={pageNumbers}
@@ -51,6 +52,8 @@ export function PageList({ file }: { file: Schema<'LinkedFile'> }) {
                 pageNumber={item}
                 size="reading"
                 width={width * zoom - 2 * spacing.sm}
+                isDeferred={item !== pageNumber && !loadedPageNumbers.includes(pageNumber)}
+                onLoad={() => setLoadedPageNumbers(numbers => [...numbers, item])}
               />
             )}
             initialNumToRender={1}

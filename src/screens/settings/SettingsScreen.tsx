@@ -20,6 +20,7 @@ import { joinCaption } from '../../i18n/formats';
 import type { RootScreenProps } from '../../navigation/routes';
 import type { Schema } from '../../types/api';
 import { NameForm } from './NameForm';
+import { PushSheet } from './PushSheet';
 import { SignOutSheet } from './SignOutSheet';
 
 function ProfileCard({ user }: { user: Schema<'User'> }) {
@@ -51,7 +52,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
   const query = useAccount();
   const language = useSessionState(state => state.settings.language);
   const biometrics = useBiometrics();
-  const [openSheet, setOpenSheet] = useState<'name' | 'language' | 'signOut' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'name' | 'language' | 'push' | 'signOut' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
 
   function finishRename(): void {
@@ -77,6 +78,11 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
                 title={t('settings.language')}
                 caption={languageNames[language]}
                 onPress={() => setOpenSheet('language')}
+              />
+              <ListRow
+                icon="bell-outline"
+                title={t('notifications.push.title')}
+                onPress={() => setOpenSheet('push')}
               />
             </ListCard>
             <Heading>{t('settings.security')}</Heading>
@@ -123,6 +129,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
           <LanguageOptions onSelect={closeSheet} />
         </Sheet>
       )}
+      {openSheet === 'push' && <PushSheet onClose={closeSheet} />}
       {openSheet === 'signOut' && <SignOutSheet onClose={closeSheet} />}
     </Screen>
   );

@@ -23,14 +23,16 @@ const MAXIMUM_AGE_MS = 21 * 24 * 60 * 60 * 1000;
 export const MAXIMUM_CACHE_LENGTH = 600_000;
 const STALE_TIME_MS = 30_000;
 
-/** Keeps the most recently loaded queries that fit in MAXIMUM_CACHE_LENGTH. */
+/** Keeps the essential queries, then the most recently loaded ones that fit in MAXIMUM_CACHE_LENGTH. */
 export function serialiseCache(client: PersistedClient): string {
-  const newestFirst = [...client.clientState.queries].sort(
-    (a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt,
+  const candidates = [...client.clientState.queries].sort(
+    (a, b) =>
+      Number(b.meta?.isEssential ?? false) - Number(a.meta?.isEssential ?? false) ||
+      b.state.dataUpdatedAt - a.state.dataUpdatedAt,
   );
-  const queries: typeof newestFirst = [];
+  const queries: typeof candidates = [];
   let totalLength = 0;
-  for (const query of newestFirst) {
+  for (const query of candidates) {
     // A failed refresh is not stored: the data that preceded it is.
     const state = {
       ...query.state,

@@ -6,6 +6,7 @@ import files from './files.json';
 import home from './home.json';
 import joinRequests from './joinRequests.json';
 import menu from './menu.json';
+import notifications from './notifications.json';
 import organisations from './organisations.json';
 import pin from './pin.json';
 import queue from './queue.json';
@@ -23,6 +24,7 @@ export default {
   home,
   joinRequests,
   menu,
+  notifications,
   organisations,
   pin,
   queue,

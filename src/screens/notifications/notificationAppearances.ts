@@ -1,0 +1,21 @@
+import type { IconName } from '../../components/Icon';
+import type { Tone } from '../../theme';
+import type { Schema } from '../../types/api';
+
+export const notificationAppearances: Record<
+  Schema<'NotificationKind'>,
+  { icon: IconName; tone: Tone }
+> = {
+  join_requested: { icon: 'account-plus-outline', tone: 'success' },
+  join_approved: { icon: 'account-check-outline', tone: 'success' },
+  join_declined: { icon: 'account-cancel-outline', tone: 'danger' },
+  draft_received: { icon: 'book-edit-outline', tone: 'info' },
+  draft_returned: { icon: 'undo-variant', tone: 'warning' },
+  draft_registered: { icon: 'book-check-outline', tone: 'info' },
+  document_commented: { icon: 'comment-outline', tone: 'primary' },
+  approval_requested: { icon: 'check-decagram-outline', tone: 'warning' },
+  document_approved: { icon: 'check', tone: 'success' },
+  document_rejected: { icon: 'close', tone: 'danger' },
+  document_due: { icon: 'clock-outline', tone: 'warning' },
+  document_overdue: { icon: 'clock-alert-outline', tone: 'danger' },
+};
