@@ -1,0 +1,229 @@
+import { beforeEach, describe, expect, it } from 'vitest';
+import { removeMemberFromMeetings } from '../../src/modules/meetings/lifecycle.ts';
+import { loadMemberContext } from '../../src/modules/organisations/memberContext.ts';
+import { connectSocket, requireSuccess } from '../support/client.ts';
+import { createTestMember, createTestOrganisation, uploadTestFile } from '../support/factories.ts';
+import { startTestServer } from '../support/testServer.ts';
+import {
+  bookMeeting,
+  createTestMeeting,
+  deactivateMember,
+  editMeeting,
+  getMeeting,
+  listNotificationKinds,
+  MORNING,
+  respondToMeeting,
+} from './factories.ts';
+
+const server = await startTestServer();
+server.clock.set(MORNING);
+const { orgId, unitIds, admin, director, divisionHead, member, financeMember } =
+  await createTestOrganisation(server);
+const otherOrganisation = await createTestOrganisation(server);
+const file = await uploadTestFile(director);
+
+let meeting;
+beforeEach(async () => {
+  server.clock.set(MORNING);
+  meeting = await createTestMeeting(director, { inviteeIds: [member.userId], fileIds: [file.id] });
+});
+
+describe('creating', () => {
+  it("reads the times in the organisation's zone", () => {
+    expect(meeting).toMatchObject({
+      start: '2027-01-20T03:00:00.000Z',
+      end: '2027-01-20T04:00:00.000Z',
+    });
+  });
+
+  it('invites a unit with the units below it, each person once', async () => {
+    const { invitees } = await createTestMeeting(financeMember, {
+      unitIds: [unitIds.department],
+      inviteeIds: [member.userId],
+    });
+
+    expect(invitees.map(invitee => invitee.displayName)).toEqual([
+      'Director',
+      'Division head',
+      'Member',
+    ]);
+  });
+
+  it.each([
+    ['MEETING_END_BEFORE_START', { endTime: '10:00' }],
+    ['MEETING_IN_PAST', { startTime: '07:00', endTime: '08:00' }],
+    ['VALIDATION_FAILED', { endTime: '25:00' }],
+    ['MEMBER_UNKNOWN', { inviteeIds: [otherOrganisation.member.userId] }],
+    ['UNIT_UNKNOWN', { unitIds: [otherOrganisation.unitIds.finance] }],
+    ['FILE_UNKNOWN', { fileIds: [file.id] }],
+  ])('refuses with %s', async (code, fields) => {
+    expect((await bookMeeting(financeMember, fields)).body.code).toBe(code);
+  });
+});
+
+describe('access', () => {
+  const listPaths = () => [
+    `/meetings/${meeting.id}`,
+    `/meetings/${meeting.id}/files/${file.id}`,
+    `/meetings/${meeting.id}/files/${file.id}/pages/1`,
+  ];
+  const getStatuses = client =>
+    Promise.all(listPaths().map(async path => (await client.get(path)).status));
+
+  it('serves the meeting, its file and its pages to an invitee', async () => {
+    expect(await getStatuses(member)).toEqual([200, 200, 200]);
+  });
+
+  it.each([
+    ["another unit's member", financeMember],
+    ['an admin who is not invited', admin],
+    ["another organisation's admin", otherOrganisation.admin],
+  ])('serves nothing to %s', async (_name, client) => {
+    expect(await getStatuses(client)).toEqual([404, 404, 404]);
+  });
+
+  it('serves nothing after the invitation is withdrawn', async () => {
+    await requireSuccess(editMeeting(director, meeting, { inviteeIds: [] }));
+
+    expect(await getStatuses(member)).toEqual([404, 404, 404]);
+  });
+
+  it('sends the change event to invitees only', async () => {
+    const [invitee, outsider] = await Promise.all([
+      connectSocket(server, member),
+      connectSocket(server, financeMember),
+    ]);
+
+    await requireSuccess(editMeeting(director, meeting, { title: 'New title' }));
+
+    expect(await invitee.getEvents('meeting:changed')).toContainEqual({
+      orgId,
+      meetingId: meeting.id,
+    });
+    expect(await outsider.getEvents('meeting:changed')).toEqual([]);
+  });
+
+  it('sends nothing to a connected invitee who is no longer a member', async () => {
+    const formerMember = await createTestMember(server, { orgId, unitId: unitIds.finance });
+    const { id } = await createTestMeeting(director, { inviteeIds: [formerMember.userId] });
+    await deactivateMember(server, formerMember);
+    const socket = await connectSocket(server, formerMember);
+
+    await requireSuccess(director.post(`/meetings/${id}/cancel`));
+
+    expect(await socket.getEvents('notification:new')).toEqual([]);
+    expect(await listNotificationKinds(server, formerMember, { id })).toEqual(['meeting_invited']);
+  });
+});
+
+describe('editing', () => {
+  it('is for the organiser only', async () => {
+    expect((await editMeeting(member, meeting)).status).toBe(403);
+  });
+
+  it('refuses a stale revision', async () => {
+    await requireSuccess(editMeeting(director, meeting));
+
+    expect((await editMeeting(director, meeting)).body.code).toBe('MEETING_CHANGED');
+  });
+
+  it('refuses a meeting that has ended', async () => {
+    server.clock.set('2027-01-20T04:00:00Z');
+
+    expect((await editMeeting(director, meeting, { endTime: '12:00' })).body.code).toBe(
+      'MEETING_ENDED',
+    );
+  });
+
+  it.each([
+    ['meeting_changed', { endTime: '12:00' }],
+    ['meeting_changed', { fileIds: [] }],
+    ['meeting_uninvited', { inviteeIds: [] }],
+  ])('sends %s after %o', async (kind, fields) => {
+    await requireSuccess(editMeeting(director, meeting, fields));
+
+    expect(await listNotificationKinds(server, member, meeting)).toContain(kind);
+  });
+
+  it('notifies only the new invitee when one is added', async () => {
+    await requireSuccess(
+      editMeeting(director, meeting, { inviteeIds: [member.userId, divisionHead.userId] }),
+    );
+
+    expect(await listNotificationKinds(server, divisionHead, meeting)).toEqual(['meeting_invited']);
+    expect(await listNotificationKinds(server, member, meeting)).toEqual(['meeting_invited']);
+  });
+
+  it.each([
+    ['accepted', { title: 'New title' }],
+    ['pending', { startTime: '09:00' }],
+  ])('leaves an acceptance as %s after %o', async (expected, fields) => {
+    await requireSuccess(respondToMeeting(member, meeting, 'accepted'));
+
+    await requireSuccess(editMeeting(director, meeting, fields));
+
+    expect((await getMeeting(member, meeting)).ownResponse).toBe(expected);
+  });
+});
+
+describe('responding and cancelling', () => {
+  it('tells the organiser once about a repeated refusal', async () => {
+    await requireSuccess(respondToMeeting(member, meeting, 'declined'));
+    await requireSuccess(respondToMeeting(member, meeting, 'declined'));
+
+    expect(await listNotificationKinds(server, director, meeting)).toEqual(['meeting_declined']);
+  });
+
+  it('tells invitees about a cancellation', async () => {
+    await requireSuccess(director.post(`/meetings/${meeting.id}/cancel`));
+
+    expect(await listNotificationKinds(server, member, meeting)).toContain('meeting_cancelled');
+  });
+
+  it('refuses a response to a cancelled meeting', async () => {
+    await requireSuccess(director.post(`/meetings/${meeting.id}/cancel`));
+
+    expect((await respondToMeeting(member, meeting, 'accepted')).body.code).toBe(
+      'MEETING_CANCELLED',
+    );
+  });
+});
+
+describe('removeMemberFromMeetings', () => {
+  async function removeMember({ userId }, successorId = null) {
+    await removeMemberFromMeetings(
+      await loadMemberContext(server.context, orgId, admin.userId),
+      userId,
+      successorId,
+    );
+  }
+
+  it('takes an invitee off upcoming meetings', async () => {
+    await removeMember(member);
+
+    expect((await getMeeting(director, meeting)).invitees).toEqual([]);
+  });
+
+  it("passes an organiser's meetings to the successor", async () => {
+    await removeMember(director, divisionHead.userId);
+
+    expect(await getMeeting(divisionHead, meeting)).toMatchObject({
+      canEdit: true,
+      invitees: [{ id: member.userId }],
+    });
+  });
+
+  it("cancels an organiser's meetings without a successor", async () => {
+    await removeMember(director);
+
+    expect((await getMeeting(member, meeting)).isCancelled).toBe(true);
+  });
+
+  it('leaves past meetings unchanged', async () => {
+    server.clock.set('2027-01-20T04:00:00Z');
+
+    await removeMember(member);
+
+    expect((await getMeeting(director, meeting)).invitees).toHaveLength(1);
+  });
+});

@@ -1,0 +1,40 @@
+import { toZonedMoment } from '../src/i18n/formats';
+import { getAdjacentPeriodStart, getPeriod } from '../src/screens/calendar/periods';
+import { getDefaultSlot, shiftEndTime } from '../src/screens/meetings/form/formValues';
+
+const toVientianeTime = instant => toZonedMoment(instant, 'Asia/Vientiane');
+
+it("proposes the next full hour in the organisation's zone", () => {
+  expect(getDefaultSlot(toVientianeTime('2027-01-31T23:30:00Z'))).toEqual({
+    date: '2027-02-01',
+    startTime: '07:00',
+    endTime: '08:00',
+  });
+});
+
+it('proposes 09:00 on a later day', () => {
+  expect(getDefaultSlot(toVientianeTime('2027-01-11T07:20:00Z'), '2027-01-12').startTime).toBe(
+    '09:00',
+  );
+});
+
+it.each([
+  ['14:00', '15:30'],
+  ['23:00', '23:59'],
+])('ends a 90-minute meeting that moves to %s at %s', (startTime, expected) => {
+  expect(
+    shiftEndTime({ date: '2027-01-11', startTime: '09:00', endTime: '10:30' }, startTime),
+  ).toBe(expected);
+});
+
+it('covers all of a leap February', () => {
+  expect(getPeriod('month', '2028-02-10')).toEqual({
+    startDate: '2028-02-01',
+    endDate: '2028-02-29',
+    dayCount: 29,
+  });
+});
+
+it('steps from 31 January to February', () => {
+  expect(getAdjacentPeriodStart('month', '2027-01-31', 1)).toBe('2027-02-01');
+});
