@@ -49,7 +49,7 @@ test('an invitation, its reply, a change and the cancellation arrive live', asyn
   await member.press('Survey design');
   await expect(member.getText('agenda.jpg')).toBeVisible();
   await member.press('Accept');
-  await expect(director.getText('Attending 1')).toBeVisible();
+  await expect(director.getText('Attending: 1')).toBeVisible();
 
   await director.press('Edit meeting');
   await pickSlotValue(director, 'startTime', '10:30');

@@ -1,6 +1,13 @@
 import { fillMeetingForm, getTomorrow } from '../support/meetings';
 import { defineCapture } from './capture';
 
+function pressShowAll(phone, key) {
+  return phone
+    .getByRole('button', new RegExp(phone.t(key, { total: '\\d+' })))
+    .first()
+    .click();
+}
+
 defineCapture('calendar', async ({ openPhone, connectApi, capture }) => {
   const director = await connectApi('director');
   for (const title of ['Quarterly figures', 'ບົດລາຍງານປະຈຳເດືອນ', 'Staff list', 'Travel plan'])
@@ -18,16 +25,13 @@ defineCapture('calendar', async ({ openPhone, connectApi, capture }) => {
   await capture(phone, 'calendar');
   await phone.openTab(t('calendar.views.agenda'));
   await capture(phone, 'agenda');
-  await phone
-    .getByRole('button', new RegExp(t('calendar.allDeadlines', { total: '\\d+' })))
-    .first()
-    .click();
+  await pressShowAll(phone, 'calendar.allDeadlines');
   await capture(phone, 'deadlines');
   await phone.press(t('common.back'));
 
   await phone.press('Census fieldwork briefing');
   await capture(phone, 'meeting', 'organiser');
-  await phone.press(t('meetings.allInvitees', { total: 9 }));
+  await pressShowAll(phone, 'meetings.allInvitees');
   await capture(phone, 'invitees-sheet');
   await phone.press(t('common.close'));
   await phone.press(t('meetings.edit'));

@@ -1,4 +1,6 @@
+import { sql } from 'drizzle-orm';
 import { beforeEach, describe, expect, it } from 'vitest';
+import { limits } from '../../src/limits.ts';
 import { removeMemberFromMeetings } from '../../src/modules/meetings/lifecycle.ts';
 import { loadMemberContext } from '../../src/modules/organisations/memberContext.ts';
 import { connectSocket, requireSuccess } from '../support/client.ts';
@@ -58,6 +60,31 @@ describe('creating', () => {
     ['FILE_UNKNOWN', { fileIds: [file.id] }],
   ])('refuses with %s', async (code, fields) => {
     expect((await bookMeeting(financeMember, fields)).body.code).toBe(code);
+  });
+});
+
+describe('a unit with as many members as a meeting can hold', async () => {
+  const { orgId, unitIds, member, financeMember } = await createTestOrganisation(server);
+  await server.database.execute(sql`
+    with new_users as (
+      insert into users (email, display_name, search_key, created_at)
+      select 'official' || n || '@example.la', 'Official', 'official', now()
+      from generate_series(2, ${limits.inviteesPerMeeting}::int) n
+      returning id
+    )
+    insert into memberships (user_id, org_id, unit_id, status, requested_at)
+    select id, ${orgId}, ${unitIds.finance}, 'active', now() from new_users`);
+
+  it('can be invited by one of its members', async () => {
+    const { invitees } = await createTestMeeting(financeMember, { unitIds: [unitIds.finance] });
+
+    expect(invitees).toHaveLength(limits.inviteesPerMeeting - 1);
+  });
+
+  it('exceeds the limit with an organiser from outside', async () => {
+    expect((await bookMeeting(member, { unitIds: [unitIds.finance] })).body.code).toBe(
+      'TOO_MANY_INVITEES',
+    );
   });
 });
 

@@ -22,8 +22,8 @@ type EntryKind = keyof typeof entryColors;
 const entryKinds = Object.keys(entryColors) as EntryKind[];
 
 const MONDAY = 1;
-const DAY_SIZE = 34;
-const DOT_SIZE = 6;
+const DAY_SIZE = 32;
+const MARKER_SIZE = 6;
 const theme: CalendarProps['theme'] = { calendarBackground: colors.surface, weekVerticalMargin: 0 };
 
 function listEntryKinds({
@@ -39,8 +39,8 @@ function listEntryKinds({
   return entryKinds.filter(kind => counts[kind] > 0);
 }
 
-function Dot({ color }: { color: string }) {
-  return <View style={[styles.dot, { backgroundColor: color }]} />;
+function Marker({ kind }: { kind: EntryKind }) {
+  return <View style={[styles.marker, styles[kind], { borderColor: entryColors[kind] }]} />;
 }
 
 function DayCell({
@@ -69,10 +69,12 @@ function DayCell({
           {date.day}
         </Text>
       </View>
-      <View style={styles.dots}>
-        {marking?.dots?.map(dot => (
-          <Dot key={dot.key} color={dot.color} />
-        ))}
+      <View style={styles.markers}>
+        {entryKinds
+          .filter(kind => marking?.dots?.some(dot => dot.key === kind))
+          .map(kind => (
+            <Marker key={kind} kind={kind} />
+          ))}
       </View>
     </Touchable>
   );
@@ -132,7 +134,7 @@ export function MonthGrid({ days, selectedDate, onSelect }: MonthGridProps) {
       <Row aria-hidden wrap gap="lg" justify="center">
         {entryKinds.map(kind => (
           <Row key={kind} gap="xs">
-            <Dot color={entryColors[kind]} />
+            <Marker kind={kind} />
             <Caption>{t(`calendar.entries.${kind}`)}</Caption>
           </Row>
         ))}
@@ -146,7 +148,12 @@ const styles = StyleSheet.create({
   calendar: { paddingLeft: 0, paddingRight: 0 },
   weekdays: { flexDirection: 'row', paddingBottom: spacing.xs },
   weekday: { flex: 1 },
-  cell: { alignSelf: 'stretch', minHeight: MINIMUM_TARGET_SIZE, alignItems: 'center', gap: 2 },
+  cell: {
+    alignSelf: 'stretch',
+    minHeight: MINIMUM_TARGET_SIZE + spacing.xs,
+    alignItems: 'center',
+    gap: 1,
+  },
   day: {
     width: DAY_SIZE,
     height: DAY_SIZE,
@@ -158,6 +165,10 @@ const styles = StyleSheet.create({
   },
   today: { borderColor: colors.primary },
   selectedDay: { backgroundColor: colors.primary },
-  dots: { flexDirection: 'row', gap: 3 },
-  dot: { width: DOT_SIZE, height: DOT_SIZE, borderRadius: radii.chip },
+  markers: { flexDirection: 'row', gap: spacing.xs },
+  // A disc, a diamond and a ring, so that the kinds do not differ in colour alone.
+  marker: { width: MARKER_SIZE, height: MARKER_SIZE, borderWidth: MARKER_SIZE / 2 },
+  meeting: { borderRadius: radii.chip },
+  deadline: { transform: [{ rotate: '45deg' }] },
+  holiday: { borderRadius: radii.chip, borderWidth: 1.5 },
 });

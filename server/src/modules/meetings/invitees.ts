@@ -9,7 +9,7 @@ import { assertMembersExist, isActiveMember } from '../organisations/members.ts'
 import { memberships, units } from '../organisations/tables.ts';
 import { assertUnitsExist } from '../organisations/units.ts';
 import type { MeetingFields } from './schemas.ts';
-import { meetingInvitees, type MeetingRow } from './tables.ts';
+import { meetingInvitees, type MeetingResponse, type MeetingRow } from './tables.ts';
 
 /** Returns the active members of `unitIds` and of every unit below them. */
 async function listUnitMemberIds(context: MemberContext, unitIds: string[]): Promise<string[]> {
@@ -47,11 +47,11 @@ export async function resolveInviteeIds(
   return [...userIds];
 }
 
-/** Returns the invitees, including the organiser, who are still active members. */
+/** Returns the organiser and invitees who are active members, optionally filtered by `responses`. */
 export async function listInviteeIds(
   { database }: AppContext,
   meeting: MeetingRow,
-  responses = meetingInvitees.response.enumValues.slice(),
+  responses?: MeetingResponse[],
 ): Promise<string[]> {
   const rows = await database
     .select({ userId: meetingInvitees.userId })
@@ -61,7 +61,10 @@ export async function listInviteeIds(
       and(eq(memberships.userId, meetingInvitees.userId), isActiveMember(meeting.orgId)),
     )
     .where(
-      and(eq(meetingInvitees.meetingId, meeting.id), inArray(meetingInvitees.response, responses)),
+      and(
+        eq(meetingInvitees.meetingId, meeting.id),
+        responses && inArray(meetingInvitees.response, responses),
+      ),
     );
   return rows.map(row => row.userId);
 }

@@ -65,7 +65,9 @@ export const meetings = pgTable(
 );
 export type MeetingRow = typeof meetings.$inferSelect;
 
+/** Invitee lists are sorted in this order. */
 export const meetingResponseEnum = pgEnum('meeting_response', ['accepted', 'pending', 'declined']);
+export type MeetingResponse = (typeof meetingResponseEnum.enumValues)[number];
 
 /** The organiser also has a row, so this table alone decides who can read a meeting. */
 export const meetingInvitees = pgTable(

@@ -46,7 +46,7 @@ export function InviteesSection({ invitees }: { invitees: Schema<'Invitee'>[] })
             <Chip
               key={response}
               tone={responseTones[response]}
-              label={`${t(`meetings.responses.${response}`)} ${total}`}
+              label={`${t(`meetings.responses.${response}`)}: ${total}`}
             />
           ))}
         </Row>
