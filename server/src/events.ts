@@ -11,6 +11,7 @@ export const serverEventsSchema = z
     }),
     'membership:changed': z.object({ orgId: z.uuid() }),
     'notification:new': z.object({ orgId: z.uuid() }),
+    'meeting:changed': z.object({ orgId: z.uuid(), meetingId: z.uuid() }),
   })
   .meta({ id: 'ServerEvents' });
 

@@ -4,11 +4,13 @@ import type pg from 'pg';
 import type { AppContext } from './context.ts';
 import { removeExpiredSignInRecords } from './modules/accounts/removeExpiredSignInRecords.ts';
 import { removeExpiredIdempotencyKeys } from './modules/idempotency/runOnce.ts';
+import { sendMeetingReminders } from './modules/meetings/sendMeetingReminders.ts';
 
 /** Background jobs. A job can run more than once, so each must be idempotent. */
 const jobs = {
   removeExpiredSignInRecords,
   removeExpiredIdempotencyKeys,
+  sendMeetingReminders,
 } satisfies Record<string, (context: AppContext, payload: never) => Promise<void>>;
 
 type JobName = keyof typeof jobs;
@@ -17,6 +19,7 @@ type JobName = keyof typeof jobs;
 const schedules: Partial<Record<JobName, string>> = {
   removeExpiredSignInRecords: '10 * * * *',
   removeExpiredIdempotencyKeys: '20 19 * * *',
+  sendMeetingReminders: '* * * * *',
 };
 
 /** Adds a job in the caller's transaction, so it runs only if that commits. */

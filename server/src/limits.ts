@@ -11,6 +11,9 @@ export const limits = {
   unitTreeDepth: 20,
   accessUnitCount: 1000,
   pageRowCount: 100,
+  inviteesPerMeeting: 1000,
+  filesPerMeeting: 50,
+  roomCapacity: 10_000,
 } as const;
 
 export function toMegabytes(byteCount: number): number {

@@ -1,8 +1,11 @@
 import { accountRoutes } from './modules/accounts/routes.ts';
 import { approvalRoutes } from './modules/approvals/routes.ts';
+import { calendarRoutes } from './modules/calendar/routes.ts';
 import { documentRoutes } from './modules/documents/routes.ts';
 import { fileRoutes } from './modules/files/routes.ts';
 import { homeRoutes } from './modules/home/routes.ts';
+import { roomRoutes } from './modules/meetings/roomRoutes.ts';
+import { meetingRoutes } from './modules/meetings/routes.ts';
 import { organisationRoutes } from './modules/organisations/routes.ts';
 import { systemRoutes } from './modules/system/routes.ts';
 
@@ -14,4 +17,7 @@ export const routePlugins = [
   fileRoutes,
   documentRoutes,
   approvalRoutes,
+  roomRoutes,
+  meetingRoutes,
+  calendarRoutes,
 ];

@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { subscribeToServerEvent, type ServerEvents } from '../services/api/socket';
 import { invalidateDocument } from '../services/cache/invalidation';
 import { accountKeys } from './useAccount';
+import { invalidateMeeting } from './useMeetings';
 import { useAccountServices } from './useServices';
 
 export function useServerEvent<Name extends keyof ServerEvents>(
@@ -28,4 +29,8 @@ export function useLiveUpdates(): void {
     void queryClient.invalidateQueries({ queryKey: accountKeys.account });
     void queryClient.invalidateQueries({ queryKey: [orgId] });
   });
+
+  useServerEvent('meeting:changed', ({ orgId, meetingId }) =>
+    invalidateMeeting(queryClient, orgId, meetingId),
+  );
 }

@@ -3,11 +3,16 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StyleSheet } from 'react-native';
 import { useOptionalMembership } from '../hooks/useMembership';
 import { JoinRequestsScreen } from '../screens/admin/JoinRequestsScreen';
+import { DeadlinesScreen } from '../screens/calendar/DeadlinesScreen';
 import { DocumentScreen } from '../screens/documents/detail/DocumentScreen';
 import { DocumentTasksScreen } from '../screens/documents/DocumentTasksScreen';
 import { EditDocumentScreen } from '../screens/documents/form/EditDocumentScreen';
 import { NewDocumentScreen } from '../screens/documents/form/NewDocumentScreen';
 import { FileViewerScreen } from '../screens/files/FileViewerScreen';
+import { MeetingScreen } from '../screens/meetings/detail/MeetingScreen';
+import { EditMeetingScreen } from '../screens/meetings/form/EditMeetingScreen';
+import { NewMeetingScreen } from '../screens/meetings/form/NewMeetingScreen';
+import { RoomsScreen } from '../screens/meetings/rooms/RoomsScreen';
 import { OrganisationsScreen } from '../screens/organisations/OrganisationsScreen';
 import { ChangePinScreen } from '../screens/settings/ChangePinScreen';
 import { DevicesScreen } from '../screens/settings/DevicesScreen';
@@ -54,12 +59,17 @@ export function RootNavigator() {
           <Stack.Screen name="EditDocument" component={EditDocumentScreen} />
           <Stack.Screen name="DocumentTasks" component={DocumentTasksScreen} />
           <Stack.Screen name="FileViewer" component={FileViewerScreen} />
+          <Stack.Screen name="Meeting" component={MeetingScreen} />
+          <Stack.Screen name="NewMeeting" component={NewMeetingScreen} />
+          <Stack.Screen name="EditMeeting" component={EditMeetingScreen} />
+          <Stack.Screen name="Deadlines" component={DeadlinesScreen} />
         </Stack.Group>
       )}
 
       {membership?.role === 'admin' && (
         <Stack.Group>
           <Stack.Screen name="JoinRequests" component={JoinRequestsScreen} />
+          <Stack.Screen name="Rooms" component={RoomsScreen} />
         </Stack.Group>
       )}
     </Stack.Navigator>

@@ -13,6 +13,7 @@ const tabIcons: Record<keyof TabParams, { selected: IconName; unselected: IconNa
   Home: { selected: 'home-variant', unselected: 'home-variant-outline' },
   Documents: { selected: 'file-document', unselected: 'file-document-outline' },
   Approvals: { selected: 'check-decagram', unselected: 'check-decagram-outline' },
+  Calendar: { selected: 'calendar-month', unselected: 'calendar-month-outline' },
 };
 
 function useBadgeCounts(): Partial<Record<keyof TabParams, number>> {

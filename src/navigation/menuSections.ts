@@ -32,6 +32,7 @@ export const menuSections: Record<'work' | 'organisation' | 'account', MenuItem[
       icon: 'swap-horizontal',
       isVisible: isMember,
     },
+    { route: 'Rooms', label: 'rooms.title', icon: 'door-open', isVisible: isAdmin },
   ],
   account: [
     { route: 'Settings', label: 'settings.title', icon: 'cog-outline', isVisible: () => true },

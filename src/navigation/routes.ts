@@ -12,6 +12,7 @@ export type TabParams = {
   Home: undefined;
   Documents: undefined;
   Approvals: undefined;
+  Calendar: undefined;
 };
 
 export type DrawerParams = {
@@ -31,6 +32,12 @@ export type RootStackParams = {
   DocumentTasks: { kind: Schema<'DocumentTaskKind'> };
   FileViewer: { file: Schema<'LinkedFile'> };
   JoinRequests: undefined;
+
+  Meeting: { meetingId: string };
+  NewMeeting: { date?: string };
+  EditMeeting: { meetingId: string };
+  Deadlines: { date: string };
+  Rooms: undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootStackParams> = NativeStackScreenProps<

@@ -7,6 +7,7 @@ import { GreetingCard } from './GreetingCard';
 import { OrganisationPill } from './OrganisationPill';
 import { QuickActions } from './QuickActions';
 import { TaskFigures, TaskList } from './TaskSection';
+import { TodayMeetings } from './TodayMeetings';
 
 function countTasks({ taskGroups, joinRequestCount }: Schema<'Home'>): number {
   return taskGroups.reduce((total, group) => total + group.count, joinRequestCount);
@@ -27,6 +28,7 @@ export function HomeScreen() {
             <GreetingCard taskCount={countTasks(home)} />
             <TaskFigures home={home} />
             <TaskList taskGroups={home.taskGroups} />
+            <TodayMeetings meetings={home.todayMeetings} />
             <QuickActions />
           </>
         )}

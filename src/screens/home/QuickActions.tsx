@@ -53,6 +53,12 @@ export function QuickActions() {
           label={t('documents.form.newTitle')}
           onPress={() => navigation.navigate('NewDocument', {})}
         />
+        <QuickAction
+          icon="calendar-plus"
+          tone="violet"
+          label={t('meetings.bookRoom')}
+          onPress={() => navigation.navigate('NewMeeting', {})}
+        />
       </Row>
     </>
   );

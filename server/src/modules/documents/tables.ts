@@ -112,6 +112,9 @@ export const documents = pgTable(
     index('documents_to_register')
       .on(table.orgId)
       .where(sql`${table.sentToSecretariatAt} is not null`),
+    index('documents_open_by_due_date')
+      .on(table.orgId, table.dueDate)
+      .where(sql`${table.completedAt} is null`),
   ],
 );
 export type DocumentRow = typeof documents.$inferSelect;

@@ -9,6 +9,7 @@ import {
   documentTaskKinds,
   type DocumentTaskKind,
 } from '../documents/tasks.ts';
+import { listTodayMeetings } from '../meetings/readMeetings.ts';
 import { countJoinRequests } from '../organisations/joinRequests.ts';
 import type { Home, TaskGroup } from './schemas.ts';
 
@@ -31,9 +32,10 @@ async function getTaskGroup(context: MemberContext, kind: DocumentTaskKind): Pro
 }
 
 export async function getHome(context: MemberContext): Promise<Home> {
-  const [taskGroups, joinRequestCount] = await Promise.all([
+  const [taskGroups, joinRequestCount, todayMeetings] = await Promise.all([
     Promise.all(documentTaskKinds.map(kind => getTaskGroup(context, kind))),
     countJoinRequests(context),
+    listTodayMeetings(context),
   ]);
-  return { taskGroups, joinRequestCount };
+  return { taskGroups, joinRequestCount, todayMeetings };
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { documentSummarySchema, documentTaskKindSchema } from '../documents/schemas.ts';
+import { meetingSummarySchema } from '../meetings/schemas.ts';
 
 export const taskGroupSchema = z
   .object({
@@ -14,6 +15,7 @@ export const homeSchema = z
   .object({
     taskGroups: z.array(taskGroupSchema),
     joinRequestCount: z.number().int(),
+    todayMeetings: z.array(meetingSummarySchema),
   })
   .meta({ id: 'Home' });
 export type Home = z.infer<typeof homeSchema>;

@@ -16,6 +16,13 @@ export const notificationKinds = [
   'approval_requested',
   'document_approved',
   'document_rejected',
+  'meeting_invited',
+  'meeting_changed',
+  'meeting_uninvited',
+  'meeting_cancelled',
+  'meeting_declined',
+  'meeting_transferred',
+  'meeting_reminder',
 ] as const;
 export type NotificationKind = (typeof notificationKinds)[number];
 
