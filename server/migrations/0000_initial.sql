@@ -2,6 +2,7 @@ CREATE TYPE "public"."approval_decision" AS ENUM('pending', 'approved', 'rejecte
 CREATE TYPE "public"."direction" AS ENUM('internal', 'incoming', 'outgoing');--> statement-breakpoint
 CREATE TYPE "public"."document_status" AS ENUM('draft', 'registered', 'in_review', 'signing', 'approved', 'rejected', 'sent', 'archived');--> statement-breakpoint
 CREATE TYPE "public"."urgency" AS ENUM('normal', 'urgent', 'most_urgent');--> statement-breakpoint
+CREATE TYPE "public"."meeting_response" AS ENUM('accepted', 'pending', 'declined');--> statement-breakpoint
 CREATE TYPE "public"."membership_status" AS ENUM('pending', 'active', 'declined', 'removed');--> statement-breakpoint
 CREATE TYPE "public"."role" AS ENUM('member', 'approver', 'secretariat', 'admin');--> statement-breakpoint
 CREATE TABLE "sessions" (
@@ -166,6 +167,43 @@ CREATE TABLE "idempotency_keys" (
 	CONSTRAINT "idempotency_keys_user_id_key_pk" PRIMARY KEY("user_id","key")
 );
 --> statement-breakpoint
+CREATE TABLE "meeting_files" (
+	"meeting_id" uuid NOT NULL,
+	"file_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	CONSTRAINT "meeting_files_meeting_id_file_id_pk" PRIMARY KEY("meeting_id","file_id")
+);
+--> statement-breakpoint
+CREATE TABLE "meeting_invitees" (
+	"meeting_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"response" "meeting_response" NOT NULL,
+	CONSTRAINT "meeting_invitees_meeting_id_user_id_pk" PRIMARY KEY("meeting_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "meetings" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"organiser_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"start" timestamp (3) with time zone NOT NULL,
+	"end" timestamp (3) with time zone NOT NULL,
+	"room_id" uuid,
+	"revision" integer DEFAULT 1 NOT NULL,
+	"reschedule_count" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"cancelled_at" timestamp (3) with time zone,
+	CONSTRAINT "meetings_end_after_start" CHECK ("meetings"."end" > "meetings"."start")
+);
+--> statement-breakpoint
+CREATE TABLE "rooms" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"capacity" integer NOT NULL,
+	"deleted_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "notifications" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -242,6 +280,14 @@ ALTER TABLE "files" ADD CONSTRAINT "files_org_id_organisations_id_fk" FOREIGN KE
 ALTER TABLE "files" ADD CONSTRAINT "files_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "holidays" ADD CONSTRAINT "holidays_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "meeting_files" ADD CONSTRAINT "meeting_files_meeting_id_meetings_id_fk" FOREIGN KEY ("meeting_id") REFERENCES "public"."meetings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "meeting_files" ADD CONSTRAINT "meeting_files_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "meeting_invitees" ADD CONSTRAINT "meeting_invitees_meeting_id_meetings_id_fk" FOREIGN KEY ("meeting_id") REFERENCES "public"."meetings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "meeting_invitees" ADD CONSTRAINT "meeting_invitees_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "meetings" ADD CONSTRAINT "meetings_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "meetings" ADD CONSTRAINT "meetings_organiser_id_users_id_fk" FOREIGN KEY ("organiser_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "meetings" ADD CONSTRAINT "meetings_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "rooms" ADD CONSTRAINT "rooms_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -269,8 +315,14 @@ CREATE INDEX "documents_by_direction" ON "documents" USING btree ("org_id","dire
 CREATE INDEX "documents_by_status" ON "documents" USING btree ("org_id","status","direction","listed_at","id");--> statement-breakpoint
 CREATE INDEX "documents_by_owner" ON "documents" USING btree ("owner_id","status");--> statement-breakpoint
 CREATE INDEX "documents_to_register" ON "documents" USING btree ("org_id") WHERE "documents"."sent_to_secretariat_at" is not null;--> statement-breakpoint
+CREATE INDEX "documents_open_by_due_date" ON "documents" USING btree ("org_id","due_date") WHERE "documents"."completed_at" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "holidays_org_id_date_index" ON "holidays" USING btree ("org_id","date");--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "meeting_files_file_id_index" ON "meeting_files" USING btree ("file_id");--> statement-breakpoint
+CREATE INDEX "meeting_invitees_user_id_index" ON "meeting_invitees" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "meetings_org_id_start_index" ON "meetings" USING btree ("org_id","start");--> statement-breakpoint
+CREATE INDEX "meetings_start_index" ON "meetings" USING btree ("start");--> statement-breakpoint
+CREATE UNIQUE INDEX "rooms_name" ON "rooms" USING btree ("org_id",lower("name")) WHERE "rooms"."deleted_at" is null;--> statement-breakpoint
 CREATE INDEX "notifications_user_id_org_id_created_at_id_index" ON "notifications" USING btree ("user_id","org_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_unread" ON "notifications" USING btree ("user_id","org_id") WHERE "notifications"."read_at" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_deduplication" ON "notifications" USING btree ("user_id","deduplication_key") WHERE "notifications"."deduplication_key" is not null;--> statement-breakpoint

@@ -12,3 +12,7 @@ $$;
 --> statement-breakpoint
 CREATE TRIGGER "audit_events_append_only" BEFORE UPDATE OR DELETE OR TRUNCATE ON "audit_events"
   FOR EACH STATEMENT EXECUTE FUNCTION reject_audit_event_change();
+--> statement-breakpoint
+ALTER TABLE "meetings" ADD CONSTRAINT "meetings_no_room_overlap"
+  EXCLUDE USING gist ("room_id" WITH =, tstzrange("start", "end") WITH &&)
+  WHERE ("cancelled_at" IS NULL);

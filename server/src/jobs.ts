@@ -6,6 +6,7 @@ import { removeExpiredSignInRecords } from './modules/accounts/removeExpiredSign
 import { removeOrphanedUploads } from './modules/files/removeOrphanedUploads.ts';
 import { removeExpiredIdempotencyKeys } from './modules/idempotency/runOnce.ts';
 import { sendDueReminders } from './modules/notifications/sendDueReminders.ts';
+import { sendMeetingReminders } from './modules/meetings/sendMeetingReminders.ts';
 
 /** Background jobs. A job can run more than once, so each must be idempotent. */
 const jobs = {
@@ -13,6 +14,7 @@ const jobs = {
   removeOrphanedUploads,
   removeExpiredSignInRecords,
   removeExpiredIdempotencyKeys,
+  sendMeetingReminders,
 } satisfies Record<string, (context: AppContext, payload: never) => Promise<void>>;
 
 type JobName = keyof typeof jobs;
@@ -23,6 +25,7 @@ const schedules: Partial<Record<JobName, string>> = {
   removeOrphanedUploads: '30 * * * *',
   removeExpiredSignInRecords: '10 * * * *',
   removeExpiredIdempotencyKeys: '20 19 * * *',
+  sendMeetingReminders: '* * * * *',
 };
 
 /** Adds a job in the caller's transaction, so it runs only if that commits. */

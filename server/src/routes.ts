@@ -1,9 +1,12 @@
 import { accountRoutes } from './modules/accounts/routes.ts';
 import { approvalRoutes } from './modules/approvals/routes.ts';
+import { calendarRoutes } from './modules/calendar/routes.ts';
 import { documentRoutes } from './modules/documents/routes.ts';
 import { fileRoutes } from './modules/files/routes.ts';
 import { homeRoutes } from './modules/home/routes.ts';
 import { notificationRoutes } from './modules/notifications/routes.ts';
+import { roomRoutes } from './modules/meetings/roomRoutes.ts';
+import { meetingRoutes } from './modules/meetings/routes.ts';
 import { organisationRoutes } from './modules/organisations/routes.ts';
 import { systemRoutes } from './modules/system/routes.ts';
 
@@ -16,4 +19,7 @@ export const routePlugins = [
   fileRoutes,
   documentRoutes,
   approvalRoutes,
+  roomRoutes,
+  meetingRoutes,
+  calendarRoutes,
 ];

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { usePrefetch } from '../hooks/usePrefetch';
 import { ApprovalsScreen } from '../screens/approvals/ApprovalsScreen';
+import { CalendarScreen } from '../screens/calendar/CalendarScreen';
 import { DocumentsScreen } from '../screens/documents/DocumentsScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import type { TabParams } from './routes';
@@ -15,6 +16,7 @@ export function TabNavigator() {
       <Tabs.Screen name="Home" component={HomeScreen} />
       <Tabs.Screen name="Documents" component={DocumentsScreen} />
       <Tabs.Screen name="Approvals" component={ApprovalsScreen} />
+      <Tabs.Screen name="Calendar" component={CalendarScreen} />
     </Tabs.Navigator>
   );
 }

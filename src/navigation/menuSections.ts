@@ -32,6 +32,7 @@ export const menuSections: Record<'work' | 'organisation' | 'account', MenuItem[
       icon: 'swap-horizontal',
       isVisible: isMember,
     },
+    { route: 'Rooms', label: 'rooms.title', icon: 'door-open', isVisible: isAdmin },
   ],
   account: [
     { route: 'Outbox', label: 'queue.waiting', icon: 'progress-upload', isVisible: isMember },

@@ -18,4 +18,11 @@ export const notificationAppearances: Record<
   document_rejected: { icon: 'close', tone: 'danger' },
   document_due: { icon: 'clock-outline', tone: 'warning' },
   document_overdue: { icon: 'clock-alert-outline', tone: 'danger' },
+  meeting_invited: { icon: 'calendar-plus', tone: 'primary' },
+  meeting_changed: { icon: 'calendar-edit', tone: 'warning' },
+  meeting_uninvited: { icon: 'calendar-minus', tone: 'neutral' },
+  meeting_cancelled: { icon: 'calendar-remove-outline', tone: 'danger' },
+  meeting_declined: { icon: 'account-cancel-outline', tone: 'neutral' },
+  meeting_transferred: { icon: 'calendar-account-outline', tone: 'primary' },
+  meeting_reminder: { icon: 'bell-ring-outline', tone: 'warning' },
 };

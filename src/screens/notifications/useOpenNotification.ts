@@ -1,14 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMembership } from '../../hooks/useMembership';
+import { useOpenTab } from '../../navigation/useOpenTab';
 import type { Schema } from '../../types/api';
 
 /** Returns a function that opens the subject of a notification. */
 export function useOpenNotification(): (notification: Schema<'Notification'>) => void {
   const navigation = useNavigation();
+  const openTab = useOpenTab();
   const { role } = useMembership();
 
-  return ({ kind, document }) => {
+  return ({ kind, document, subjectId }) => {
     if (document) navigation.navigate('Document', { documentId: document.id });
+    else if (kind === 'meeting_uninvited') openTab('Calendar');
+    else if (kind.startsWith('meeting_') && subjectId)
+      navigation.navigate('Meeting', { meetingId: subjectId });
     else if (kind === 'join_requested' && role === 'admin') navigation.navigate('JoinRequests');
     else navigation.navigate('Organisations');
   };

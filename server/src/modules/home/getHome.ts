@@ -10,6 +10,7 @@ import {
   type DocumentTaskKind,
 } from '../documents/tasks.ts';
 import { countUnreadNotifications } from '../notifications/inbox.ts';
+import { listTodayMeetings } from '../meetings/readMeetings.ts';
 import { countJoinRequests } from '../organisations/joinRequests.ts';
 import type { Home, TaskGroup } from './schemas.ts';
 
@@ -32,10 +33,11 @@ async function getTaskGroup(context: MemberContext, kind: DocumentTaskKind): Pro
 }
 
 export async function getHome(context: MemberContext): Promise<Home> {
-  const [taskGroups, joinRequestCount, unreadNotificationCount] = await Promise.all([
+  const [taskGroups, joinRequestCount, unreadNotificationCount, todayMeetings] = await Promise.all([
     Promise.all(documentTaskKinds.map(kind => getTaskGroup(context, kind))),
     countJoinRequests(context),
     countUnreadNotifications(context),
+    listTodayMeetings(context),
   ]);
-  return { taskGroups, joinRequestCount, unreadNotificationCount };
+  return { taskGroups, joinRequestCount, unreadNotificationCount, todayMeetings };
 }

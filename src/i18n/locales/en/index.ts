@@ -1,34 +1,40 @@
 import approvals from './approvals.json';
+import calendar from './calendar.json';
 import common from './common.json';
 import documents from './documents.json';
 import errors from './errors.json';
 import files from './files.json';
 import home from './home.json';
 import joinRequests from './joinRequests.json';
+import meetings from './meetings.json';
 import menu from './menu.json';
 import notifications from './notifications.json';
 import organisations from './organisations.json';
 import pin from './pin.json';
 import queue from './queue.json';
 import roles from './roles.json';
+import rooms from './rooms.json';
 import settings from './settings.json';
 import signIn from './signIn.json';
 import tabs from './tabs.json';
 
 export default {
   approvals,
+  calendar,
   common,
   documents,
   errors,
   files,
   home,
   joinRequests,
+  meetings,
   menu,
   notifications,
   organisations,
   pin,
   queue,
   roles,
+  rooms,
   settings,
   signIn,
   tabs,
