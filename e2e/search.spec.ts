@@ -1,3 +1,4 @@
+import { createDocx } from '../server/dev/sample/docx';
 import { expect, test } from './support/fixtures';
 
 const REPORT_TITLE = 'ບົດລາຍງານການສ້ອມແປງຊົນລະປະທານຫຼັງນ້ຳຖ້ວມ';
@@ -30,6 +31,28 @@ test('summarises a Lao document and keeps the summary for offline reading', asyn
 
   await expect(card).toContainText('Machine-generated');
   await expect(card).toContainText('ອະນຸມັດງົບປະມານເພີ່ມ');
+});
+
+test('says when only the first 30 pages were summarised', async ({ openPhone, connectApi }) => {
+  const { call } = await connectApi('secretariat');
+  const paragraphs = Array.from(
+    { length: 3000 },
+    (_, index) => `Village ${index} needs a new primary school.`,
+  );
+  const file = await call('POST', '/files?name=survey.docx', createDocx(paragraphs));
+  await call('POST', '/documents', {
+    direction: 'internal',
+    title: 'School survey',
+    fileIds: [file.id],
+  });
+  const phone = await openPhone('secretariat');
+  await phone.openDocument('internal', 'School survey');
+
+  await phone.press('Summarise');
+
+  await expect(phone.getText('Only the first 30 pages were summarised.')).toBeVisible({
+    timeout: 30_000,
+  });
 });
 
 test('says that a scan has no text to summarise, and keeps the document usable', async ({

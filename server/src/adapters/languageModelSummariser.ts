@@ -47,7 +47,7 @@ export function createLanguageModelSummariser(languageModel: LanguageModel): Sum
   async function summariseChunks(chunks: string[]): Promise<string[]> {
     if (chunks.length <= 1) return requestPoints(FINAL_INSTRUCTION, chunks.join(''));
 
-    // Sequential requests leave the model's other slots to translations.
+    // Sequential requests let a translation take its turn between two chunks.
     const points: string[] = [];
     for (const chunk of chunks) points.push(...(await requestPoints(PART_INSTRUCTION, chunk)));
     const reducedChunks = packIntoChunks(points.flatMap(splitIntoSentences));
@@ -58,6 +58,7 @@ export function createLanguageModelSummariser(languageModel: LanguageModel): Sum
 
   return {
     method: 'language_model',
+    maximumPendingCount: 2,
     summarise: ({ title, text }) =>
       summariseChunks(packIntoChunks([title, ...splitIntoSentences(text)])),
   };

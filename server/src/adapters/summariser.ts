@@ -9,11 +9,17 @@ export interface SummaryInput {
 
 export interface Summariser {
   method: (typeof summaryMethods)[number];
+  /** Further requests are refused, so that slow summaries cannot occupy every job worker. */
+  maximumPendingCount: number;
   /** Returns the main points in the language of the text. Rejects on any failure. */
   summarise(input: SummaryInput): Promise<string[]>;
 }
 
 /** The default, which needs no model: it quotes the text's own key sentences. */
 export function createExtractiveSummariser(workerPool: WorkerPool): Summariser {
-  return { method: 'extractive', summarise: input => workerPool.run('selectKeySentences', input) };
+  return {
+    method: 'extractive',
+    maximumPendingCount: Infinity,
+    summarise: input => workerPool.run('selectKeySentences', input),
+  };
 }

@@ -6,6 +6,7 @@ type TermWeights = Map<string, number>;
 
 interface Sentence {
   index: number;
+  key: string;
   text: string;
   terms: Set<string>;
 }
@@ -22,6 +23,32 @@ const COVERED_TERM_FACTOR = 0.3;
 const LENGTH_SMOOTHING = 15;
 /** Official documents state their purpose first: the opening sentence scores up to this much more. */
 const LEAD_BONUS = 0.6;
+/** A reader most needs the sentences that ask for or decide something. */
+const ACTION_FACTOR = 1.5;
+const ACTION_PHRASES = [
+  'ຂໍສະເໜີ',
+  'ຂໍໃຫ້',
+  'ຂໍເຊີນ',
+  'ຂໍອະນຸມັດ',
+  'ຕົກລົງ',
+  'ບໍ່ເກີນວັນທີ',
+  'request',
+  'propose',
+  'is asked',
+  'are asked',
+  'decide',
+  'no later than',
+  'ขอให้',
+  'ขอเสนอ',
+  'ขอเชิญ',
+  'ขออนุมัติ',
+  'đề nghị',
+  'yêu cầu',
+  'quyết định',
+  '申请',
+  '建议',
+  '决定',
+].map(createSearchKey);
 
 /** The state name and motto that head every Lao official document, and citations of legal bases. */
 const FORMULAIC_OPENINGS = [
@@ -87,9 +114,14 @@ function weighTerms(sentences: Sentence[], title: string): TermWeights {
   );
 }
 
-function scoreSentence({ index, terms }: Sentence, weights: TermWeights): number {
+function scoreSentence({ index, key, terms }: Sentence, weights: TermWeights): number {
   const totalWeight = [...terms].reduce((sum, term) => sum + (weights.get(term) ?? 0), 0);
-  return (totalWeight / (terms.size + LENGTH_SMOOTHING)) * (1 + LEAD_BONUS / Math.sqrt(1 + index));
+  const actionFactor = ACTION_PHRASES.some(phrase => key.includes(phrase)) ? ACTION_FACTOR : 1;
+  return (
+    actionFactor *
+    (totalWeight / (terms.size + LENGTH_SMOOTHING)) *
+    (1 + LEAD_BONUS / Math.sqrt(1 + index))
+  );
 }
 
 /** Returns the sentences that best cover the text's frequent terms (after SumBasic), in text order. */

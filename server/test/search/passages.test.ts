@@ -32,14 +32,21 @@ it('gives a text every hash of a query that it contains', () => {
 });
 
 it('keeps the hashes that existing databases store', () => {
-  expect(listTextGramHashes('ນາງ')).toMatchInlineSnapshot(`
+  expect(listTextGramHashes('ນາ ab')).toMatchInlineSnapshot(`
     [
+      3320,
       25135,
       -27991,
-      20765,
+      -21901,
+      -13024,
+      -13591,
       -31180,
-      -30623,
-      26140,
+      -6206,
+      15615,
+      18671,
+      1597,
+      6782,
+      -4065,
     ]
   `);
 });

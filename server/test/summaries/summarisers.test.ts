@@ -96,6 +96,17 @@ describe('selectKeySentences', () => {
     expect(selectKeySentences({ title, text })).toEqual(sentences);
   });
 
+  it('prefers a request to an equally relevant statement', () => {
+    const statements = ['north', 'south', 'east', 'west'].map(
+      side => `Engineers inspected the ${side} district bridge.`,
+    );
+    const request = 'Engineers request a new district bridge.';
+
+    expect(
+      selectKeySentences({ title: 'Bridges', text: [...statements, request].join(' ') }),
+    ).toContain(request);
+  });
+
   it('leaves out the national heading', () => {
     const { title, sentences } = letters.lo;
     const text = `ສັນຕິພາບ ເອກະລາດ ປະຊາທິປະໄຕ ເອກະພາບ ວັດທະນະຖາວອນ\n\n${sentences[0]}`;

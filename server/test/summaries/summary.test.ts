@@ -143,6 +143,15 @@ it('does not summarise text that changed after the request', async () => {
   expect(summariser.inputs).toEqual([]);
 });
 
+it('refuses a request while the summariser is at capacity', async () => {
+  await requestSummary(await createLetter());
+  await requestSummary(await createLetter());
+
+  const response = await secretariat.post(`/documents/${await createLetter()}/summary`);
+
+  expect(response).toMatchObject({ status: 503, body: { code: 'SUMMARY_BUSY' } });
+});
+
 it('reports a failure of the summariser', async () => {
   summariser.failure = new Error('status 503');
 

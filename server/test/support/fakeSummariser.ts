@@ -2,6 +2,7 @@
 export function createFakeSummariser() {
   const summariser = {
     method: 'language_model',
+    maximumPendingCount: 2,
     inputs: [],
     failure: null,
     async summarise(input) {

@@ -1,6 +1,8 @@
 const MAXIMUM_GRAM_LENGTH = 3;
+const BOUNDARY_RADIUS = 2;
+const BOUNDARY_GRAM_LENGTH = 2 * BOUNDARY_RADIUS + 1;
 /** Further n-grams lengthen the index scan and exclude almost no further candidate. */
-const MAXIMUM_QUERY_GRAM_COUNT = 24;
+const MAXIMUM_QUERY_GRAM_COUNT = 64;
 
 const FNV_OFFSET_BASIS = 0x811c9dc5;
 const FNV_PRIME = 0x01000193;
@@ -13,28 +15,31 @@ function hashGram(searchKey: string, start: number, length: number): number {
   return (hash ^ (hash << 16)) >> 16;
 }
 
-function collectGramHashes(
-  searchKey: string,
-  minimumLength: number,
-  maximumLength: number,
-): number[] {
-  const hashes = new Set<number>();
-  for (let length = minimumLength; length <= maximumLength; length += 1) {
-    for (let start = 0; start + length <= searchKey.length; start += 1)
-      hashes.add(hashGram(searchKey, start, length));
-  }
-  return [...hashes];
+function hashGramsOfLength(searchKey: string, length: number): number[] {
+  const hashes: number[] = [];
+  for (let start = 0; start + length <= searchKey.length; start += 1)
+    hashes.push(hashGram(searchKey, start, length));
+  return hashes;
 }
 
-/** Returns the distinct hashes of all substrings of 1 to 3 code units: at most 65,536 values. */
+/** Trigrams cannot tell adjacent words from scattered ones, so a longer n-gram spans each space. */
+function hashWordBoundaries(searchKey: string): number[] {
+  return Array.from(searchKey.matchAll(/ /g), space => space.index - BOUNDARY_RADIUS)
+    .filter(start => start >= 0 && start + BOUNDARY_GRAM_LENGTH <= searchKey.length)
+    .map(start => hashGram(searchKey, start, BOUNDARY_GRAM_LENGTH));
+}
+
+/** Returns the distinct hashes of a text's n-grams: at most 65,536 values, whatever its length. */
 export function listTextGramHashes(searchKey: string): number[] {
-  return collectGramHashes(searchKey, 1, MAXIMUM_GRAM_LENGTH);
+  const hashes = new Set(hashWordBoundaries(searchKey));
+  for (let length = 1; length <= MAXIMUM_GRAM_LENGTH; length += 1)
+    for (const hash of hashGramsOfLength(searchKey, length)) hashes.add(hash);
+  return [...hashes];
 }
 
 /** Returns hashes that are present for every text containing `queryKey`, and for some other texts. */
 export function listQueryGramHashes(queryKey: string): number[] {
   const length = Math.min(queryKey.length, MAXIMUM_GRAM_LENGTH);
-  const hashes = collectGramHashes(queryKey, length, length);
-  const stride = Math.ceil(hashes.length / MAXIMUM_QUERY_GRAM_COUNT);
-  return hashes.filter((_hash, index) => index % stride === 0);
+  const hashes = new Set([...hashWordBoundaries(queryKey), ...hashGramsOfLength(queryKey, length)]);
+  return [...hashes].slice(0, MAXIMUM_QUERY_GRAM_COUNT);
 }

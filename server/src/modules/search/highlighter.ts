@@ -19,7 +19,7 @@ function addLeadingEllipsis(text: string): string {
 }
 
 function addTrailingEllipsis(text: string): string {
-  return `${text.replace(/ \S{0,12}$/, '')}…`;
+  return `${text.replace(/\.? \S{0,12}$/, '')}…`;
 }
 
 /** Returns a function that shows, in the original spelling, where a found document has `queryKey`. */

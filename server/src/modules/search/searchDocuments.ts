@@ -24,7 +24,11 @@ const LOWEST_UUID = '00000000-0000-0000-0000-000000000000';
 function selectCandidates(database: Database, hasStart: boolean) {
   const { id, orgId, documentId, listedAt, gramHashes } = searchPassages;
   return database
-    .select({ documentId, listedAt, passageIds: sql`array_agg(${id})`.as('passage_ids') })
+    .select({
+      documentId,
+      listedAt,
+      passageIds: sql`array_agg(${id} order by ${id})`.as('passage_ids'),
+    })
     .from(searchPassages)
     .where(
       and(

@@ -1,5 +1,6 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, gte, isNull } from 'drizzle-orm';
 import type { AppContext, MemberContext } from '../../context.ts';
+import { acquireTransactionLock } from '../../database/queries.ts';
 import { runInTransaction } from '../../database/transaction.ts';
 import { AppError } from '../../errors.ts';
 import { enqueueJob } from '../../jobs.ts';
@@ -33,6 +34,19 @@ async function findSummary(
   return { status: 'failed', error: { code: row.errorCode ?? 'SUMMARY_FAILED', params: {} } };
 }
 
+async function assertCapacity({ database, clock, summariser }: AppContext): Promise<void> {
+  await acquireTransactionLock(database, 'summaries');
+  const pendingCount = await database.$count(
+    summaries,
+    and(
+      isNull(summaries.points),
+      isNull(summaries.errorCode),
+      gte(summaries.requestedAt, new Date(clock.now().getTime() - SUMMARY_TIMEOUT_MS)),
+    ),
+  );
+  if (pendingCount >= summariser.maximumPendingCount) throw new AppError('SUMMARY_BUSY');
+}
+
 /** Returns the summary of the document's current files and OCR text, or the state of its request. */
 export async function getSummary(
   context: MemberContext,
@@ -54,6 +68,7 @@ export function requestSummary(
     if (summary.status === 'unavailable') throw new AppError('SUMMARY_NO_TEXT');
     if (summary.status === 'ready' || summary.status === 'pending') return summary;
 
+    await assertCapacity(context);
     const request = { documentId, sourceHash: source.hash };
     await context.database.delete(summaries).where(eq(summaries.documentId, documentId));
     await context.database
