@@ -192,7 +192,7 @@ describe('attachments', () => {
     const { id } = await createDocumentWithFile(secretariat, createDocx(['Irri&#0;gation canal']));
     await server.runPendingJobs();
 
-    expect(await searchIds('canal')).toEqual([id]);
+    expect(await searchIds('irrigation canal')).toEqual([id]);
   });
 
   it('stops finding a file as soon as it is removed', async () => {
