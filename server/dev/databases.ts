@@ -40,12 +40,12 @@ export async function createDevDatabaseIfMissing(): Promise<void> {
 }
 
 /** Creates a database with a unique name, empty or as a copy of `templateUrl`, and returns its URL. */
-export async function createTemporaryDatabase(templateUrl?: string): Promise<string> {
+export async function createTemporaryDatabase(templateUrl?: string, locale = 'C'): Promise<string> {
   const name = `champa_test_${randomBytes(6).toString('hex')}`;
   // The C locale is the least capable one that an operator can choose.
   const source = templateUrl
     ? `template ${getDatabaseName(templateUrl)}`
-    : `template template0 encoding 'UTF8' locale 'C'`;
+    : `template template0 encoding 'UTF8' locale ${pg.escapeLiteral(locale)}`;
   await runMaintenanceQuery(`create database ${name} ${source}`);
   return getSiblingUrl(name);
 }

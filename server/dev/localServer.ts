@@ -1,5 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import { createDirectoryStorage } from '../src/adapters/fileStorage.ts';
+import { createExtractiveSummariser } from '../src/adapters/summariser.ts';
 import { createWorkerPool } from '../src/adapters/workerPool.ts';
 import { buildApp, type AppOptions } from '../src/app.ts';
 import type { Dependencies } from '../src/context.ts';
@@ -26,16 +27,18 @@ export interface LocalServer {
 export async function createLocalServer(options: LocalServerOptions): Promise<LocalServer> {
   const clock = createSettableClock();
   const senders = createFakeSenders(options.onCode);
+  const workerPool = createWorkerPool(new URL('./worker.js', import.meta.url));
   const dependencies: Dependencies = {
     database: await openMigratedDatabase(options.databaseUrl),
     clock,
     secret: 'development-secret-of-32-characters',
     requestsPerMinute: Number.MAX_SAFE_INTEGER,
     fileStorage: createDirectoryStorage(options.storageDirectory),
-    workerPool: createWorkerPool(new URL('./worker.js', import.meta.url)),
+    workerPool,
     mailer: senders.mailer,
     smsSender: senders.smsSender,
     pushSender: senders.pushSender,
+    summariser: createExtractiveSummariser(workerPool),
     ...options.overrides,
   };
   const app = await buildApp(dependencies, {

@@ -54,6 +54,11 @@ const errorStatuses = {
   APPROVAL_CHAIN_EMPTY: 409,
   APPROVAL_ALREADY_DECIDED: 409,
   APPROVAL_WITHDRAWN: 409,
+
+  // Summaries
+  SUMMARY_NO_TEXT: 422,
+  SUMMARY_FAILED: 503,
+  SUMMARY_BUSY: 503,
 } as const;
 
 export type ErrorCode = keyof typeof errorStatuses;

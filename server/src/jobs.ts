@@ -4,11 +4,15 @@ import type pg from 'pg';
 import type { AppContext } from './context.ts';
 import { removeExpiredSignInRecords } from './modules/accounts/removeExpiredSignInRecords.ts';
 import { removeExpiredIdempotencyKeys } from './modules/idempotency/runOnce.ts';
+import { indexAttachment } from './modules/search/indexAttachment.ts';
+import { writeSummary } from './modules/summaries/writeSummary.ts';
 
 /** Background jobs. A job can run more than once, so each must be idempotent. */
 const jobs = {
   removeExpiredSignInRecords,
   removeExpiredIdempotencyKeys,
+  indexAttachment,
+  writeSummary,
 } satisfies Record<string, (context: AppContext, payload: never) => Promise<void>>;
 
 type JobName = keyof typeof jobs;
@@ -36,7 +40,7 @@ export function createJobRunnerOptions(context: AppContext, pool: pg.Pool): Runn
   ).map(([name, job]) => [name, (payload: unknown) => job(context, payload as never)]);
   return {
     pgPool: pool,
-    concurrency: 2,
+    concurrency: 4,
     noHandleSignals: true,
     taskList: Object.fromEntries(taskEntries),
     logger: new Logger(({ taskIdentifier }) => (level, _message, meta) => {

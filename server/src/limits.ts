@@ -11,6 +11,8 @@ export const limits = {
   unitTreeDepth: 20,
   accessUnitCount: 1000,
   pageRowCount: 100,
+  indexedTextLength: 5_000_000,
+  summaryPageCount: 30,
 } as const;
 
 export function toMegabytes(byteCount: number): number {

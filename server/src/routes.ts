@@ -4,6 +4,7 @@ import { documentRoutes } from './modules/documents/routes.ts';
 import { fileRoutes } from './modules/files/routes.ts';
 import { homeRoutes } from './modules/home/routes.ts';
 import { organisationRoutes } from './modules/organisations/routes.ts';
+import { summaryRoutes } from './modules/summaries/routes.ts';
 import { systemRoutes } from './modules/system/routes.ts';
 
 export const routePlugins = [
@@ -14,4 +15,5 @@ export const routePlugins = [
   fileRoutes,
   documentRoutes,
   approvalRoutes,
+  summaryRoutes,
 ];

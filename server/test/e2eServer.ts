@@ -1,10 +1,11 @@
 // The server behind the end-to-end tests, controlled over the IPC channel of its process.
 import { randomUUID } from 'node:crypto';
+import { runOnce } from 'graphile-worker';
 import { createTemporaryDatabase, dropDatabase } from '../dev/databases.ts';
 import { createLocalServer } from '../dev/localServer.ts';
 import { registerPreviewRoutes } from '../dev/previewRoutes.ts';
 import { seedSampleData } from '../dev/sample/seedSampleData.ts';
-import { startJobRunner } from '../src/jobs.ts';
+import { createJobRunnerOptions, startJobRunner } from '../src/jobs.ts';
 import { findOrCreateUser } from '../src/modules/accounts/findOrCreateUser.ts';
 import { parseRecipient } from '../src/modules/accounts/recipient.ts';
 import { createSession } from '../src/modules/accounts/verifyCode.ts';
@@ -23,6 +24,10 @@ const commands = {
     const templateUrl = await createTemporaryDatabase();
     const seedServer = await createLocalServer({ databaseUrl: templateUrl, storageDirectory });
     await seedSampleData(seedServer);
+    // Otherwise every copy of the template would extract the sample files' text again.
+    await runOnce(
+      createJobRunnerOptions(seedServer.app.context, seedServer.dependencies.database.$client),
+    );
     await seedServer.close();
     return templateUrl;
   },

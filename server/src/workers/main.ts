@@ -1,14 +1,18 @@
 import { AppError, type ErrorDetail } from '../errors.ts';
 import { writeWorkbook } from '../spreadsheet.ts';
+import { extractPassages } from './extractPassages.ts';
 import { extractText } from './extractText.ts';
 import { inspectUpload } from './inspectUpload.ts';
 import { renderPage } from './renderPage.ts';
+import { selectKeySentences } from './selectKeySentences.ts';
 
 const tasks = {
   inspectUpload,
   renderPage,
   extractText,
   writeWorkbook,
+  extractPassages,
+  selectKeySentences,
 };
 
 export type TaskName = keyof typeof tasks;

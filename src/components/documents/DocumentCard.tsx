@@ -7,11 +7,12 @@ import { colors, spacing, tones } from '../../theme';
 import type { Schema } from '../../types/api';
 import { Card } from '../Card';
 import { Row } from '../Stack';
-import { Caption, Text } from '../Text';
+import { Caption } from '../Text';
 import { StatusChip, UrgencyChip, useDueText } from './DocumentChips';
+import { MatchableField, MatchExcerpt } from './SearchMatch';
 
 interface DocumentCardProps {
-  document: Schema<'DocumentSummary'>;
+  document: Schema<'ListedDocument'>;
   /** Shown under the title. */
   children?: ReactNode;
 }
@@ -21,6 +22,7 @@ export function DocumentCard({ document, children }: DocumentCardProps) {
   const navigation = useNavigation();
   const { formatDay } = useFormats();
   const due = useDueText(document);
+  const { match } = document;
 
   return (
     <Card
@@ -29,21 +31,36 @@ export function DocumentCard({ document, children }: DocumentCardProps) {
     >
       <Row align="flex-start">
         <Row fill wrap>
-          <Text variant="small" weight="bold" color={colors.primary} numberOfLines={1}>
+          <MatchableField
+            source="refNo"
+            match={match}
+            variant="small"
+            weight="bold"
+            color={colors.primary}
+            numberOfLines={1}
+          >
             {document.refNo ?? t('documents.noNumber')}
-          </Text>
+          </MatchableField>
           <UrgencyChip urgency={document.urgency} />
         </Row>
         <StatusChip document={document} />
       </Row>
-      <Text variant="label" numberOfLines={2}>
+      <MatchableField source="title" match={match} variant="label" numberOfLines={2}>
         {document.title}
-      </Text>
+      </MatchableField>
+      <MatchExcerpt match={match} />
       {children}
       <Row>
-        <Caption numberOfLines={1} style={styles.counterparty}>
+        <MatchableField
+          source="counterparty"
+          match={match}
+          variant="caption"
+          color={colors.textSecondary}
+          numberOfLines={1}
+          style={styles.counterparty}
+        >
           {document.counterparty ?? formatDay(document.listedAt)}
-        </Caption>
+        </MatchableField>
         {due && (
           <Caption
             weight={due.isPressing ? 'bold' : 'regular'}

@@ -5,6 +5,7 @@ import { afterCommit } from '../../database/transaction.ts';
 import { AppError } from '../../errors.ts';
 import { notifyUsers } from '../notifications/notifyUsers.ts';
 import type { NotificationKind } from '../notifications/tables.ts';
+import { indexDocument } from '../search/indexDocument.ts';
 import { listReaderIds } from './access.ts';
 import { canChangeStatus } from './status.ts';
 import { auditEvents, documents, type DocumentRow } from './tables.ts';
@@ -17,6 +18,7 @@ export type NewAuditEvent = Pick<
 /**
  * The only way to change a locked document: applies `changes`, writes the audit event in the same
  * transaction and, after the commit, emits `document:status` to the document's readers.
+ * Change attachments before calling it: it also updates the search index.
  */
 export async function changeDocument(
   context: MemberContext,
@@ -42,6 +44,7 @@ export async function changeDocument(
   await database
     .insert(auditEvents)
     .values({ ...event, documentId, actorId: userId, newStatus, at: now });
+  await indexDocument(context, changedDocument, document);
 
   afterCommit(context, async context => {
     const readerIds = await listReaderIds(context, { orgId, documentId, today });

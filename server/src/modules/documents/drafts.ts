@@ -3,7 +3,6 @@ import { runInTransaction } from '../../database/transaction.ts';
 import { listUserIdsWithRole } from '../organisations/members.ts';
 import { lockDocumentForAction } from './actions.ts';
 import { changeDocument, notifyReaders } from './changeDocument.ts';
-import { createDocumentSearchKey } from './fields.ts';
 import { reserveRefNo } from './registerNumbers.ts';
 import type { DocumentRow } from './tables.ts';
 
@@ -60,7 +59,6 @@ export function registerDocument(context: MemberContext, documentId: string): Pr
       {
         ...registerEntry,
         status: 'registered',
-        searchKey: createDocumentSearchKey({ ...draft, ...registerEntry }),
         isVisibleToSecretariat: draft.isVisibleToSecretariat || context.role === 'secretariat',
         sentToSecretariatAt: null,
         registeredAt: now,

@@ -4,7 +4,7 @@ import { AppError } from '../../errors.ts';
 import { isRegistrar, lockDocumentForAction } from './actions.ts';
 import { setAttachments } from './attachments.ts';
 import { changeDocument } from './changeDocument.ts';
-import { createDocumentSearchKey, resolveDocumentFields } from './fields.ts';
+import { resolveDocumentFields } from './fields.ts';
 import { reserveRefNo } from './registerNumbers.ts';
 import type { DocumentEdit } from './schemas.ts';
 import type { DocumentRow } from './tables.ts';
@@ -40,7 +40,7 @@ export function editDocument(
       context,
       document,
       { action: 'edited' },
-      { ...fields, searchKey: createDocumentSearchKey(fields), revision: document.revision + 1 },
+      { ...fields, revision: document.revision + 1 },
     );
   });
 }

@@ -1,24 +1,9 @@
 import type { MemberContext } from '../../context.ts';
 import { AppError } from '../../errors.ts';
-import { createSearchKey } from '../../text/searchKey.ts';
 import { assertUnitsExist } from '../organisations/units.ts';
 import { isRegistrar } from './actions.ts';
 import type { DocumentFields } from './schemas.ts';
 import type { DocumentRow } from './tables.ts';
-
-type SearchableFields = Pick<DocumentRow, 'refNo' | 'title' | 'counterparty' | 'senderRefNo'>;
-
-/** One line per field, so that a query cannot match across two fields. */
-export function createDocumentSearchKey({
-  refNo,
-  title,
-  counterparty,
-  senderRefNo,
-}: SearchableFields): string {
-  return [refNo, title, counterparty, senderRefNo]
-    .map(text => createSearchKey(text ?? ''))
-    .join('\n');
-}
 
 /** Checks the form's fields and returns them as column values. */
 export async function resolveDocumentFields(
@@ -39,7 +24,7 @@ export async function resolveDocumentFields(
     : [editedDocument?.unitId ?? context.unitId];
   await assertUnitsExist(context, chosenUnitIds, 'accessUnitIds');
 
-  const columns = {
+  return {
     direction,
     title,
     urgency,
@@ -51,5 +36,4 @@ export async function resolveDocumentFields(
     senderRefNo: isIncoming ? fields.senderRefNo : null,
     senderDate: isIncoming ? fields.senderDate : null,
   };
-  return { ...columns, searchKey: createDocumentSearchKey(columns) };
 }

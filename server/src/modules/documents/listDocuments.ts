@@ -1,30 +1,23 @@
-import { and, desc, eq, like, sql } from 'drizzle-orm';
+import { and, desc, sql } from 'drizzle-orm';
 import type { MemberContext } from '../../context.ts';
 import type { Database } from '../../database/connection.ts';
 import { getPreparedQuery } from '../../database/queries.ts';
 import { buildPage, decodeCursor, timeCursorSchema, type Page } from '../../pagination.ts';
-import { createContainsPattern } from '../../text/searchKey.ts';
-import { canReadDocument, readerPlaceholders } from './access.ts';
-import type { DocumentQuery, DocumentSummary } from './schemas.ts';
+import { createSearchKey } from '../../text/searchKey.ts';
+import { searchDocuments } from '../search/searchDocuments.ts';
+import { getFilterSignature, isListedDocument } from './listFilters.ts';
+import type { DocumentQuery, ListedDocument } from './schemas.ts';
 import { documentSummaryColumns } from './summaryColumns.ts';
 import { documents } from './tables.ts';
-import { documentTaskConditions } from './tasks.ts';
 
-function buildListQuery(
-  database: Database,
-  { direction, status, task, search, cursor }: DocumentQuery,
-) {
+function buildListQuery(database: Database, query: DocumentQuery) {
   return database
     .select(documentSummaryColumns)
     .from(documents)
     .where(
       and(
-        canReadDocument(readerPlaceholders),
-        direction && eq(documents.direction, sql.placeholder('direction')),
-        status && eq(documents.status, sql.placeholder('status')),
-        task && documentTaskConditions[task](readerPlaceholders),
-        search ? like(documents.searchKey, sql.placeholder('pattern')) : undefined,
-        cursor
+        isListedDocument(query),
+        query.cursor
           ? sql`(${documents.listedAt}, ${documents.id}) < (${sql.placeholder('beforeListedAt')}, ${sql.placeholder('beforeId')})`
           : undefined,
       ),
@@ -37,14 +30,16 @@ function buildListQuery(
 export async function listDocuments(
   context: MemberContext,
   query: DocumentQuery,
-): Promise<Page<DocumentSummary>> {
+): Promise<Page<ListedDocument>> {
+  if (createSearchKey(query.search)) return searchDocuments(context, query);
+
   const { database } = context;
-  const { direction, status, task, search, cursor, limit } = query;
+  const { direction, status, cursor, limit } = query;
   const [beforeListedAt, beforeId] = decodeCursor(cursor, timeCursorSchema) ?? [];
 
   // Each combination of filters is a separate prepared statement with its own plan.
-  const filterFlags = [direction, status, search, cursor].map(filter => (filter ? 1 : 0)).join('');
-  const statement = getPreparedQuery(database, `listDocuments:${filterFlags}:${task}`, () =>
+  const statementName = `listDocuments:${getFilterSignature(query)}:${Boolean(cursor)}`;
+  const statement = getPreparedQuery(database, statementName, () =>
     buildListQuery(database, query),
   );
   const rows = await statement.execute({
@@ -53,7 +48,6 @@ export async function listDocuments(
     status,
     beforeListedAt,
     beforeId,
-    pattern: createContainsPattern(search),
     rowCount: limit + 1,
   });
   return buildPage(rows, limit, row => [row.listedAt, row.id]);

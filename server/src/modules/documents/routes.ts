@@ -19,7 +19,7 @@ import {
   documentParamsSchema,
   documentQuerySchema,
   documentStateSchema,
-  documentSummarySchema,
+  listedDocumentSchema,
   newDocumentSchema,
   timelineEventSchema,
 } from './schemas.ts';
@@ -41,7 +41,7 @@ export const documentRoutes: FastifyPluginAsyncZod = async app => {
         summary: 'List documents',
         params: orgParamsSchema,
         querystring: documentQuerySchema,
-        response: { 200: createPageSchema(documentSummarySchema) },
+        response: { 200: createPageSchema(listedDocumentSchema) },
       },
     },
     request => listDocuments(getMemberContext(request), request.query),

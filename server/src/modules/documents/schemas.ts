@@ -13,6 +13,7 @@ import {
 } from '../../schemas.ts';
 import { approvalStepSchema } from '../approvals/stepSchema.ts';
 import { linkedFileSchema } from '../files/schemas.ts';
+import { searchMatchSchema } from '../search/schemas.ts';
 import { documentActionTypes } from './actions.ts';
 import { auditActions, directionEnum, documentStatusEnum, urgencyEnum } from './tables.ts';
 import { documentTaskKinds } from './tasks.ts';
@@ -41,6 +42,11 @@ export const documentSummarySchema = z
   })
   .meta({ id: 'DocumentSummary' });
 export type DocumentSummary = z.infer<typeof documentSummarySchema>;
+
+export const listedDocumentSchema = documentSummarySchema
+  .extend({ match: searchMatchSchema.optional() })
+  .meta({ id: 'ListedDocument' });
+export type ListedDocument = z.infer<typeof listedDocumentSchema>;
 
 export const documentActionSchema = z
   .object({

@@ -60,8 +60,6 @@ export const documents = pgTable(
     dueDate: date(),
     /** The text that was recognised on the phone, as the clerk corrected it. */
     ocrText: text(),
-    /** The search keys of the number, title and counterparty fields, one per line. */
-    searchKey: text().notNull(),
 
     refNo: text(),
     /** `createRefNoKey(refNo)`. Null, like `registerYear`, until the document is registered. */

@@ -18,6 +18,7 @@ import { ActionBar, ActionMenu } from './ActionControls';
 import { ActionPrompt, type PromptedAction } from './ActionPrompt';
 import { AttachmentsCard } from './AttachmentsCard';
 import { listOfferedActions, type ActionName } from './documentActions';
+import { MachineSummaryCard } from './MachineSummaryCard';
 import { SummaryCard } from './SummaryCard';
 import { TimelineRow } from './TimelineRow';
 
@@ -30,6 +31,7 @@ function DocumentSections({ document }: { document: Schema<'DocumentDetail'> }) 
     <Column gap="md" style={styles.sections}>
       <SummaryCard document={document} />
       <AttachmentsCard attachments={document.attachments} />
+      <MachineSummaryCard document={document} />
       <ApprovalStepsCard steps={document.approvalSteps} />
       <Heading>{t('documents.timeline')}</Heading>
     </Column>
