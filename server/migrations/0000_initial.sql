@@ -106,7 +106,6 @@ CREATE TABLE "documents" (
 	"sender_date" date,
 	"due_date" date,
 	"ocr_text" text,
-	"search_key" text NOT NULL,
 	"ref_no" text,
 	"ref_no_key" text,
 	"register_year" integer,
@@ -250,6 +249,34 @@ CREATE TABLE "units" (
 	"head_user_id" uuid
 );
 --> statement-breakpoint
+CREATE TABLE "search_files" (
+	"document_id" uuid NOT NULL,
+	"file_id" uuid NOT NULL,
+	CONSTRAINT "search_files_document_id_file_id_pk" PRIMARY KEY("document_id","file_id")
+);
+--> statement-breakpoint
+CREATE TABLE "search_passages" (
+	"id" bigserial PRIMARY KEY NOT NULL,
+	"document_id" uuid NOT NULL,
+	"org_id" uuid NOT NULL,
+	"listed_at" timestamp (3) with time zone NOT NULL,
+	"source" text NOT NULL,
+	"file_id" uuid,
+	"position" integer NOT NULL,
+	"text" text NOT NULL,
+	"search_key" text NOT NULL,
+	"gram_hashes" smallint[] NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "summaries" (
+	"document_id" uuid PRIMARY KEY NOT NULL,
+	"source_hash" text NOT NULL,
+	"requested_at" timestamp (3) with time zone NOT NULL,
+	"points" text[],
+	"is_capped" boolean DEFAULT false NOT NULL,
+	"error_code" text
+);
+--> statement-breakpoint
 CREATE TABLE "socket_io_attachments" (
 	"id" bigserial PRIMARY KEY NOT NULL,
 	"created_at" timestamp with time zone DEFAULT now(),
@@ -298,6 +325,11 @@ ALTER TABLE "memberships" ADD CONSTRAINT "memberships_unit_id_units_id_fk" FOREI
 ALTER TABLE "units" ADD CONSTRAINT "units_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "units" ADD CONSTRAINT "units_parent_unit_id_units_id_fk" FOREIGN KEY ("parent_unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "units" ADD CONSTRAINT "units_head_user_id_users_id_fk" FOREIGN KEY ("head_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "search_files" ADD CONSTRAINT "search_files_document_id_documents_id_fk" FOREIGN KEY ("document_id") REFERENCES "public"."documents"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "search_files" ADD CONSTRAINT "search_files_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "search_passages" ADD CONSTRAINT "search_passages_document_id_documents_id_fk" FOREIGN KEY ("document_id") REFERENCES "public"."documents"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "search_passages" ADD CONSTRAINT "search_passages_file" FOREIGN KEY ("document_id","file_id") REFERENCES "public"."search_files"("document_id","file_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "summaries" ADD CONSTRAINT "summaries_document_id_documents_id_fk" FOREIGN KEY ("document_id") REFERENCES "public"."documents"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_address_created_at_index" ON "sign_in_codes" USING btree ("address","created_at");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_ip_address_created_at_index" ON "sign_in_codes" USING btree ("ip_address","created_at");--> statement-breakpoint
@@ -331,4 +363,6 @@ CREATE INDEX "memberships_user_id_org_id_index" ON "memberships" USING btree ("u
 CREATE INDEX "memberships_org_id_status_role_index" ON "memberships" USING btree ("org_id","status","role");--> statement-breakpoint
 CREATE INDEX "memberships_unit_id_index" ON "memberships" USING btree ("unit_id");--> statement-breakpoint
 CREATE INDEX "units_org_id_index" ON "units" USING btree ("org_id");--> statement-breakpoint
-CREATE UNIQUE INDEX "units_one_root" ON "units" USING btree ("org_id") WHERE "units"."parent_unit_id" is null;
+CREATE UNIQUE INDEX "units_one_root" ON "units" USING btree ("org_id") WHERE "units"."parent_unit_id" is null;--> statement-breakpoint
+CREATE UNIQUE INDEX "search_passages_document_id_file_id_position_index" ON "search_passages" USING btree ("document_id","file_id","position");--> statement-breakpoint
+CREATE INDEX "summaries_requested_at_index" ON "summaries" USING btree ("requested_at");

@@ -66,6 +66,11 @@ const errorStatuses = {
   MEETING_CANCELLED: 409,
   MEETING_ENDED: 409,
   TOO_MANY_INVITEES: 400,
+
+  // Summaries
+  SUMMARY_NO_TEXT: 422,
+  SUMMARY_FAILED: 503,
+  SUMMARY_BUSY: 503,
 } as const;
 
 export type ErrorCode = keyof typeof errorStatuses;

@@ -7,6 +7,8 @@ import { removeOrphanedUploads } from './modules/files/removeOrphanedUploads.ts'
 import { removeExpiredIdempotencyKeys } from './modules/idempotency/runOnce.ts';
 import { sendDueReminders } from './modules/notifications/sendDueReminders.ts';
 import { sendMeetingReminders } from './modules/meetings/sendMeetingReminders.ts';
+import { indexAttachment } from './modules/search/indexAttachment.ts';
+import { writeSummary } from './modules/summaries/writeSummary.ts';
 
 /** Background jobs. A job can run more than once, so each must be idempotent. */
 const jobs = {
@@ -15,6 +17,8 @@ const jobs = {
   removeExpiredSignInRecords,
   removeExpiredIdempotencyKeys,
   sendMeetingReminders,
+  indexAttachment,
+  writeSummary,
 } satisfies Record<string, (context: AppContext, payload: never) => Promise<void>>;
 
 type JobName = keyof typeof jobs;
@@ -45,7 +49,7 @@ export function createJobRunnerOptions(context: AppContext, pool: pg.Pool): Runn
   ).map(([name, job]) => [name, (payload: unknown) => job(context, payload as never)]);
   return {
     pgPool: pool,
-    concurrency: 2,
+    concurrency: 4,
     noHandleSignals: true,
     taskList: Object.fromEntries(taskEntries),
     logger: new Logger(({ taskIdentifier }) => (level, _message, meta) => {

@@ -14,6 +14,8 @@ export const limits = {
   inviteesPerMeeting: 500,
   filesPerMeeting: 50,
   roomCapacity: 10_000,
+  indexedTextLength: 5_000_000,
+  summaryPageCount: 30,
 } as const;
 
 export function toMegabytes(byteCount: number): number {

@@ -1,4 +1,7 @@
+import { createLanguageModel } from './adapters/languageModel.ts';
+import { createLanguageModelSummariser } from './adapters/languageModelSummariser.ts';
 import { createSmtpMailer } from './adapters/smtpMailer.ts';
+import { createExtractiveSummariser } from './adapters/summariser.ts';
 import { createWorkerPool } from './adapters/workerPool.ts';
 import { buildApp } from './app.ts';
 import { systemClock } from './clock.ts';
@@ -14,6 +17,13 @@ await runCommand(async () => {
   const tls = { cert: config.TLS_CERTIFICATE_FILE, key: config.TLS_KEY_FILE };
   const database = await openMigratedDatabase(config.DATABASE_URL);
   const workerPool = createWorkerPool(new URL('./workers/main.js', import.meta.url));
+  const languageModel = config.LANGUAGE_MODEL_URL
+    ? createLanguageModel({
+        url: config.LANGUAGE_MODEL_URL,
+        model: config.LANGUAGE_MODEL_NAME,
+        apiKey: config.LANGUAGE_MODEL_API_KEY,
+      })
+    : null;
 
   const app = await buildApp(
     {
@@ -26,6 +36,9 @@ await runCommand(async () => {
       mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
       smsSender: createSmsSender(config),
       pushSender: createPushSender(config),
+      summariser: languageModel
+        ? createLanguageModelSummariser(languageModel)
+        : createExtractiveSummariser(workerPool),
     },
     { logLevel: config.LOG_LEVEL, tls, trustedProxies: config.TRUSTED_PROXIES },
   );

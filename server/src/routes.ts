@@ -8,6 +8,7 @@ import { notificationRoutes } from './modules/notifications/routes.ts';
 import { roomRoutes } from './modules/meetings/roomRoutes.ts';
 import { meetingRoutes } from './modules/meetings/routes.ts';
 import { organisationRoutes } from './modules/organisations/routes.ts';
+import { summaryRoutes } from './modules/summaries/routes.ts';
 import { systemRoutes } from './modules/system/routes.ts';
 
 export const routePlugins = [
@@ -22,4 +23,5 @@ export const routePlugins = [
   roomRoutes,
   meetingRoutes,
   calendarRoutes,
+  summaryRoutes,
 ];

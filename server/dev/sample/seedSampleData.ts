@@ -2,6 +2,7 @@ import { runInTransaction } from '../../src/database/transaction.ts';
 import type { LocalServer } from '../localServer.ts';
 import { seedDocuments } from './seedDocuments.ts';
 import { seedMeetings } from './seedMeetings.ts';
+import { seedLongReport } from './seedLongReport.ts';
 import { seedMinistry } from './seedMinistry.ts';
 
 /** Runs the real operations at past times, in one transaction so that an interrupt leaves nothing. */
@@ -12,6 +13,7 @@ export async function seedSampleData({ app, clock }: LocalServer): Promise<void>
     const ministry = await seedMinistry(context, clock);
     await seedDocuments(ministry);
     await seedMeetings(ministry);
+    await seedLongReport(ministry);
   });
   clock.reset();
 }

@@ -16,6 +16,7 @@ import roles from './roles.json';
 import rooms from './rooms.json';
 import settings from './settings.json';
 import signIn from './signIn.json';
+import summary from './summary.json';
 import tabs from './tabs.json';
 
 export default {
@@ -37,5 +38,6 @@ export default {
   rooms,
   settings,
   signIn,
+  summary,
   tabs,
 };
