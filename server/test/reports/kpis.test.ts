@@ -1,0 +1,269 @@
+import { and, eq } from 'drizzle-orm';
+import { beforeEach, describe, expect, it } from 'vitest';
+import { documents } from '../../src/modules/documents/tables.ts';
+import { memberships } from '../../src/modules/organisations/tables.ts';
+import { checkInAt, createOrganisationOn, setLocalTime } from '../support/attendance.ts';
+import { requireSuccess } from '../support/client.ts';
+import {
+  createApprovedDocument,
+  createSubmittedDocument,
+  createTestDocument,
+  createTestMember,
+  decideDocument,
+} from '../support/factories.ts';
+import { startTestServer } from '../support/testServer.ts';
+
+const server = await startTestServer();
+
+// Every time is a wall time in Vientiane (UTC+7). 1 February 2027 is a Monday.
+let organisation, admin, member, divisionHead, director, minister, unitIds;
+beforeEach(async () => {
+  organisation = await createOrganisationOn(server, '2027-01-28');
+  ({ admin, member, divisionHead, director, minister, unitIds } = organisation);
+});
+
+const getReport = (month, unitId = undefined, client = admin) =>
+  requireSuccess(client.get(`/reports/kpis?month=${month}${unitId ? `&unitId=${unitId}` : ''}`));
+const getKpis = async (month, unitId = undefined) => (await getReport(month, unitId)).kpis;
+
+function completeDocumentAt(localTime, fields = {}) {
+  setLocalTime(server, localTime);
+  return createApprovedDocument(organisation, fields);
+}
+
+function submitDocumentAt(localTime, fields = {}) {
+  setLocalTime(server, localTime);
+  return createSubmittedDocument(organisation, fields);
+}
+
+async function decideAt(localTime, approvers, documentId, decision = 'approve') {
+  setLocalTime(server, localTime);
+  for (const approver of approvers) await decideDocument(approver, documentId, decision);
+}
+
+it('reports no data, not zero, for each figure whose denominator is zero', async () => {
+  expect(await getKpis('2026-12')).toEqual({
+    documentsProcessed: 0,
+    averageApprovalDays: null,
+    onTimeRate: null,
+    attendanceRate: null,
+  });
+});
+
+describe('documents processed', () => {
+  it("splits months at midnight in the organisation's time zone", async () => {
+    // All three complete on 31 January in UTC. In Vientiane, one does in January and two in February.
+    await completeDocumentAt('2027-01-31T23:59:59');
+    await completeDocumentAt('2027-02-01T00:00');
+    await completeDocumentAt('2027-02-01T06:30');
+
+    const { trend } = await getReport('2027-02');
+
+    expect(trend.map(({ month, kpis }) => [month, kpis.documentsProcessed])).toEqual([
+      ['2026-09', 0],
+      ['2026-10', 0],
+      ['2026-11', 0],
+      ['2026-12', 0],
+      ['2027-01', 1],
+      ['2027-02', 2],
+    ]);
+    expect((await getKpis('2027-01')).documentsProcessed).toBe(1);
+  });
+
+  it('counts a rejection after the document is revised, and no open document', async () => {
+    // 1 rejected + 0 for the one still in review = 1.
+    await submitDocumentAt('2027-02-01T09:00');
+    const { id } = await submitDocumentAt('2027-02-01T09:00');
+    await decideAt('2027-02-02T09:00', [divisionHead], id, 'reject');
+    await requireSuccess(member.post(`/documents/${id}/revise`));
+
+    expect((await getKpis('2027-02')).documentsProcessed).toBe(1);
+  });
+
+  it('counts a document once if it is rejected and completed in one month', async () => {
+    const { id } = await submitDocumentAt('2027-02-01T09:00');
+    await decideAt('2027-02-02T09:00', [divisionHead], id, 'reject');
+    await requireSuccess(member.post(`/documents/${id}/revise`));
+    await requireSuccess(member.post(`/documents/${id}/submit`));
+    await decideAt('2027-02-03T09:00', [divisionHead, director, minister], id);
+
+    expect((await getKpis('2027-02')).documentsProcessed).toBe(1);
+  });
+});
+
+describe('average approval days', () => {
+  it('averages submission to final decision, in the month of that decision', async () => {
+    // Approved: 29 January 00:00 to 1 February 00:00 = 3 days. Its first step, in January, is not final.
+    // Rejected: 1 February 09:00 to 2 February 21:00 = 1.5 days. February: (3 + 1.5) / 2 = 2.25.
+    const approved = await submitDocumentAt('2027-01-29T00:00');
+    await decideAt('2027-01-30T09:00', [divisionHead], approved.id);
+    await decideAt('2027-02-01T00:00', [director, minister], approved.id);
+    const rejected = await submitDocumentAt('2027-02-01T09:00');
+    await decideAt('2027-02-02T21:00', [divisionHead], rejected.id, 'reject');
+
+    expect((await getKpis('2027-02')).averageApprovalDays).toBe(2.25);
+    expect((await getKpis('2027-01')).averageApprovalDays).toBeNull();
+  });
+
+  it('ignores a round that was withdrawn after its first approval', async () => {
+    const { id } = await submitDocumentAt('2027-02-01T09:00');
+    await decideAt('2027-02-02T09:00', [divisionHead], id);
+    await requireSuccess(member.post(`/documents/${id}/withdraw`));
+
+    expect((await getKpis('2027-02')).averageApprovalDays).toBeNull();
+  });
+
+  it('ends at the final approval even if the document is completed later', async () => {
+    // 1 to 3 February = 2 days. A signature on 20 February moves completedAt only.
+    const { id } = await submitDocumentAt('2027-02-01T09:00');
+    await decideAt('2027-02-03T09:00', [divisionHead, director, minister], id);
+    await server.database
+      .update(documents)
+      .set({ completedAt: new Date('2027-02-20T02:00Z') })
+      .where(eq(documents.id, id));
+
+    expect((await getKpis('2027-02')).averageApprovalDays).toBe(2);
+  });
+});
+
+describe('on-time rate', () => {
+  it('divides documents completed by their due date by those completed with one', async () => {
+    // On time: the first two. Late: the third, although it is still 2 February in UTC.
+    // The fourth has no due date and the fifth is rejected, so the rate is 2 / 3.
+    const dueDate = '2027-02-02';
+    await completeDocumentAt('2027-02-01T09:00', { dueDate });
+    await completeDocumentAt('2027-02-02T23:59:59', { dueDate });
+    await completeDocumentAt('2027-02-03T00:00', { dueDate });
+    await completeDocumentAt('2027-02-03T09:00');
+    const { id } = await submitDocumentAt('2027-02-03T09:00', { dueDate });
+    await decideDocument(divisionHead, id, 'reject');
+
+    expect((await getKpis('2027-02')).onTimeRate).toBe(2 / 3);
+  });
+
+  it('has no data if no completed document has a due date', async () => {
+    await completeDocumentAt('2027-02-01T09:00');
+
+    expect((await getKpis('2027-02')).onTimeRate).toBeNull();
+  });
+});
+
+// The division has two members: `member` and `divisionHead`.
+describe('attendance rate', () => {
+  const getRate = async month => (await getKpis(month, unitIds.division)).attendanceRate;
+  const removeMember = () =>
+    server.database
+      .update(memberships)
+      .set({ status: 'removed', removedAt: server.clock.now() })
+      .where(and(eq(memberships.orgId, organisation.orgId), eq(memberships.userId, member.userId)));
+
+  it('counts working days only, up to today', async () => {
+    // 1 to 8 February has 6 weekdays, less a holiday on the 3rd: 5 days × 2 members = 10.
+    // Check-ins on the 1st, 2nd and 8th count, and those on the holiday and the Saturday do not: 3 / 10.
+    await requireSuccess(
+      admin.post('/holidays', { date: '2027-02-03', name: 'Festival', repeatsYearly: false }),
+    );
+    for (const day of ['01', '02', '03', '06', '08'])
+      await checkInAt(server, member, `2027-02-${day}T08:30`);
+
+    expect(await getRate('2027-02')).toBe(0.3);
+  });
+
+  it("splits months at midnight in the organisation's time zone", async () => {
+    // January: active on the 28th and 29th, with no check-in: 0 / 4.
+    // February: the check-in is on 31 January in UTC and on the 1st in Vientiane: 1 / 2.
+    await checkInAt(server, member, '2027-02-01T06:30');
+
+    expect([await getRate('2027-01'), await getRate('2027-02')]).toEqual([0, 0.5]);
+  });
+
+  it('counts each member only while they were active', async () => {
+    // Up to Friday the 5th: divisionHead 5 days, member 2 (removed on the 2nd), newcomer 3 (from the 3rd).
+    // member and newcomer check in once each: 2 / 10.
+    await checkInAt(server, member, '2027-02-02T08:00');
+    await removeMember();
+    setLocalTime(server, '2027-02-03T00:30');
+    const newcomer = await createTestMember(server, {
+      orgId: organisation.orgId,
+      unitId: unitIds.division,
+    });
+    await checkInAt(server, newcomer, '2027-02-05T08:00');
+
+    expect(await getRate('2027-02')).toBe(0.2);
+  });
+
+  it('counts the day of a removal and readmission once', async () => {
+    // 1 check-in / (1 day × 2 members).
+    await checkInAt(server, member, '2027-02-01T08:00');
+    await removeMember();
+    const now = server.clock.now();
+    await server.database
+      .insert(memberships)
+      .values({
+        orgId: organisation.orgId,
+        userId: member.userId,
+        unitId: unitIds.division,
+        status: 'active',
+        requestedAt: now,
+        activatedAt: now,
+      });
+
+    expect(await getRate('2027-02')).toBe(0.5);
+  });
+
+  it('does not count a rejected record', async () => {
+    // 1 of the 2 check-ins remains: 1 / 2.
+    await checkInAt(server, divisionHead, '2027-02-01T08:00');
+    const { id } = await checkInAt(server, member, '2027-02-01T09:00', { elapsedMs: 3_600_000 });
+    await requireSuccess(admin.post(`/attendance/records/${id}/review`, { decision: 'rejected' }));
+
+    expect(await getRate('2027-02')).toBe(0.5);
+  });
+});
+
+describe('scope', () => {
+  beforeEach(async () => {
+    // One document of the division, and one of the cabinet, whose chain is the minister alone.
+    await completeDocumentAt('2027-02-01T09:00');
+    const { id } = await createTestDocument(organisation.secretariat);
+    await requireSuccess(organisation.secretariat.post(`/documents/${id}/submit`));
+    await decideDocument(minister, id);
+  });
+
+  it('gives an admin the organisation, split by top-level unit', async () => {
+    const { kpis, units } = await getReport('2027-02');
+
+    expect(kpis.documentsProcessed).toBe(2);
+    expect(units.map(unit => [unit.name, unit.kpis.documentsProcessed])).toEqual([
+      ['Cabinet', 1],
+      ['Department', 1],
+      ['Finance', 0],
+      [organisation.name, 0],
+    ]);
+  });
+
+  it('gives a head their unit and those below it', async () => {
+    const { kpis, units } = await getReport('2027-02', undefined, director);
+
+    expect(kpis.documentsProcessed).toBe(1);
+    expect(units.map(unit => unit.name)).toEqual(['Division', 'Department']);
+  });
+
+  it("excludes another organisation's work", async () => {
+    const other = await createOrganisationOn(server, '2027-02-01');
+
+    expect((await getReport('2027-02', undefined, other.admin)).kpis).toMatchObject({
+      documentsProcessed: 0,
+      averageApprovalDays: null,
+    });
+  });
+
+  it('refuses every report for a unit that the head does not lead, and to a member', async () => {
+    for (const path of ['kpis', 'stuck-work', 'kpis.xlsx', 'attendance.xlsx']) {
+      const url = `/reports/${path}?month=2027-02&language=en`;
+
+      expect((await director.get(`${url}&unitId=${unitIds.cabinet}`)).status, path).toBe(404);
+      expect((await member.get(url)).status, path).toBe(403);
+    }
+  });
+});

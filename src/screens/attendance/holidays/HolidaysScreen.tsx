@@ -1,0 +1,55 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { ListRow } from '../../../components/ListRow';
+import { Notice } from '../../../components/Notice';
+import { QueryList } from '../../../components/QueryView';
+import { Screen } from '../../../components/Screen';
+import { EmptyState } from '../../../components/States';
+import { useHolidays } from '../../../hooks/useAttendanceAdmin';
+import { useFormats } from '../../../hooks/useFormats';
+import { joinCaption } from '../../../i18n/formats';
+import { spacing } from '../../../theme';
+import type { Schema } from '../../../types/api';
+import { HolidaySheet } from './HolidaySheet';
+
+export function HolidaysScreen() {
+  const { t } = useTranslation();
+  const { formatDate } = useFormats();
+  const query = useHolidays();
+  const [sheet, setSheet] = useState<{ holiday?: Schema<'Holiday'> } | null>(null);
+
+  return (
+    <Screen
+      title={t('holidays.title')}
+      dataUpdatedAt={query.dataUpdatedAt}
+      footer={<Button label={t('holidays.add')} icon="plus" onPress={() => setSheet({})} />}
+    >
+      <QueryList
+        query={query}
+        ListHeaderComponent={<Notice text={t('holidays.hint')} />}
+        emptyState={<EmptyState icon="calendar-star" title={t('holidays.emptyTitle')} />}
+        renderItem={holiday => (
+          <Card style={styles.card}>
+            <ListRow
+              icon={holiday.repeatsYearly ? 'calendar-sync-outline' : 'calendar-star'}
+              tone={holiday.repeatsYearly ? 'primary' : 'violet'}
+              title={holiday.name}
+              caption={
+                holiday.repeatsYearly
+                  ? joinCaption(formatDate(holiday.date, 'day'), t('holidays.everyYear'))
+                  : formatDate(holiday.date, 'longDate')
+              }
+              onPress={() => setSheet({ holiday })}
+            />
+          </Card>
+        )}
+      />
+      {sheet && <HolidaySheet {...sheet} onClose={() => setSheet(null)} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ card: { paddingVertical: spacing.xs } });

@@ -1,0 +1,112 @@
+import { useNavigation } from '@react-navigation/native';
+import { Controller } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { DateField } from '../../../components/DateField';
+import { FormStatus } from '../../../components/FormStatus';
+import { getVisibleData, QueryBody, ScrollBody } from '../../../components/QueryView';
+import { RestoredDraftNotice } from '../../../components/RestoredDraftNotice';
+import { Screen } from '../../../components/Screen';
+import { Column, Row } from '../../../components/Stack';
+import { Caption } from '../../../components/Text';
+import { showToast } from '../../../components/Toast';
+import {
+  useAttendanceSettings,
+  useSaveAttendanceSettings,
+  type AttendanceSettings,
+} from '../../../hooks/useAttendanceAdmin';
+import { useDraftForm } from '../../../hooks/useDraftForm';
+import { useMembership } from '../../../hooks/useMembership';
+import { useIsOnline } from '../../../hooks/useServices';
+import { toScheduleValues, toSettings, type ScheduleValues } from './formValues';
+import { GeofenceCard } from './GeofenceCard';
+import { TimeZoneField } from './TimeZoneField';
+import { WeekdaysField } from './WeekdaysField';
+
+interface WorkScheduleFormProps {
+  settings: AttendanceSettings;
+  dataUpdatedAt: number;
+}
+
+function WorkScheduleForm({ settings, dataUpdatedAt }: WorkScheduleFormProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const saveSettings = useSaveAttendanceSettings();
+  const draftForm = useDraftForm(
+    `workSchedule:${useMembership().orgId}`,
+    toScheduleValues(settings),
+  );
+  const { control } = draftForm.form;
+
+  async function saveValues(values: ScheduleValues): Promise<void> {
+    await saveSettings.mutateAsync(toSettings(values));
+    showToast(t('common.saved'));
+    navigation.goBack();
+  }
+
+  return (
+    <Screen
+      title={t('attendance.workHours')}
+      dataUpdatedAt={dataUpdatedAt}
+      footer={
+        <>
+          <FormStatus draftForm={draftForm} />
+          <Button
+            label={t('common.save')}
+            icon="check"
+            disabled={!isOnline}
+            isLoading={saveSettings.isPending}
+            onPress={() => draftForm.submit(saveValues)}
+          />
+        </>
+      }
+    >
+      <ScrollBody>
+        <RestoredDraftNotice {...draftForm} />
+        <Card>
+          <Row align="flex-start">
+            {(['workStart', 'workEnd'] as const).map(name => (
+              <Column key={name} fill>
+                <Controller
+                  control={control}
+                  name={name}
+                  render={({ field, fieldState }) => (
+                    <DateField
+                      mode="time"
+                      label={t(`attendance.schedule.fields.${name}`)}
+                      value={field.value}
+                      onChange={field.onChange}
+                      error={fieldState.error?.message}
+                    />
+                  )}
+                />
+              </Column>
+            ))}
+          </Row>
+          <Caption>{t('attendance.schedule.lateText')}</Caption>
+          <WeekdaysField control={control} />
+          <TimeZoneField control={control} />
+        </Card>
+        <GeofenceCard form={draftForm.form} />
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+export function WorkScheduleScreen() {
+  const { t } = useTranslation();
+  const query = useAttendanceSettings();
+  const settings = getVisibleData(query);
+  // The form reads its initial values once, so it waits for the refresh of a cached copy.
+  if (settings && query.isFetchedAfterMount)
+    return <WorkScheduleForm settings={settings} dataUpdatedAt={query.dataUpdatedAt} />;
+  return (
+    <Screen title={t('attendance.workHours')}>
+      <QueryBody query={{ data: undefined, error: query.error, refetch: query.refetch }}>
+        {() => null}
+      </QueryBody>
+    </Screen>
+  );
+}
