@@ -47,6 +47,22 @@ test('an offline check-in survives a restart and keeps the time of the tap', asy
   );
 });
 
+test("yesterday's cached record does not prevent an offline check-in", async ({
+  openPhone,
+  server,
+}) => {
+  await server.run('setClock', getOfficeTime('07:55'));
+  const phone = await openPhone('member', AT_OFFICE);
+  await phone.press('Check in');
+  await phone.page.waitForFunction(() => JSON.stringify(localStorage).includes('isInsideGeofence'));
+  await phone.setNetwork('offline');
+
+  await phone.page.clock.setSystemTime(Date.now() + 24 * 60 * 60_000);
+  await phone.restart();
+
+  await expect(phone.getButton('Check in')).toBeVisible();
+});
+
 test('a check-in without location access is saved, and an admin reviews it', async ({
   openPhone,
 }) => {

@@ -21,6 +21,8 @@ defineCapture('attendance', async ({ openPhone, server, capture }) => {
   await phone.setNetwork('failing');
   await phone.press(t('attendance.earlier'));
   await capture(phone, 'attendance', 'error');
+  await phone.press(t('attendance.later'));
+  await phone.press(t('attendance.later'));
   await phone.setNetwork('offline');
   await phone.press(t('queue.actions.check_out'));
   await capture(phone, 'check-out-sheet');

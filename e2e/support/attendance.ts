@@ -4,8 +4,11 @@ export const AT_OFFICE = {
   geolocation: { latitude: 17.9707, longitude: 102.6186 },
 };
 
-/** Returns today's instant for the wall `time` (HH:mm) in Vientiane. */
+/**
+ * Returns an instant of today in the minute `time` (HH:mm) in Vientiane. It is 30 seconds into that
+ * minute, because the server subtracts the time since the tap from its stopped clock.
+ */
 export function getOfficeTime(time) {
   const date = new Intl.DateTimeFormat('en-CA', { timeZone: 'Asia/Vientiane' }).format();
-  return `${date}T${time}:00+07:00`;
+  return `${date}T${time}:30+07:00`;
 }

@@ -27,7 +27,7 @@ export interface WorkDay {
 }
 
 /** Estimates the server's time from the Home response, so a wrong phone clock changes nothing. */
-export function useServerTime(attendance: Schema<'TodayAttendance'>): {
+function useServerTime(attendance: Schema<'TodayAttendance'>): {
   now: number;
   offsetMs: number;
 } {

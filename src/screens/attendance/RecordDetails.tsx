@@ -52,10 +52,6 @@ export function useRecordTimes(): (record: AttendanceRecord) => string {
     checkOut ? `${formatTime(checkIn)} – ${formatTime(checkOut)}` : formatTime(checkIn);
 }
 
-export function formatDuration(totalMinutes: number): string {
-  return `${Math.floor(totalMinutes / 60)}:${String(Math.floor(totalMinutes % 60)).padStart(2, '0')}`;
-}
-
 function formatDistance(distanceM: number): string {
   return distanceM < 1000 ? `${distanceM} m` : `${(distanceM / 1000).toFixed(1)} km`;
 }
@@ -64,11 +60,14 @@ function formatDistance(distanceM: number): string {
 export function FlagList({ record }: { record: AttendanceRecord }) {
   const { t } = useTranslation();
   const { flags, reviewStatus, reviewComment } = record;
+  const formatDelay = (minutes: number): string =>
+    minutes < 60
+      ? t('attendance.minutes', { minutes })
+      : t('attendance.hoursAndMinutes', { hours: Math.floor(minutes / 60), minutes: minutes % 60 });
   const lines: string[] = flags.map(({ reason, distanceM = 0, delayMinutes = 0 }) =>
     t(`attendance.flags.${reason}`, {
       distance: formatDistance(distanceM),
-      hours: Math.floor(delayMinutes / 60),
-      minutes: delayMinutes % 60,
+      delay: formatDelay(delayMinutes),
     }),
   );
   const isReviewed = reviewStatus === 'accepted' || reviewStatus === 'rejected';

@@ -11,7 +11,7 @@ import { useFormats } from '../../hooks/useFormats';
 import { colors, radii, spacing, tones } from '../../theme';
 import type { Schema } from '../../types/api';
 import { AttendanceButton } from './AttendanceButton';
-import { DayStatusChip, FlagList, formatDuration, getRecordStatus } from './RecordDetails';
+import { DayStatusChip, FlagList, getRecordStatus } from './RecordDetails';
 
 const MINUTE_MS = 60_000;
 const phaseColors = {
@@ -19,6 +19,10 @@ const phaseColors = {
   at_work: tones.success.text,
   finished: colors.primary,
 };
+
+function formatDuration(totalMinutes: number): string {
+  return `${Math.floor(totalMinutes / 60)}:${String(Math.floor(totalMinutes % 60)).padStart(2, '0')}`;
+}
 
 function TimeBox({ label, value }: { label: string; value: string }) {
   return (
