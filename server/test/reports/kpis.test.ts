@@ -1,7 +1,7 @@
 import { and, eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { documents } from '../../src/modules/documents/tables.ts';
-import { memberships } from '../../src/modules/organisations/tables.ts';
+import { memberships, units } from '../../src/modules/organisations/tables.ts';
 import { checkInAt, createOrganisationOn, setLocalTime } from '../support/attendance.ts';
 import { requireSuccess } from '../support/client.ts';
 import {
@@ -197,16 +197,14 @@ describe('attendance rate', () => {
     await checkInAt(server, member, '2027-02-01T08:00');
     await removeMember();
     const now = server.clock.now();
-    await server.database
-      .insert(memberships)
-      .values({
-        orgId: organisation.orgId,
-        userId: member.userId,
-        unitId: unitIds.division,
-        status: 'active',
-        requestedAt: now,
-        activatedAt: now,
-      });
+    await server.database.insert(memberships).values({
+      orgId: organisation.orgId,
+      userId: member.userId,
+      unitId: unitIds.division,
+      status: 'active',
+      requestedAt: now,
+      activatedAt: now,
+    });
 
     expect(await getRate('2027-02')).toBe(0.5);
   });
@@ -231,10 +229,10 @@ describe('scope', () => {
   });
 
   it('gives an admin the organisation, split by top-level unit', async () => {
-    const { kpis, units } = await getReport('2027-02');
+    const { kpis, units: unitRows } = await getReport('2027-02');
 
     expect(kpis.documentsProcessed).toBe(2);
-    expect(units.map(unit => [unit.name, unit.kpis.documentsProcessed])).toEqual([
+    expect(unitRows.map(unit => [unit.name, unit.kpis.documentsProcessed])).toEqual([
       ['Cabinet', 1],
       ['Department', 1],
       ['Finance', 0],
@@ -243,10 +241,31 @@ describe('scope', () => {
   });
 
   it('gives a head their unit and those below it', async () => {
-    const { kpis, units } = await getReport('2027-02', undefined, director);
+    const { kpis, units: unitRows } = await getReport('2027-02', undefined, director);
 
     expect(kpis.documentsProcessed).toBe(1);
-    expect(units.map(unit => unit.name)).toEqual(['Division', 'Department']);
+    expect(unitRows.map(unit => unit.name)).toEqual(['Division', 'Department']);
+  });
+
+  it('gives the head of two separate units both', async () => {
+    await server.database
+      .update(units)
+      .set({ headUserId: director.userId })
+      .where(eq(units.id, unitIds.cabinet));
+
+    const report = await getReport('2027-02', undefined, director);
+
+    expect(report.units.map(unit => [unit.name, unit.kpis.documentsProcessed])).toEqual([
+      ['Cabinet', 1],
+      ['Department', 1],
+    ]);
+  });
+
+  it('tells the app who heads a unit', async () => {
+    const getMembership = async client => (await client.root.get('/me')).body.memberships[0];
+
+    expect((await getMembership(director)).isUnitHead).toBe(true);
+    expect((await getMembership(member)).isUnitHead).toBe(false);
   });
 
   it("excludes another organisation's work", async () => {
