@@ -1,6 +1,7 @@
 import type { Device, KeyValueStorage, PdfViewProps } from '../../src/device/types';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { files } from './files';
+import { getLocation } from './location';
 import { pickers } from './pickers';
 
 function createLocalStorage(prefix: string): KeyValueStorage {
@@ -41,5 +42,6 @@ export function createBrowserDevice(): Device {
     },
     PdfView: BrowserPdfView,
     DatePicker: BrowserDatePicker,
+    getLocation,
   };
 }

@@ -1,9 +1,12 @@
 import { accountRoutes } from './modules/accounts/routes.ts';
 import { approvalRoutes } from './modules/approvals/routes.ts';
+import { attendanceRoutes } from './modules/attendance/routes.ts';
 import { documentRoutes } from './modules/documents/routes.ts';
 import { fileRoutes } from './modules/files/routes.ts';
+import { holidayRoutes } from './modules/holidays/routes.ts';
 import { homeRoutes } from './modules/home/routes.ts';
 import { organisationRoutes } from './modules/organisations/routes.ts';
+import { reportRoutes } from './modules/reports/routes.ts';
 import { systemRoutes } from './modules/system/routes.ts';
 
 export const routePlugins = [
@@ -14,4 +17,7 @@ export const routePlugins = [
   fileRoutes,
   documentRoutes,
   approvalRoutes,
+  attendanceRoutes,
+  holidayRoutes,
+  reportRoutes,
 ];

@@ -59,6 +59,10 @@ export interface DatePickerProps {
   labels: { title: string; confirm: string; language: string };
 }
 
+export type LocationResult =
+  | { status: 'found'; lat: number; lng: number; isMocked: boolean }
+  | { status: 'denied' | 'unavailable' };
+
 /** Everything that the app needs from the phone. Adapters hold no product logic. */
 export interface Device {
   secureStorage: KeyValueStorage;
@@ -79,4 +83,6 @@ export interface Device {
   PdfView: ComponentType<PdfViewProps>;
   /** Shown for as long as it is mounted. */
   DatePicker: ComponentType<DatePickerProps>;
+  /** Asks for permission if necessary, then for one position. */
+  getLocation(): Promise<LocationResult>;
 }

@@ -3,12 +3,17 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StyleSheet } from 'react-native';
 import { useOptionalMembership } from '../hooks/useMembership';
 import { JoinRequestsScreen } from '../screens/admin/JoinRequestsScreen';
+import { AttendanceScreen } from '../screens/attendance/AttendanceScreen';
+import { HolidaysScreen } from '../screens/attendance/holidays/HolidaysScreen';
+import { WorkScheduleScreen } from '../screens/attendance/schedule/WorkScheduleScreen';
+import { StaffAttendanceScreen } from '../screens/attendance/staff/StaffAttendanceScreen';
 import { DocumentScreen } from '../screens/documents/detail/DocumentScreen';
 import { DocumentTasksScreen } from '../screens/documents/DocumentTasksScreen';
 import { EditDocumentScreen } from '../screens/documents/form/EditDocumentScreen';
 import { NewDocumentScreen } from '../screens/documents/form/NewDocumentScreen';
 import { FileViewerScreen } from '../screens/files/FileViewerScreen';
 import { OrganisationsScreen } from '../screens/organisations/OrganisationsScreen';
+import { ReportsScreen } from '../screens/reports/ReportsScreen';
 import { ChangePinScreen } from '../screens/settings/ChangePinScreen';
 import { DevicesScreen } from '../screens/settings/DevicesScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
@@ -54,12 +59,17 @@ export function RootNavigator() {
           <Stack.Screen name="EditDocument" component={EditDocumentScreen} />
           <Stack.Screen name="DocumentTasks" component={DocumentTasksScreen} />
           <Stack.Screen name="FileViewer" component={FileViewerScreen} />
+          <Stack.Screen name="Attendance" component={AttendanceScreen} />
+          <Stack.Screen name="Reports" component={ReportsScreen} />
         </Stack.Group>
       )}
 
       {membership?.role === 'admin' && (
         <Stack.Group>
           <Stack.Screen name="JoinRequests" component={JoinRequestsScreen} />
+          <Stack.Screen name="StaffAttendance" component={StaffAttendanceScreen} />
+          <Stack.Screen name="WorkSchedule" component={WorkScheduleScreen} />
+          <Stack.Screen name="Holidays" component={HolidaysScreen} />
         </Stack.Group>
       )}
     </Stack.Navigator>

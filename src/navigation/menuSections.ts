@@ -18,7 +18,14 @@ const isMember: MenuItem['isVisible'] = membership => membership !== null;
 const isAdmin: MenuItem['isVisible'] = membership => membership?.role === 'admin';
 
 export const menuSections: Record<'work' | 'organisation' | 'account', MenuItem[]> = {
-  work: [],
+  work: [
+    {
+      route: 'Attendance',
+      label: 'attendance.title',
+      icon: 'clock-check-outline',
+      isVisible: isMember,
+    },
+  ],
   organisation: [
     {
       route: 'JoinRequests',
@@ -26,6 +33,25 @@ export const menuSections: Record<'work' | 'organisation' | 'account', MenuItem[
       icon: 'account-plus-outline',
       isVisible: isAdmin,
     },
+    {
+      route: 'Reports',
+      label: 'reports.title',
+      icon: 'chart-bar',
+      isVisible: membership => isAdmin(membership) || membership?.isUnitHead === true,
+    },
+    {
+      route: 'StaffAttendance',
+      label: 'attendance.staff.title',
+      icon: 'account-clock-outline',
+      isVisible: isAdmin,
+    },
+    {
+      route: 'WorkSchedule',
+      label: 'attendance.workHours',
+      icon: 'clock-edit-outline',
+      isVisible: isAdmin,
+    },
+    { route: 'Holidays', label: 'holidays.title', icon: 'calendar-star', isVisible: isAdmin },
     {
       route: 'Organisations',
       label: 'menu.switchOrganisation',

@@ -31,6 +31,12 @@ export type RootStackParams = {
   DocumentTasks: { kind: Schema<'DocumentTaskKind'> };
   FileViewer: { file: Schema<'LinkedFile'> };
   JoinRequests: undefined;
+
+  Attendance: undefined;
+  Reports: undefined;
+  StaffAttendance: undefined;
+  WorkSchedule: undefined;
+  Holidays: undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootStackParams> = NativeStackScreenProps<

@@ -36,6 +36,7 @@ export function createFakeDevice() {
     subscribeToNetworkChange: () => () => {},
     PdfView: () => null,
     DatePicker: () => null,
+    getLocation: jest.fn(),
   } satisfies Device;
   return { ...device, storedFiles };
 }

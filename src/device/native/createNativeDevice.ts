@@ -5,6 +5,7 @@ import { getBrand, getModel, getUniqueId } from 'react-native-device-info';
 import type { Device } from '../types';
 import { biometrics } from './biometrics';
 import { files } from './files';
+import { getLocation } from './location';
 import { NativeDatePicker } from './NativeDatePicker';
 import { NativePdfView } from './NativePdfView';
 import { pickers } from './pickers';
@@ -29,5 +30,6 @@ export function createNativeDevice(): Device {
     subscribeToNetworkChange: listener => NetInfo.addEventListener(listener),
     PdfView: NativePdfView,
     DatePicker: NativeDatePicker,
+    getLocation,
   };
 }

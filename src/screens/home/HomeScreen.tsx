@@ -3,6 +3,7 @@ import { QueryBody } from '../../components/QueryView';
 import { TabScreen } from '../../components/TabScreen';
 import { useHome } from '../../hooks/useHome';
 import type { Schema } from '../../types/api';
+import { HomeAttendanceRow } from '../attendance/HomeAttendanceRow';
 import { GreetingCard } from './GreetingCard';
 import { OrganisationPill } from './OrganisationPill';
 import { QuickActions } from './QuickActions';
@@ -24,7 +25,9 @@ export function HomeScreen() {
       <QueryBody query={query}>
         {home => (
           <>
-            <GreetingCard taskCount={countTasks(home)} />
+            <GreetingCard taskCount={countTasks(home)}>
+              <HomeAttendanceRow attendance={home.attendance} />
+            </GreetingCard>
             <TaskFigures home={home} />
             <TaskList taskGroups={home.taskGroups} />
             <QuickActions />

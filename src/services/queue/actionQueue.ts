@@ -12,8 +12,14 @@ export interface QueueItem<Type extends ActionType = ActionType> extends StoredA
 export interface ActionQueue {
   store: StoreApi<{ items: QueueItem[] }>;
   restore(): Promise<void>;
-  /** Resolves once the action is stored, which is before it is sent. */
-  enqueue<Type extends ActionType>(action: NewAction<Type>): Promise<void>;
+  /**
+   * Resolves once the action is stored, which is before it is sent. Sending waits for the result
+   * of `loadPayload`. If that fails or the app restarts first, `action.payload` is sent.
+   */
+  enqueue<Type extends ActionType>(
+    action: NewAction<Type>,
+    loadPayload?: () => Promise<NewAction<Type>['payload']>,
+  ): Promise<void>;
   dismiss(id: string): Promise<void>;
   /** Sends waiting actions now, ignoring their backoff. */
   flush(): void;
@@ -40,6 +46,7 @@ export function createActionQueue({
   const store = createStore<{ items: QueueItem[] }>(() => ({ items: [] }));
   const backoffs = new Map<string, { failureCount: number; retryAt: number }>();
   const outcomeListeners = new Set<(item: QueueItem) => void>();
+  const heldItemIds = new Set<string>();
   let lastUpdate: Promise<unknown> = Promise.resolve();
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let isSending = false;
@@ -62,7 +69,7 @@ export function createActionQueue({
     for (const item of store.getState().items) {
       if (!item.refusal && !firstItems.has(item.subjectId)) firstItems.set(item.subjectId, item);
     }
-    return [...firstItems.values()];
+    return [...firstItems.values()].filter(item => !heldItemIds.has(item.id));
   }
 
   const getRetryTime = (item: QueueItem): number => backoffs.get(item.id)?.retryAt ?? 0;
@@ -120,16 +127,30 @@ export function createActionQueue({
       retryTimer = setTimeout(sendDueItems, Math.min(...retryTimes) - Date.now());
   }
 
+  async function replacePayload(id: string, loadPayload: () => Promise<QueueItem['payload']>) {
+    const payload = await loadPayload();
+    if (isClosed) return;
+    await updateItems(items => items.map(item => (item.id === id ? { ...item, payload } : item)));
+  }
+
+  function releaseItem(id: string): void {
+    heldItemIds.delete(id);
+    void sendDueItems();
+  }
+
   return {
     store,
     async restore() {
       store.setState({ items: (await storedItems.read()) ?? [] });
     },
-    async enqueue(action) {
+    async enqueue(action, loadPayload) {
       const item: QueueItem = { ...action, id: createUuid(), createdAt: Date.now(), refusal: null };
+      if (loadPayload) heldItemIds.add(item.id);
       await updateItems(items => [...items, item]).catch(() => {
         throw new AppError('STORAGE_FAILED');
       });
+      const release = (): void => releaseItem(item.id);
+      if (loadPayload) replacePayload(item.id, loadPayload).then(release, release);
       void sendDueItems();
     },
     dismiss: id => updateItems(items => items.filter(item => item.id !== id || !item.refusal)),

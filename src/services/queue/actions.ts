@@ -2,12 +2,15 @@ import type { QueryClient } from '@tanstack/react-query';
 import type { Socket } from 'socket.io-client';
 import type { ApiClient } from '../api/apiClient';
 import type { FileStore } from '../files/fileStore';
+import { sendCheckIn, sendCheckOut, type CheckInPayload } from './sendAttendance';
 import { sendDecision, type DecisionPayload } from './sendDecision';
 
 /** The payload of each type of queued action. These shapes are stored data: keep old ones readable. */
 export interface ActionPayloads {
   approve: DecisionPayload;
   reject: DecisionPayload;
+  check_in: CheckInPayload;
+  check_out: null;
 }
 export type ActionType = keyof ActionPayloads;
 
@@ -44,6 +47,8 @@ const senders: {
 } = {
   approve: sendDecision,
   reject: sendDecision,
+  check_in: sendCheckIn,
+  check_out: sendCheckOut,
 };
 
 export function sendAction<Type extends ActionType>(

@@ -112,6 +112,10 @@ export const documents = pgTable(
     index('documents_to_register')
       .on(table.orgId)
       .where(sql`${table.sentToSecretariatAt} is not null`),
+    index('documents_by_completion').on(table.orgId, table.completedAt),
+    index('documents_open_by_due_date')
+      .on(table.orgId, table.dueDate)
+      .where(sql`${table.completedAt} is null and ${table.status} not in ('sent', 'archived')`),
   ],
 );
 export type DocumentRow = typeof documents.$inferSelect;
@@ -187,5 +191,10 @@ export const auditEvents = pgTable(
     params: jsonb().$type<Record<string, string>>().notNull().default({}),
     at: instantColumn().notNull(),
   },
-  table => [index().on(table.documentId, table.id)],
+  table => [
+    index().on(table.documentId, table.id),
+    index('audit_events_rejections')
+      .on(table.at)
+      .where(sql`${table.newStatus} = 'rejected'`),
+  ],
 );

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { todayAttendanceSchema } from '../attendance/schemas.ts';
 import { documentSummarySchema, documentTaskKindSchema } from '../documents/schemas.ts';
 
 export const taskGroupSchema = z
@@ -14,6 +15,7 @@ export const homeSchema = z
   .object({
     taskGroups: z.array(taskGroupSchema),
     joinRequestCount: z.number().int(),
+    attendance: todayAttendanceSchema,
   })
   .meta({ id: 'Home' });
 export type Home = z.infer<typeof homeSchema>;

@@ -5,6 +5,7 @@ import { createSearchKey } from '../../text/searchKey.ts';
 import { findOrCreateUser } from '../accounts/findOrCreateUser.ts';
 import type { Recipient } from '../accounts/recipient.ts';
 import { users } from '../accounts/tables.ts';
+import { createWorkCalendar } from '../attendance/createWorkCalendar.ts';
 import { generateJoinCode } from './joinCode.ts';
 import { memberships, organisations, units } from './tables.ts';
 
@@ -62,6 +63,7 @@ export function createOrganisation(
       requestedAt: now,
       activatedAt: now,
     });
+    await createWorkCalendar(database, orgId, now.getUTCFullYear());
     return { orgId, joinCode, rootUnitId, adminId };
   });
 }

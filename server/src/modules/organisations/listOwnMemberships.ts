@@ -16,6 +16,7 @@ export function listOwnMemberships({ database, userId }: UserContext): Promise<O
       position: memberships.position,
       unitId: memberships.unitId,
       unitName: units.name,
+      isUnitHead: sql<boolean>`exists (select from ${units} headed where headed.org_id = ${memberships.orgId} and headed.head_user_id = ${memberships.userId})`,
       requestedAt: memberships.requestedAt,
     })
     .from(memberships)

@@ -27,6 +27,7 @@ export const ownMembershipSchema = z
     position: z.string().nullable(),
     unitId: z.uuid().nullable(),
     unitName: z.string().nullable(),
+    isUnitHead: z.boolean(),
     requestedAt: z.date(),
   })
   .meta({ id: 'OwnMembership' });
