@@ -1,4 +1,5 @@
 CREATE TYPE "public"."approval_decision" AS ENUM('pending', 'approved', 'rejected', 'withdrawn');--> statement-breakpoint
+CREATE TYPE "public"."attendance_review_status" AS ENUM('pending', 'accepted', 'rejected');--> statement-breakpoint
 CREATE TYPE "public"."direction" AS ENUM('internal', 'incoming', 'outgoing');--> statement-breakpoint
 CREATE TYPE "public"."document_status" AS ENUM('draft', 'registered', 'in_review', 'signing', 'approved', 'rejected', 'sent', 'archived');--> statement-breakpoint
 CREATE TYPE "public"."urgency" AS ENUM('normal', 'urgent', 'most_urgent');--> statement-breakpoint
@@ -69,6 +70,34 @@ CREATE TABLE "approvals" (
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"decided_at" timestamp (3) with time zone,
 	CONSTRAINT "approvals_not_by_submitter" CHECK ("approvals"."approver_id" <> "approvals"."submitter_id")
+);
+--> statement-breakpoint
+CREATE TABLE "attendance_records" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"check_in" timestamp (3) with time zone NOT NULL,
+	"check_out" timestamp (3) with time zone,
+	"late" boolean NOT NULL,
+	"review_status" "attendance_review_status",
+	"lat" double precision,
+	"lng" double precision,
+	"is_inside_geofence" boolean,
+	"flags" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"reviewer_id" uuid,
+	"reviewed_at" timestamp (3) with time zone,
+	"review_comment" text,
+	CONSTRAINT "attendance_records_out_after_in" CHECK ("attendance_records"."check_out" >= "attendance_records"."check_in")
+);
+--> statement-breakpoint
+CREATE TABLE "work_schedules" (
+	"org_id" uuid PRIMARY KEY NOT NULL,
+	"work_start" text DEFAULT '08:00' NOT NULL,
+	"work_end" text DEFAULT '16:00' NOT NULL,
+	"working_weekdays" smallint[] DEFAULT '{1,2,3,4,5}' NOT NULL,
+	"geofence" jsonb,
+	CONSTRAINT "work_schedules_end_after_start" CHECK ("work_schedules"."work_end" > "work_schedules"."work_start")
 );
 --> statement-breakpoint
 CREATE TABLE "attachments" (
@@ -293,6 +322,10 @@ ALTER TABLE "approvals" ADD CONSTRAINT "approvals_submitter_id_users_id_fk" FORE
 ALTER TABLE "approvals" ADD CONSTRAINT "approvals_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "approvals" ADD CONSTRAINT "approvals_approver_id_users_id_fk" FOREIGN KEY ("approver_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "approvals" ADD CONSTRAINT "approvals_acting_for_id_users_id_fk" FOREIGN KEY ("acting_for_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attendance_records" ADD CONSTRAINT "attendance_records_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attendance_records" ADD CONSTRAINT "attendance_records_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attendance_records" ADD CONSTRAINT "attendance_records_reviewer_id_users_id_fk" FOREIGN KEY ("reviewer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "work_schedules" ADD CONSTRAINT "work_schedules_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attachments" ADD CONSTRAINT "attachments_document_id_documents_id_fk" FOREIGN KEY ("document_id") REFERENCES "public"."documents"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attachments" ADD CONSTRAINT "attachments_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_events" ADD CONSTRAINT "audit_events_document_id_documents_id_fk" FOREIGN KEY ("document_id") REFERENCES "public"."documents"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -339,15 +372,20 @@ CREATE UNIQUE INDEX "approvals_document_id_round_step_index_index" ON "approvals
 CREATE UNIQUE INDEX "approvals_one_pending" ON "approvals" USING btree ("document_id") WHERE "approvals"."decision" = 'pending';--> statement-breakpoint
 CREATE INDEX "approvals_pending" ON "approvals" USING btree ("org_id","approver_id") WHERE "approvals"."decision" = 'pending';--> statement-breakpoint
 CREATE INDEX "approvals_approver_id_decided_at_id_index" ON "approvals" USING btree ("approver_id","decided_at","id");--> statement-breakpoint
+CREATE INDEX "approvals_by_decision_time" ON "approvals" USING btree ("org_id","decided_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "attendance_records_one_per_day" ON "attendance_records" USING btree ("org_id","date","user_id");--> statement-breakpoint
+CREATE INDEX "attendance_records_to_review" ON "attendance_records" USING btree ("org_id","check_in","id") WHERE "attendance_records"."review_status" = 'pending';--> statement-breakpoint
 CREATE UNIQUE INDEX "attachments_document_id_file_id_index" ON "attachments" USING btree ("document_id","file_id");--> statement-breakpoint
 CREATE INDEX "attachments_file_id_index" ON "attachments" USING btree ("file_id");--> statement-breakpoint
 CREATE INDEX "audit_events_document_id_id_index" ON "audit_events" USING btree ("document_id","id");--> statement-breakpoint
+CREATE INDEX "audit_events_rejections" ON "audit_events" USING btree ("at") WHERE "audit_events"."new_status" = 'rejected';--> statement-breakpoint
 CREATE UNIQUE INDEX "documents_register_number" ON "documents" USING btree ("org_id","direction","register_year","ref_no_key");--> statement-breakpoint
 CREATE INDEX "documents_by_direction" ON "documents" USING btree ("org_id","direction","listed_at","id");--> statement-breakpoint
 CREATE INDEX "documents_by_status" ON "documents" USING btree ("org_id","status","direction","listed_at","id");--> statement-breakpoint
 CREATE INDEX "documents_by_owner" ON "documents" USING btree ("owner_id","status");--> statement-breakpoint
 CREATE INDEX "documents_to_register" ON "documents" USING btree ("org_id") WHERE "documents"."sent_to_secretariat_at" is not null;--> statement-breakpoint
-CREATE INDEX "documents_open_by_due_date" ON "documents" USING btree ("org_id","due_date") WHERE "documents"."completed_at" is null;--> statement-breakpoint
+CREATE INDEX "documents_by_completion" ON "documents" USING btree ("org_id","completed_at");--> statement-breakpoint
+CREATE INDEX "documents_open_by_due_date" ON "documents" USING btree ("org_id","due_date") WHERE "documents"."completed_at" is null and "documents"."status" not in ('sent', 'archived');--> statement-breakpoint
 CREATE UNIQUE INDEX "holidays_org_id_date_index" ON "holidays" USING btree ("org_id","date");--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "meeting_files_file_id_index" ON "meeting_files" USING btree ("file_id");--> statement-breakpoint

@@ -71,6 +71,14 @@ const errorStatuses = {
   SUMMARY_NO_TEXT: 422,
   SUMMARY_FAILED: 503,
   SUMMARY_BUSY: 503,
+
+  // Attendance
+  ALREADY_CHECKED_IN: 409,
+  ALREADY_CHECKED_OUT: 409,
+  NOT_CHECKED_IN: 409,
+  ATTENDANCE_ALREADY_REVIEWED: 409,
+  WORK_END_NOT_AFTER_START: 400,
+  HOLIDAY_DATE_TAKEN: 409,
 } as const;
 
 export type ErrorCode = keyof typeof errorStatuses;

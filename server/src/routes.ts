@@ -1,14 +1,17 @@
 import { accountRoutes } from './modules/accounts/routes.ts';
 import { approvalRoutes } from './modules/approvals/routes.ts';
 import { calendarRoutes } from './modules/calendar/routes.ts';
+import { attendanceRoutes } from './modules/attendance/routes.ts';
 import { documentRoutes } from './modules/documents/routes.ts';
 import { fileRoutes } from './modules/files/routes.ts';
+import { holidayRoutes } from './modules/holidays/routes.ts';
 import { homeRoutes } from './modules/home/routes.ts';
 import { notificationRoutes } from './modules/notifications/routes.ts';
 import { roomRoutes } from './modules/meetings/roomRoutes.ts';
 import { meetingRoutes } from './modules/meetings/routes.ts';
 import { organisationRoutes } from './modules/organisations/routes.ts';
 import { summaryRoutes } from './modules/summaries/routes.ts';
+import { reportRoutes } from './modules/reports/routes.ts';
 import { systemRoutes } from './modules/system/routes.ts';
 
 export const routePlugins = [
@@ -24,4 +27,7 @@ export const routePlugins = [
   meetingRoutes,
   calendarRoutes,
   summaryRoutes,
+  attendanceRoutes,
+  holidayRoutes,
+  reportRoutes,
 ];

@@ -4,6 +4,10 @@ import { StyleSheet } from 'react-native';
 import { useOptionalMembership } from '../hooks/useMembership';
 import { JoinRequestsScreen } from '../screens/admin/JoinRequestsScreen';
 import { DeadlinesScreen } from '../screens/calendar/DeadlinesScreen';
+import { AttendanceScreen } from '../screens/attendance/AttendanceScreen';
+import { HolidaysScreen } from '../screens/attendance/holidays/HolidaysScreen';
+import { WorkScheduleScreen } from '../screens/attendance/schedule/WorkScheduleScreen';
+import { StaffAttendanceScreen } from '../screens/attendance/staff/StaffAttendanceScreen';
 import { DocumentScreen } from '../screens/documents/detail/DocumentScreen';
 import { DocumentTasksScreen } from '../screens/documents/DocumentTasksScreen';
 import { EditDocumentScreen } from '../screens/documents/form/EditDocumentScreen';
@@ -16,6 +20,7 @@ import { NewMeetingScreen } from '../screens/meetings/form/NewMeetingScreen';
 import { RoomsScreen } from '../screens/meetings/rooms/RoomsScreen';
 import { OrganisationsScreen } from '../screens/organisations/OrganisationsScreen';
 import { OutboxScreen } from '../screens/outbox/OutboxScreen';
+import { ReportsScreen } from '../screens/reports/ReportsScreen';
 import { ChangePinScreen } from '../screens/settings/ChangePinScreen';
 import { DevicesScreen } from '../screens/settings/DevicesScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
@@ -67,6 +72,8 @@ export function RootNavigator() {
           <Stack.Screen name="NewMeeting" component={NewMeetingScreen} />
           <Stack.Screen name="EditMeeting" component={EditMeetingScreen} />
           <Stack.Screen name="Deadlines" component={DeadlinesScreen} />
+          <Stack.Screen name="Attendance" component={AttendanceScreen} />
+          <Stack.Screen name="Reports" component={ReportsScreen} />
         </Stack.Group>
       )}
 
@@ -74,6 +81,9 @@ export function RootNavigator() {
         <Stack.Group>
           <Stack.Screen name="JoinRequests" component={JoinRequestsScreen} />
           <Stack.Screen name="Rooms" component={RoomsScreen} />
+          <Stack.Screen name="StaffAttendance" component={StaffAttendanceScreen} />
+          <Stack.Screen name="WorkSchedule" component={WorkScheduleScreen} />
+          <Stack.Screen name="Holidays" component={HolidaysScreen} />
         </Stack.Group>
       )}
     </Stack.Navigator>

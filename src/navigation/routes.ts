@@ -40,6 +40,12 @@ export type RootStackParams = {
   EditMeeting: { meetingId: string };
   Deadlines: { date: string };
   Rooms: undefined;
+
+  Attendance: undefined;
+  Reports: undefined;
+  StaffAttendance: undefined;
+  WorkSchedule: undefined;
+  Holidays: undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootStackParams> = NativeStackScreenProps<

@@ -1,5 +1,6 @@
 import { runInTransaction } from '../../src/database/transaction.ts';
 import type { LocalServer } from '../localServer.ts';
+import { seedAttendance } from './seedAttendance.ts';
 import { seedDocuments } from './seedDocuments.ts';
 import { seedMeetings } from './seedMeetings.ts';
 import { seedLongReport } from './seedLongReport.ts';
@@ -14,6 +15,7 @@ export async function seedSampleData({ app, clock }: LocalServer): Promise<void>
     await seedDocuments(ministry);
     await seedMeetings(ministry);
     await seedLongReport(ministry);
+    await seedAttendance(ministry);
   });
   clock.reset();
 }

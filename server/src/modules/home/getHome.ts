@@ -1,6 +1,7 @@
 import { and, desc, sql } from 'drizzle-orm';
 import type { MemberContext } from '../../context.ts';
 import { getPreparedQuery } from '../../database/queries.ts';
+import { getTodayAttendance } from '../attendance/ownAttendance.ts';
 import { canReadDocument, readerPlaceholders } from '../documents/access.ts';
 import { documentSummaryColumns } from '../documents/summaryColumns.ts';
 import { documents } from '../documents/tables.ts';
@@ -33,11 +34,13 @@ async function getTaskGroup(context: MemberContext, kind: DocumentTaskKind): Pro
 }
 
 export async function getHome(context: MemberContext): Promise<Home> {
-  const [taskGroups, joinRequestCount, unreadNotificationCount, todayMeetings] = await Promise.all([
-    Promise.all(documentTaskKinds.map(kind => getTaskGroup(context, kind))),
-    countJoinRequests(context),
-    countUnreadNotifications(context),
-    listTodayMeetings(context),
-  ]);
-  return { taskGroups, joinRequestCount, unreadNotificationCount, todayMeetings };
+  const [taskGroups, joinRequestCount, unreadNotificationCount, todayMeetings, attendance] =
+    await Promise.all([
+      Promise.all(documentTaskKinds.map(kind => getTaskGroup(context, kind))),
+      countJoinRequests(context),
+      countUnreadNotifications(context),
+      listTodayMeetings(context),
+      getTodayAttendance(context),
+    ]);
+  return { taskGroups, joinRequestCount, unreadNotificationCount, todayMeetings, attendance };
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { todayAttendanceSchema } from '../attendance/schemas.ts';
 import { documentSummarySchema, documentTaskKindSchema } from '../documents/schemas.ts';
 import { meetingSummarySchema } from '../meetings/schemas.ts';
 
@@ -17,6 +18,7 @@ export const homeSchema = z
     joinRequestCount: z.number().int(),
     unreadNotificationCount: z.number().int(),
     todayMeetings: z.array(meetingSummarySchema),
+    attendance: todayAttendanceSchema,
   })
   .meta({ id: 'Home' });
 export type Home = z.infer<typeof homeSchema>;

@@ -1,9 +1,11 @@
 import approvals from './approvals.json';
+import attendance from './attendance.json';
 import calendar from './calendar.json';
 import common from './common.json';
 import documents from './documents.json';
 import errors from './errors.json';
 import files from './files.json';
+import holidays from './holidays.json';
 import home from './home.json';
 import joinRequests from './joinRequests.json';
 import meetings from './meetings.json';
@@ -12,6 +14,7 @@ import notifications from './notifications.json';
 import organisations from './organisations.json';
 import pin from './pin.json';
 import queue from './queue.json';
+import reports from './reports.json';
 import roles from './roles.json';
 import rooms from './rooms.json';
 import settings from './settings.json';
@@ -21,11 +24,13 @@ import tabs from './tabs.json';
 
 export default {
   approvals,
+  attendance,
   calendar,
   common,
   documents,
   errors,
   files,
+  holidays,
   home,
   joinRequests,
   meetings,
@@ -34,6 +39,7 @@ export default {
   organisations,
   pin,
   queue,
+  reports,
   roles,
   rooms,
   settings,
