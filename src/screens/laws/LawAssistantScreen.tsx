@@ -1,0 +1,133 @@
+import { useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { Button, IconButton } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { ErrorNotice } from '../../components/Notice';
+import { OnlineButton } from '../../components/OnlineButton';
+import { Screen } from '../../components/Screen';
+import { Column } from '../../components/Stack';
+import { EmptyState, Skeleton } from '../../components/States';
+import { Caption, Text } from '../../components/Text';
+import { useLawConversation, useLawList } from '../../hooks/useLaws';
+import type { RootScreenProps } from '../../navigation/routes';
+import { colors, radii, spacing } from '../../theme';
+import { AnswerCard } from './AnswerCard';
+import { QuestionComposer } from './QuestionComposer';
+
+function Exchange({ question, children }: { question: string; children: ReactNode }) {
+  return (
+    <Column gap="sm">
+      <View style={styles.question}>
+        <Text color={colors.onPrimary}>{question}</Text>
+      </View>
+      <View aria-live="polite">{children}</View>
+    </Column>
+  );
+}
+
+function Introduction({ onBrowse }: { onBrowse(): void }) {
+  const { t } = useTranslation();
+  const isLibraryEmpty = useLawList('').data?.length === 0;
+  return (
+    <EmptyState
+      icon="scale-balance"
+      title={isLibraryEmpty ? t('laws.library.empty') : t('laws.ask.introTitle')}
+      text={isLibraryEmpty ? t('laws.library.emptyHint') : t('laws.ask.introText')}
+    >
+      <Column gap="md">
+        <Button
+          variant="outline"
+          icon="bookshelf"
+          label={t('laws.ask.browse')}
+          onPress={onBrowse}
+        />
+        <Caption align="center">{t('laws.ask.disclaimer')}</Caption>
+      </Column>
+    </EmptyState>
+  );
+}
+
+export function LawAssistantScreen({ navigation }: RootScreenProps<'LawAssistant'>) {
+  const { t } = useTranslation();
+  const { exchanges, ask } = useLawConversation();
+  const list = useRef<FlatList>(null);
+  const latestExchangeHeight = useRef(0);
+  const openLibrary = () => navigation.navigate('LawLibrary');
+  const unansweredQuestion = ask.isSuccess ? undefined : ask.variables;
+
+  /** Shows the latest exchange from its start, since an answer can be taller than the screen. */
+  function scrollToLatest(_width: number, contentHeight: number): void {
+    const offset =
+      contentHeight - spacing.xl - (unansweredQuestion ? 0 : latestExchangeHeight.current);
+    list.current?.scrollToOffset({ offset: Math.max(0, offset) });
+  }
+
+  return (
+    <Screen
+      title={t('laws.ask.title')}
+      trailing={
+        <IconButton icon="bookshelf" label={t('laws.library.title')} onPress={openLibrary} />
+      }
+      footer={<QuestionComposer isBusy={ask.isPending} onAsk={ask.mutate} />}
+    >
+      <FlatList
+        ref={list}
+        data={exchanges}
+        renderItem={({ item, index }) => (
+          <View
+            onLayout={({ nativeEvent: { layout } }) => {
+              if (index === exchanges.length - 1) latestExchangeHeight.current = layout.height;
+            }}
+          >
+            <Exchange question={item.question}>
+              <AnswerCard answer={item.answer} />
+            </Exchange>
+          </View>
+        )}
+        ListEmptyComponent={unansweredQuestion ? null : <Introduction onBrowse={openLibrary} />}
+        ListFooterComponent={
+          unansweredQuestion ? (
+            <Exchange question={unansweredQuestion}>
+              {ask.isPending ? (
+                <Skeleton cardCount={1} />
+              ) : (
+                <Card>
+                  <ErrorNotice error={ask.error} />
+                  <OnlineButton
+                    variant="tinted"
+                    icon="refresh"
+                    label={t('common.tryAgain')}
+                    onPress={() => ask.mutate(unansweredQuestion)}
+                  />
+                </Card>
+              )}
+            </Exchange>
+          ) : null
+        }
+        onContentSizeChange={exchanges.length > 0 ? scrollToLatest : undefined}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={styles.content}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    gap: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  question: {
+    maxWidth: '82%',
+    alignSelf: 'flex-end',
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.card,
+    borderBottomRightRadius: spacing.xs,
+    backgroundColor: colors.primary,
+  },
+});

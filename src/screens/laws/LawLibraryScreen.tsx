@@ -1,0 +1,60 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from '../../components/Button';
+import { QueryList } from '../../components/QueryView';
+import { Screen } from '../../components/Screen';
+import { EmptyState, NoResultsState } from '../../components/States';
+import { SearchField } from '../../components/TextField';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useLawList } from '../../hooks/useLaws';
+import { useOptionalMembership } from '../../hooks/useMembership';
+import type { RootScreenProps } from '../../navigation/routes';
+import { LawCard } from './LawCard';
+
+export function LawLibraryScreen({ navigation }: RootScreenProps<'LawLibrary'>) {
+  const { t } = useTranslation();
+  const isAdmin = useOptionalMembership()?.role === 'admin';
+  const [searchText, setSearchText] = useState('');
+  const search = useDebouncedValue(searchText.trim());
+  const query = useLawList(search);
+
+  return (
+    <Screen title={t('laws.library.title')} dataUpdatedAt={query.dataUpdatedAt}>
+      <QueryList
+        query={query}
+        ListHeaderComponent={
+          <SearchField
+            value={searchText}
+            onChange={setSearchText}
+            placeholder={t('laws.library.search')}
+          />
+        }
+        renderItem={law => (
+          <LawCard law={law} onPress={() => navigation.navigate('Law', { lawId: law.id })} />
+        )}
+        emptyState={
+          search ? (
+            <NoResultsState />
+          ) : (
+            <EmptyState
+              icon="bookshelf"
+              title={t('laws.library.empty')}
+              text={t('laws.library.emptyHint')}
+            />
+          )
+        }
+        contentContainerStyle={isAdmin && styles.list}
+      />
+      {isAdmin && (
+        <FloatingButton
+          icon="plus"
+          label={t('laws.import.title')}
+          onPress={() => navigation.navigate('ImportLaw')}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ list: { paddingBottom: FLOATING_BUTTON_CLEARANCE } });
