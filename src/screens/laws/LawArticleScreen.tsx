@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card, Divider } from '../../components/Card';
@@ -12,15 +13,25 @@ import { formatArticleLabel } from './labels';
 import { LawCard } from './LawCard';
 
 const directions = [
-  { name: 'previous', icon: 'chevron-left' },
-  { name: 'next', icon: 'chevron-right' },
+  { name: 'previous', opposite: 'next', icon: 'chevron-left' },
+  { name: 'next', opposite: 'previous', icon: 'chevron-right' },
 ] as const;
+
+type Links = Partial<Record<'previous' | 'next', { id: string } | null>>;
 
 export function LawArticleScreen({ navigation, route }: RootScreenProps<'LawArticle'>) {
   const { t } = useTranslation();
   const { lawId, articleId } = route.params;
   const query = useArticle(lawId, articleId);
   const shownArticle = getVisibleData(query);
+  // While an article cannot be loaded, one button still returns to the article before it on screen.
+  const [returnLinks, setReturnLinks] = useState<Links>({});
+  const links: Links = shownArticle ?? returnLinks;
+
+  function openNeighbour({ name, opposite }: (typeof directions)[number]): void {
+    setReturnLinks({ [opposite]: { id: articleId } });
+    navigation.setParams({ articleId: links[name]?.id });
+  }
 
   return (
     <Screen
@@ -31,15 +42,15 @@ export function LawArticleScreen({ navigation, route }: RootScreenProps<'LawArti
       dataUpdatedAt={query.dataUpdatedAt}
       footer={
         <Row align="stretch">
-          {directions.map(({ name, icon }) => (
+          {directions.map(direction => (
             <Button
-              key={name}
+              key={direction.name}
               fill
               variant="outline"
-              icon={icon}
-              label={t(`laws.navigation.${name}`)}
-              disabled={!shownArticle?.[name]}
-              onPress={() => navigation.setParams({ articleId: shownArticle?.[name]?.id })}
+              icon={direction.icon}
+              label={t(`laws.navigation.${direction.name}`)}
+              disabled={!links[direction.name]}
+              onPress={() => openNeighbour(direction)}
             />
           ))}
         </Row>

@@ -1,4 +1,4 @@
-import { useRef, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Button, IconButton } from '../../components/Button';
@@ -52,16 +52,17 @@ export function LawAssistantScreen({ navigation }: RootScreenProps<'LawAssistant
   const { t } = useTranslation();
   const { exchanges, ask } = useLawConversation();
   const list = useRef<FlatList>(null);
-  const latestExchangeHeight = useRef(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const [latestExchangeHeight, setLatestExchangeHeight] = useState(0);
   const openLibrary = () => navigation.navigate('LawLibrary');
   const unansweredQuestion = ask.isSuccess ? undefined : ask.variables;
 
-  /** Shows the latest exchange from its start, since an answer can be taller than the screen. */
-  function scrollToLatest(_width: number, contentHeight: number): void {
-    const offset =
-      contentHeight - spacing.xl - (unansweredQuestion ? 0 : latestExchangeHeight.current);
-    list.current?.scrollToOffset({ offset: Math.max(0, offset) });
-  }
+  // Shows the latest answer from its start, since it can be taller than the screen.
+  const latestOffset = contentHeight - spacing.xl - (unansweredQuestion ? 0 : latestExchangeHeight);
+  const hasExchanges = exchanges.length > 0;
+  useEffect(() => {
+    if (hasExchanges) list.current?.scrollToOffset({ offset: Math.max(0, latestOffset) });
+  }, [hasExchanges, latestOffset]);
 
   return (
     <Screen
@@ -77,7 +78,7 @@ export function LawAssistantScreen({ navigation }: RootScreenProps<'LawAssistant
         renderItem={({ item, index }) => (
           <View
             onLayout={({ nativeEvent: { layout } }) => {
-              if (index === exchanges.length - 1) latestExchangeHeight.current = layout.height;
+              if (index === exchanges.length - 1) setLatestExchangeHeight(layout.height);
             }}
           >
             <Exchange question={item.question}>
@@ -105,7 +106,7 @@ export function LawAssistantScreen({ navigation }: RootScreenProps<'LawAssistant
             </Exchange>
           ) : null
         }
-        onContentSizeChange={exchanges.length > 0 ? scrollToLatest : undefined}
+        onContentSizeChange={(_width, height) => setContentHeight(height)}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={styles.content}

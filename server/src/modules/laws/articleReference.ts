@@ -1,3 +1,4 @@
+import { LRUCache } from 'lru-cache';
 import { toAsciiDigits } from '../../text/searchKey.ts';
 import { ARTICLE_NUMBER, ARTICLE_WORD, toArticleNo } from './import/articleNumbers.ts';
 import { parseQuestion } from './search/parseQuestion.ts';
@@ -16,6 +17,7 @@ const GENERIC_WORDS =
   /ກົດ(?:ໝ|ຫມ)າຍ|ວ່າດ້ວຍ|ສະບັບ|ເລກທີ|ເນື້ອໃນ|ອ່ານ|ເບິ່ງ|ເວົ້າ|ບອກ|ສປປ|\b(?:laws?|act|code|no|lao|laos|pdr|says?|show|read|open|text)\b/giu;
 /** A law is named if its title and number hold this share of the remainder. */
 const MINIMUM_NAME_COVERAGE = 0.6;
+const CACHED_NAME_COUNT = 20_000;
 
 const translations = subjectTranslations.flatMap(([english, lao]) => [
   { source: tokenise(english), target: tokenise(lao) },
@@ -37,12 +39,17 @@ function listNameTokens(text: string): string[] {
   );
 }
 
-function translateName(name: string): string[] {
-  const tokens = tokenise(name);
-  return translations
-    .filter(({ source }) => source.every(token => tokens.includes(token)))
-    .flatMap(({ target }) => target);
-}
+/** Maps a law's name to its tokens in both languages. Every reference compares all names. */
+const nameTokenCache = new LRUCache<string, Set<string>>({
+  max: CACHED_NAME_COUNT,
+  memoMethod(name) {
+    const tokens = tokenise(name);
+    const translatedTokens = translations
+      .filter(({ source }) => source.every(token => tokens.includes(token)))
+      .flatMap(({ target }) => target);
+    return new Set([...tokens, ...translatedTokens]);
+  },
+});
 
 /** Returns the laws that `remainder` names, closest name first. Without a name it returns all. */
 export function findNamedLaws<Law extends { lawTitle: string; lawNo: string }>(
@@ -53,10 +60,9 @@ export function findNamedLaws<Law extends { lawTitle: string; lawNo: string }>(
   if (askedTokens.length === 0) return laws;
 
   const matches = laws.map(law => {
-    const ownTokens = tokenise(`${law.lawTitle}, ${law.lawNo}`);
-    const knownTokens = new Set([...ownTokens, ...translateName(law.lawTitle)]);
+    const knownTokens = nameTokenCache.memo(`${law.lawTitle}, ${law.lawNo}`);
     const sharedCount = askedTokens.filter(token => knownTokens.has(token)).length;
-    return { law, coverage: sharedCount / askedTokens.length, nameLength: ownTokens.length };
+    return { law, coverage: sharedCount / askedTokens.length, nameLength: law.lawTitle.length };
   });
   const bestCoverage = Math.max(MINIMUM_NAME_COVERAGE, ...matches.map(match => match.coverage));
   return matches

@@ -10,7 +10,7 @@ interface Range {
 const PASSAGE_LENGTH = 420;
 /** A passage starts at a paragraph or a sentence, or at a comma inside a very long one. */
 const CLAUSE =
-  /(?:[^\n]{20,280}?\.(?= |\p{sc=Lao})|[^\n]{1,280}(?=\n|$)|[^\n]{1,280}[, ]|[^\n]{1,280}\p{Mn}*)\s*/gu;
+  /(?:[^\n]{10,280}?\.(?= |\p{sc=Lao})|[^\n]{1,280}(?=\n|$)|[^\n]{1,280}[, ]|[^\n]{1,280}\p{Mn}*)\s*/gu;
 const ELLIPSIS = '…';
 
 /** Returns the ranges of `text` that match the question, each with the term that it matches. */
@@ -28,14 +28,16 @@ function findMatches(text: string, question: string): (Range & { term: string })
   });
 }
 
-/** Returns the earliest run of whole clauses that holds the most distinct terms. */
+/** Returns the earliest run of whole clauses that holds the most distinct terms and starts with one. */
 function findBestWindow(text: string, matches: (Range & { term: string })[]): Range {
   const clauses = [...text.matchAll(CLAUSE)].map(({ 0: clause, index }) => ({
     start: index,
     end: index + clause.length,
   }));
   let best = { start: 0, end: 0, termCount: -1 };
-  for (const { start } of clauses) {
+  for (const { start, end: clauseEnd } of clauses) {
+    const hasMatch = matches.some(match => match.start >= start && match.start < clauseEnd);
+    if (start > 0 && !hasMatch) continue;
     const end = clauses.findLast(clause => clause.end - start <= PASSAGE_LENGTH)?.end ?? start;
     const termCount = new Set(
       matches.filter(match => match.start >= start && match.end <= end).map(match => match.term),

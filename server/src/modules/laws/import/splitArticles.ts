@@ -22,7 +22,7 @@ const MAXIMUM_LINE_WIDTH = 120;
 
 export function toLines(text: string): string[] {
   return cleanText(text)
-    .replace(/[\u200b-\u200d\ufeff\u00ad]/g, '')
+    .replace(/[\u200b\u200c\ufeff\u00ad]/g, '')
     .split(/[\n\r\f\v\u2028]/)
     .map(line => line.replace(/\s+/g, ' ').trim())
     .filter(line => line !== '');

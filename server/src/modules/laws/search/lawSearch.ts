@@ -58,20 +58,20 @@ export function createLawSearch(): LawSearch {
 
   async function loadIndexes(database: Database, lawIds: string[]): Promise<Map<string, LawIndex>> {
     const indexes = new Map<string, LawIndex>();
-    let missingIds = lawIds;
-    while (missingIds.length > 0) {
-      // Checked before each batch, because a concurrent question may have loaded the index.
-      for (const lawId of missingIds) {
-        const index = cache.get(lawId);
-        if (index) indexes.set(lawId, index);
-      }
-      missingIds = missingIds.filter(lawId => !indexes.has(lawId));
-      const batchIds = missingIds.splice(0, LOAD_BATCH_SIZE);
-      if (batchIds.length === 0) break;
-      for (const { lawId, content } of await database
+    const missingIds: string[] = [];
+    for (const lawId of lawIds) {
+      const index = cache.get(lawId);
+      if (index) indexes.set(lawId, index);
+      else missingIds.push(lawId);
+    }
+    // Batches keep the event loop responsive while a new process loads a large library.
+    for (let start = 0; start < missingIds.length; start += LOAD_BATCH_SIZE) {
+      const batchIds = missingIds.slice(start, start + LOAD_BATCH_SIZE);
+      const rows = await database
         .select()
         .from(lawIndexes)
-        .where(inArray(lawIndexes.lawId, batchIds))) {
+        .where(inArray(lawIndexes.lawId, batchIds));
+      for (const { lawId, content } of rows) {
         const index: LawIndex = deserialize(content);
         cache.set(lawId, index, { size: content.length });
         indexes.set(lawId, index);
