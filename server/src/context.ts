@@ -4,6 +4,7 @@ import type { Mailer, PushSender, SmsSender } from './adapters/senders.ts';
 import type { WorkerPool } from './adapters/workerPool.ts';
 import type { Clock } from './clock.ts';
 import type { Database, PooledDatabase } from './database/connection.ts';
+import type { LawSearch } from './modules/laws/search/lawSearch.ts';
 import type { Role } from './modules/organisations/tables.ts';
 import type { Realtime } from './plugins/realtime.ts';
 
@@ -19,6 +20,7 @@ export interface Dependencies {
   mailer: Mailer;
   smsSender: SmsSender | null;
   pushSender: PushSender | null;
+  lawSearch: LawSearch;
 }
 
 export type CommitCallback = (context: AppContext) => unknown;

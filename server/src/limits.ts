@@ -11,6 +11,8 @@ export const limits = {
   unitTreeDepth: 20,
   accessUnitCount: 1000,
   pageRowCount: 100,
+  lawArticleCount: 3000,
+  lawArticleLength: 100_000,
 } as const;
 
 export function toMegabytes(byteCount: number): number {

@@ -6,6 +6,7 @@ import { systemClock } from './clock.ts';
 import { parseConfig, serverConfigSchema } from './config.ts';
 import { openMigratedDatabase } from './database/migrate.ts';
 import { startJobRunner } from './jobs.ts';
+import { createLawSearch } from './modules/laws/search/lawSearch.ts';
 import { runCommand, stopOnSignal } from './runCommand.ts';
 
 await runCommand(async () => {
@@ -24,6 +25,7 @@ await runCommand(async () => {
       mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
       smsSender: null,
       pushSender: null,
+      lawSearch: createLawSearch(),
     },
     {
       logLevel: config.LOG_LEVEL,

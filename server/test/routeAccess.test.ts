@@ -54,7 +54,15 @@ it('scopes every route outside the account to an organisation', () => {
     .map(route => route.path)
     .filter(path => !/^\/(orgs\/\{orgId\}\/|me\b)/.test(path));
 
-  expect(unscopedPaths.sort()).toEqual(['/auth/sign-out', '/orgs']);
+  expect(unscopedPaths.sort()).toEqual([
+    '/auth/sign-out',
+    '/laws',
+    '/laws/answers',
+    '/laws/{lawId}',
+    '/laws/{lawId}/articles',
+    '/laws/{lawId}/articles/{articleId}',
+    '/orgs',
+  ]);
 });
 
 describe('without a session', () => {

@@ -8,6 +8,11 @@ import { DocumentTasksScreen } from '../screens/documents/DocumentTasksScreen';
 import { EditDocumentScreen } from '../screens/documents/form/EditDocumentScreen';
 import { NewDocumentScreen } from '../screens/documents/form/NewDocumentScreen';
 import { FileViewerScreen } from '../screens/files/FileViewerScreen';
+import { ImportLawScreen } from '../screens/laws/import/ImportLawScreen';
+import { LawArticleScreen } from '../screens/laws/LawArticleScreen';
+import { LawAssistantScreen } from '../screens/laws/LawAssistantScreen';
+import { LawLibraryScreen } from '../screens/laws/LawLibraryScreen';
+import { LawScreen } from '../screens/laws/LawScreen';
 import { OrganisationsScreen } from '../screens/organisations/OrganisationsScreen';
 import { ChangePinScreen } from '../screens/settings/ChangePinScreen';
 import { DevicesScreen } from '../screens/settings/DevicesScreen';
@@ -45,6 +50,10 @@ export function RootNavigator() {
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="Devices" component={DevicesScreen} />
       <Stack.Screen name="ChangePin" component={ChangePinScreen} />
+      <Stack.Screen name="LawAssistant" component={LawAssistantScreen} />
+      <Stack.Screen name="LawLibrary" component={LawLibraryScreen} />
+      <Stack.Screen name="Law" component={LawScreen} />
+      <Stack.Screen name="LawArticle" component={LawArticleScreen} />
 
       {membership && (
         <Stack.Group>
@@ -60,6 +69,7 @@ export function RootNavigator() {
       {membership?.role === 'admin' && (
         <Stack.Group>
           <Stack.Screen name="JoinRequests" component={JoinRequestsScreen} />
+          <Stack.Screen name="ImportLaw" component={ImportLawScreen} />
         </Stack.Group>
       )}
     </Stack.Navigator>

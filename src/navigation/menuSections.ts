@@ -18,7 +18,14 @@ const isMember: MenuItem['isVisible'] = membership => membership !== null;
 const isAdmin: MenuItem['isVisible'] = membership => membership?.role === 'admin';
 
 export const menuSections: Record<'work' | 'organisation' | 'account', MenuItem[]> = {
-  work: [],
+  work: [
+    {
+      route: 'LawAssistant',
+      label: 'laws.ask.title',
+      icon: 'scale-balance',
+      isVisible: () => true,
+    },
+  ],
   organisation: [
     {
       route: 'JoinRequests',
@@ -32,6 +39,7 @@ export const menuSections: Record<'work' | 'organisation' | 'account', MenuItem[
       icon: 'swap-horizontal',
       isVisible: isMember,
     },
+    { route: 'LawLibrary', label: 'laws.library.title', icon: 'bookshelf', isVisible: isAdmin },
   ],
   account: [
     { route: 'Settings', label: 'settings.title', icon: 'cog-outline', isVisible: () => true },

@@ -31,6 +31,13 @@ export type RootStackParams = {
   DocumentTasks: { kind: Schema<'DocumentTaskKind'> };
   FileViewer: { file: Schema<'LinkedFile'> };
   JoinRequests: undefined;
+
+  // Laws
+  LawAssistant: undefined;
+  LawLibrary: undefined;
+  Law: { lawId: string };
+  LawArticle: { lawId: string; articleId: string };
+  ImportLaw: undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootStackParams> = NativeStackScreenProps<

@@ -1,4 +1,6 @@
 import { AppError, type ErrorDetail } from '../errors.ts';
+import { parseLaw } from '../modules/laws/import/parseLaw.ts';
+import { buildLawIndex } from '../modules/laws/search/lawIndex.ts';
 import { writeWorkbook } from '../spreadsheet.ts';
 import { extractText } from './extractText.ts';
 import { inspectUpload } from './inspectUpload.ts';
@@ -9,6 +11,8 @@ const tasks = {
   renderPage,
   extractText,
   writeWorkbook,
+  parseLaw,
+  buildLawIndex,
 };
 
 export type TaskName = keyof typeof tasks;

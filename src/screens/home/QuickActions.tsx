@@ -53,6 +53,12 @@ export function QuickActions() {
           label={t('documents.form.newTitle')}
           onPress={() => navigation.navigate('NewDocument', {})}
         />
+        <QuickAction
+          icon="scale-balance"
+          tone="violet"
+          label={t('laws.ask.title')}
+          onPress={() => navigation.navigate('LawAssistant')}
+        />
       </Row>
     </>
   );
