@@ -195,6 +195,33 @@ CREATE TABLE "idempotency_keys" (
 	CONSTRAINT "idempotency_keys_user_id_key_pk" PRIMARY KEY("user_id","key")
 );
 --> statement-breakpoint
+CREATE TABLE "law_articles" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"law_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"article_no" text NOT NULL,
+	"section" text,
+	"title" text,
+	"text" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "law_indexes" (
+	"law_id" uuid PRIMARY KEY NOT NULL,
+	"content" "bytea" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "laws" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid,
+	"law_title" text NOT NULL,
+	"law_no" text NOT NULL,
+	"search_key" text NOT NULL,
+	"effective_date" date NOT NULL,
+	"article_count" integer NOT NULL,
+	"is_superseded" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "meeting_files" (
 	"meeting_id" uuid NOT NULL,
 	"file_id" uuid NOT NULL,
@@ -340,6 +367,9 @@ ALTER TABLE "files" ADD CONSTRAINT "files_org_id_organisations_id_fk" FOREIGN KE
 ALTER TABLE "files" ADD CONSTRAINT "files_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "holidays" ADD CONSTRAINT "holidays_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "law_articles" ADD CONSTRAINT "law_articles_law_id_laws_id_fk" FOREIGN KEY ("law_id") REFERENCES "public"."laws"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "law_indexes" ADD CONSTRAINT "law_indexes_law_id_laws_id_fk" FOREIGN KEY ("law_id") REFERENCES "public"."laws"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "laws" ADD CONSTRAINT "laws_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "meeting_files" ADD CONSTRAINT "meeting_files_meeting_id_meetings_id_fk" FOREIGN KEY ("meeting_id") REFERENCES "public"."meetings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "meeting_files" ADD CONSTRAINT "meeting_files_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "meeting_invitees" ADD CONSTRAINT "meeting_invitees_meeting_id_meetings_id_fk" FOREIGN KEY ("meeting_id") REFERENCES "public"."meetings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -388,6 +418,9 @@ CREATE INDEX "documents_by_completion" ON "documents" USING btree ("org_id","com
 CREATE INDEX "documents_open_by_due_date" ON "documents" USING btree ("org_id","due_date") WHERE "documents"."completed_at" is null and "documents"."status" not in ('sent', 'archived');--> statement-breakpoint
 CREATE UNIQUE INDEX "holidays_org_id_date_index" ON "holidays" USING btree ("org_id","date");--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "law_articles_law_id_position_index" ON "law_articles" USING btree ("law_id","position");--> statement-breakpoint
+CREATE UNIQUE INDEX "law_articles_law_id_article_no_index" ON "law_articles" USING btree ("law_id","article_no");--> statement-breakpoint
+CREATE INDEX "laws_org_id_index" ON "laws" USING btree ("org_id");--> statement-breakpoint
 CREATE INDEX "meeting_files_file_id_index" ON "meeting_files" USING btree ("file_id");--> statement-breakpoint
 CREATE INDEX "meeting_invitees_user_id_index" ON "meeting_invitees" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "meetings_org_id_start_index" ON "meetings" USING btree ("org_id","start");--> statement-breakpoint

@@ -5,6 +5,7 @@ import type { Summariser } from './adapters/summariser.ts';
 import type { WorkerPool } from './adapters/workerPool.ts';
 import type { Clock } from './clock.ts';
 import type { Database, PooledDatabase } from './database/connection.ts';
+import type { LawSearch } from './modules/laws/search/lawSearch.ts';
 import type { Role } from './modules/organisations/tables.ts';
 import type { Realtime } from './plugins/realtime.ts';
 
@@ -21,6 +22,7 @@ export interface Dependencies {
   smsSender: SmsSender | null;
   pushSender: PushSender | null;
   summariser: Summariser;
+  lawSearch: LawSearch;
 }
 
 export type CommitCallback = (context: AppContext) => unknown;

@@ -16,6 +16,8 @@ export const limits = {
   roomCapacity: 10_000,
   indexedTextLength: 5_000_000,
   summaryPageCount: 30,
+  lawArticleCount: 3000,
+  lawArticleLength: 100_000,
 } as const;
 
 export function toMegabytes(byteCount: number): number {

@@ -10,6 +10,7 @@ import { openMigratedDatabase } from './database/migrate.ts';
 import { startJobRunner } from './jobs.ts';
 import { collectMetrics, serveMetrics } from './metrics.ts';
 import { createFileStorage, createPushSender, createSmsSender } from './productionAdapters.ts';
+import { createLawSearch } from './modules/laws/search/lawSearch.ts';
 import { runCommand, stopOnSignal } from './runCommand.ts';
 
 await runCommand(async () => {
@@ -39,6 +40,7 @@ await runCommand(async () => {
       summariser: languageModel
         ? createLanguageModelSummariser(languageModel)
         : createExtractiveSummariser(workerPool),
+      lawSearch: createLawSearch(),
     },
     { logLevel: config.LOG_LEVEL, tls, trustedProxies: config.TRUSTED_PROXIES },
   );

@@ -9,6 +9,7 @@ import { homeRoutes } from './modules/home/routes.ts';
 import { notificationRoutes } from './modules/notifications/routes.ts';
 import { roomRoutes } from './modules/meetings/roomRoutes.ts';
 import { meetingRoutes } from './modules/meetings/routes.ts';
+import { lawRoutes } from './modules/laws/routes.ts';
 import { organisationRoutes } from './modules/organisations/routes.ts';
 import { summaryRoutes } from './modules/summaries/routes.ts';
 import { reportRoutes } from './modules/reports/routes.ts';
@@ -30,4 +31,5 @@ export const routePlugins = [
   attendanceRoutes,
   holidayRoutes,
   reportRoutes,
+  lawRoutes,
 ];

@@ -18,6 +18,11 @@ import { MeetingScreen } from '../screens/meetings/detail/MeetingScreen';
 import { EditMeetingScreen } from '../screens/meetings/form/EditMeetingScreen';
 import { NewMeetingScreen } from '../screens/meetings/form/NewMeetingScreen';
 import { RoomsScreen } from '../screens/meetings/rooms/RoomsScreen';
+import { ImportLawScreen } from '../screens/laws/import/ImportLawScreen';
+import { LawArticleScreen } from '../screens/laws/LawArticleScreen';
+import { LawAssistantScreen } from '../screens/laws/LawAssistantScreen';
+import { LawLibraryScreen } from '../screens/laws/LawLibraryScreen';
+import { LawScreen } from '../screens/laws/LawScreen';
 import { OrganisationsScreen } from '../screens/organisations/OrganisationsScreen';
 import { OutboxScreen } from '../screens/outbox/OutboxScreen';
 import { ReportsScreen } from '../screens/reports/ReportsScreen';
@@ -58,6 +63,10 @@ export function RootNavigator() {
       <Stack.Screen name="Outbox" component={OutboxScreen} />
       <Stack.Screen name="Devices" component={DevicesScreen} />
       <Stack.Screen name="ChangePin" component={ChangePinScreen} />
+      <Stack.Screen name="LawAssistant" component={LawAssistantScreen} />
+      <Stack.Screen name="LawLibrary" component={LawLibraryScreen} />
+      <Stack.Screen name="Law" component={LawScreen} />
+      <Stack.Screen name="LawArticle" component={LawArticleScreen} />
 
       {membership && (
         <Stack.Group>
@@ -84,6 +93,7 @@ export function RootNavigator() {
           <Stack.Screen name="StaffAttendance" component={StaffAttendanceScreen} />
           <Stack.Screen name="WorkSchedule" component={WorkScheduleScreen} />
           <Stack.Screen name="Holidays" component={HolidaysScreen} />
+          <Stack.Screen name="ImportLaw" component={ImportLawScreen} />
         </Stack.Group>
       )}
     </Stack.Navigator>

@@ -25,6 +25,12 @@ export const menuSections: Record<'work' | 'organisation' | 'account', MenuItem[
       icon: 'clock-check-outline',
       isVisible: isMember,
     },
+    {
+      route: 'LawAssistant',
+      label: 'laws.ask.title',
+      icon: 'scale-balance',
+      isVisible: () => true,
+    },
   ],
   organisation: [
     {
@@ -59,6 +65,7 @@ export const menuSections: Record<'work' | 'organisation' | 'account', MenuItem[
       isVisible: isMember,
     },
     { route: 'Rooms', label: 'rooms.title', icon: 'door-open', isVisible: isAdmin },
+    { route: 'LawLibrary', label: 'laws.library.title', icon: 'bookshelf', isVisible: isAdmin },
   ],
   account: [
     { route: 'Outbox', label: 'queue.waiting', icon: 'progress-upload', isVisible: isMember },

@@ -46,6 +46,13 @@ export type RootStackParams = {
   StaffAttendance: undefined;
   WorkSchedule: undefined;
   Holidays: undefined;
+
+  // Laws
+  LawAssistant: undefined;
+  LawLibrary: undefined;
+  Law: { lawId: string };
+  LawArticle: { lawId: string; articleId: string };
+  ImportLaw: undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootStackParams> = NativeStackScreenProps<

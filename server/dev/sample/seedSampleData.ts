@@ -4,6 +4,7 @@ import { seedAttendance } from './seedAttendance.ts';
 import { seedDocuments } from './seedDocuments.ts';
 import { seedMeetings } from './seedMeetings.ts';
 import { seedLongReport } from './seedLongReport.ts';
+import { seedLaws } from './seedLaws.ts';
 import { seedMinistry } from './seedMinistry.ts';
 
 /** Runs the real operations at past times, in one transaction so that an interrupt leaves nothing. */
@@ -16,6 +17,7 @@ export async function seedSampleData({ app, clock }: LocalServer): Promise<void>
     await seedMeetings(ministry);
     await seedLongReport(ministry);
     await seedAttendance(ministry);
+    await seedLaws(ministry);
   });
   clock.reset();
 }

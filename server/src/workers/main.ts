@@ -1,4 +1,6 @@
 import { AppError, type ErrorDetail } from '../errors.ts';
+import { parseLaw } from '../modules/laws/import/parseLaw.ts';
+import { buildLawIndex } from '../modules/laws/search/lawIndex.ts';
 import { writeWorkbook } from '../spreadsheet.ts';
 import { extractPassages } from './extractPassages.ts';
 import { extractText } from './extractText.ts';
@@ -13,6 +15,8 @@ const tasks = {
   writeWorkbook,
   extractPassages,
   selectKeySentences,
+  parseLaw,
+  buildLawIndex,
 };
 
 export type TaskName = keyof typeof tasks;

@@ -55,9 +55,15 @@ export function QuickActions() {
         />
         <QuickAction
           icon="calendar-plus"
-          tone="violet"
+          tone="success"
           label={t('meetings.bookRoom')}
           onPress={() => navigation.navigate('NewMeeting', {})}
+        />
+        <QuickAction
+          icon="scale-balance"
+          tone="violet"
+          label={t('laws.ask.title')}
+          onPress={() => navigation.navigate('LawAssistant')}
         />
       </Row>
     </>

@@ -8,6 +8,7 @@ import files from './files.json';
 import holidays from './holidays.json';
 import home from './home.json';
 import joinRequests from './joinRequests.json';
+import laws from './laws.json';
 import meetings from './meetings.json';
 import menu from './menu.json';
 import notifications from './notifications.json';
@@ -33,6 +34,7 @@ export default {
   holidays,
   home,
   joinRequests,
+  laws,
   meetings,
   menu,
   notifications,
