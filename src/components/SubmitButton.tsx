@@ -1,0 +1,35 @@
+import { useFormState, type FieldValues } from 'react-hook-form';
+import type { DraftForm } from '../hooks/useDraftForm';
+import { useIsOnline } from '../hooks/useServices';
+import { Button, type ButtonProps } from './Button';
+import { FormStatus } from './FormStatus';
+
+interface SubmitButtonProps<Values extends FieldValues> extends Pick<
+  ButtonProps,
+  'label' | 'icon' | 'disabled'
+> {
+  draftForm: DraftForm<Values>;
+  onSubmit(values: Values): Promise<void>;
+}
+
+/** The status and the one button of a form that needs a connection. */
+export function SubmitButton<Values extends FieldValues>({
+  draftForm,
+  onSubmit,
+  disabled,
+  ...button
+}: SubmitButtonProps<Values>) {
+  const isOnline = useIsOnline();
+  const { isSubmitting } = useFormState({ control: draftForm.form.control });
+  return (
+    <>
+      <FormStatus draftForm={draftForm} />
+      <Button
+        {...button}
+        disabled={disabled || !isOnline}
+        isLoading={isSubmitting}
+        onPress={() => draftForm.submit(onSubmit)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,93 @@
+import type { ParseKeys } from 'i18next';
+import type { IconName } from '../../components/Icon';
+import type { MenuItem } from '../../navigation/menuSections';
+import type { Tone } from '../../theme';
+import type { Schema } from '../../types/api';
+
+type Overview = Schema<'AdministrationOverview'>;
+
+interface AdministrationEntry {
+  route: MenuItem['route'];
+  label: ParseKeys;
+  caption: ParseKeys;
+  icon: IconName;
+  tone: Tone;
+  getCount?(overview: Overview): number;
+}
+
+/** The rows of the Administration screen. */
+export const administrationEntries: AdministrationEntry[] = [
+  {
+    route: 'JoinRequests',
+    label: 'joinRequests.title',
+    caption: 'admin.captions.joinRequests',
+    icon: 'account-plus-outline',
+    tone: 'success',
+    getCount: overview => overview.joinRequestCount,
+  },
+  {
+    route: 'Members',
+    label: 'members.title',
+    caption: 'admin.captions.members',
+    icon: 'account-group-outline',
+    tone: 'primary',
+    getCount: overview => overview.memberCount,
+  },
+  {
+    route: 'Units',
+    label: 'units.title',
+    caption: 'admin.captions.units',
+    icon: 'sitemap-outline',
+    tone: 'info',
+    getCount: overview => overview.unitCount,
+  },
+  {
+    route: 'RoutingRules',
+    label: 'routing.title',
+    caption: 'admin.captions.routing',
+    icon: 'routes',
+    tone: 'warning',
+    getCount: overview => overview.routingRuleCount,
+  },
+  {
+    route: 'Appointments',
+    label: 'appointments.title',
+    caption: 'admin.captions.appointments',
+    icon: 'account-switch-outline',
+    tone: 'violet',
+  },
+  {
+    route: 'Numbering',
+    label: 'registers.numberingTitle',
+    caption: 'admin.captions.numbering',
+    icon: 'counter',
+    tone: 'info',
+  },
+];
+
+interface SetupStep {
+  route: MenuItem['route'];
+  label: ParseKeys;
+  isDone(overview: Overview): boolean;
+}
+
+/** The set-up checklist. A new organisation starts with one member, who heads its one unit. */
+export const setupSteps: SetupStep[] = [
+  { route: 'Units', label: 'admin.setup.units', isDone: overview => overview.unitCount > 1 },
+  {
+    route: 'JoinRequests',
+    label: 'admin.setup.members',
+    isDone: overview => overview.memberCount > 1,
+  },
+  { route: 'Units', label: 'admin.setup.heads', isDone: overview => overview.headedUnitCount > 1 },
+  {
+    route: 'RoutingRules',
+    label: 'admin.setup.routing',
+    isDone: overview => overview.routingRuleCount > 0,
+  },
+  {
+    route: 'Numbering',
+    label: 'admin.setup.numbering',
+    isDone: overview => overview.registerCount > 0,
+  },
+];
