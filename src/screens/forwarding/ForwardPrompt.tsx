@@ -1,6 +1,6 @@
 import { Controller, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Hint } from '../../components/Notice';
 import { QueryView } from '../../components/QueryView';
 import { Step } from '../../components/Step';
@@ -109,6 +109,7 @@ export function ForwardPrompt({ documentId, onDone }: { documentId: string; onDo
             name="instruction"
             label={t('forwarding.instruction')}
             multiline
+            style={styles.instruction}
           />
           {unstaffedStep && (
             <Hint text={t('errors.ROUTE_STEP_UNSTAFFED', { unitName: unstaffedStep.unitName })} />
@@ -125,3 +126,6 @@ export function ForwardPrompt({ documentId, onDone }: { documentId: string; onDo
     </QueryView>
   );
 }
+
+/** Starts at one line, so that Send is visible on a small phone. */
+const styles = StyleSheet.create({ instruction: { minHeight: 48 } });

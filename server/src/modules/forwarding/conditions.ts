@@ -42,12 +42,21 @@ export function hasForwardTask(reader: Reader, status: ForwardStatus): SQL {
   )`;
 }
 
-/** The document has a forward that waits for a member for whom `reader` acts today. */
+/**
+ * The document has a forward that waits for a member for whom `reader` acts today. The first term
+ * is implied by the second. It spares `listReaderIds` one subquery per member who is no deputy.
+ */
 export function isDeputyForForward(reader: Reader): SQL {
-  return sql`${documents.id} in (
-    select ${forwards.documentId} from ${forwardHandlers}
-    join ${forwards} on ${forwards.id} = ${forwardHandlers.forwardId}
-    where ${forwardHandlers.userId} in (${selectPrincipalIds(reader)})
+  return sql`(
+    ${reader.userId} in (
+      select ${actingAppointments.deputyId} from ${actingAppointments}
+      where ${isAppointmentActive(reader.orgId, reader.today)}
+    )
+    and ${documents.id} in (
+      select ${forwards.documentId} from ${forwardHandlers}
+      join ${forwards} on ${forwards.id} = ${forwardHandlers.forwardId}
+      where ${forwardHandlers.userId} in (${selectPrincipalIds(reader)})
+    )
   )`;
 }
 
