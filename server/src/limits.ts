@@ -11,6 +11,10 @@ export const limits = {
   unitTreeDepth: 20,
   accessUnitCount: 1000,
   pageRowCount: 100,
+  routeStepCount: 10,
+  registerSuffixLength: 20,
+  registerNumber: 999_999,
+  registerBookRowCount: 50_000,
 } as const;
 
 export function toMegabytes(byteCount: number): number {

@@ -1,9 +1,13 @@
 import { accountRoutes } from './modules/accounts/routes.ts';
+import { administrationRoutes } from './modules/administration/routes.ts';
+import { appointmentRoutes } from './modules/appointments/routes.ts';
 import { approvalRoutes } from './modules/approvals/routes.ts';
 import { documentRoutes } from './modules/documents/routes.ts';
 import { fileRoutes } from './modules/files/routes.ts';
+import { forwardingRoutes } from './modules/forwarding/routes.ts';
 import { homeRoutes } from './modules/home/routes.ts';
 import { organisationRoutes } from './modules/organisations/routes.ts';
+import { registerRoutes } from './modules/registers/routes.ts';
 import { systemRoutes } from './modules/system/routes.ts';
 
 export const routePlugins = [
@@ -14,4 +18,8 @@ export const routePlugins = [
   fileRoutes,
   documentRoutes,
   approvalRoutes,
+  administrationRoutes,
+  appointmentRoutes,
+  forwardingRoutes,
+  registerRoutes,
 ];

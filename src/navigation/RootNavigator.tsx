@@ -2,13 +2,22 @@ import { createDrawerNavigator } from '@react-navigation/drawer';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StyleSheet } from 'react-native';
 import { useOptionalMembership } from '../hooks/useMembership';
+import { AdministrationScreen } from '../screens/admin/AdministrationScreen';
 import { JoinRequestsScreen } from '../screens/admin/JoinRequestsScreen';
+import { MembersScreen } from '../screens/admin/members/MembersScreen';
+import { RoutingRuleScreen } from '../screens/admin/routing/RoutingRuleScreen';
+import { RoutingRulesScreen } from '../screens/admin/routing/RoutingRulesScreen';
+import { UnitsScreen } from '../screens/admin/units/UnitsScreen';
+import { AppointmentsScreen } from '../screens/appointments/AppointmentsScreen';
+import { NewAppointmentScreen } from '../screens/appointments/NewAppointmentScreen';
 import { DocumentScreen } from '../screens/documents/detail/DocumentScreen';
 import { DocumentTasksScreen } from '../screens/documents/DocumentTasksScreen';
 import { EditDocumentScreen } from '../screens/documents/form/EditDocumentScreen';
 import { NewDocumentScreen } from '../screens/documents/form/NewDocumentScreen';
 import { FileViewerScreen } from '../screens/files/FileViewerScreen';
 import { OrganisationsScreen } from '../screens/organisations/OrganisationsScreen';
+import { NumberingScreen } from '../screens/registers/NumberingScreen';
+import { RegisterBookScreen } from '../screens/registers/RegisterBookScreen';
 import { ChangePinScreen } from '../screens/settings/ChangePinScreen';
 import { DevicesScreen } from '../screens/settings/DevicesScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
@@ -54,12 +63,21 @@ export function RootNavigator() {
           <Stack.Screen name="EditDocument" component={EditDocumentScreen} />
           <Stack.Screen name="DocumentTasks" component={DocumentTasksScreen} />
           <Stack.Screen name="FileViewer" component={FileViewerScreen} />
+          <Stack.Screen name="Appointments" component={AppointmentsScreen} />
+          <Stack.Screen name="NewAppointment" component={NewAppointmentScreen} />
+          <Stack.Screen name="RegisterBook" component={RegisterBookScreen} />
         </Stack.Group>
       )}
 
       {membership?.role === 'admin' && (
         <Stack.Group>
           <Stack.Screen name="JoinRequests" component={JoinRequestsScreen} />
+          <Stack.Screen name="Administration" component={AdministrationScreen} />
+          <Stack.Screen name="Members" component={MembersScreen} />
+          <Stack.Screen name="Units" component={UnitsScreen} />
+          <Stack.Screen name="RoutingRules" component={RoutingRulesScreen} />
+          <Stack.Screen name="RoutingRule" component={RoutingRuleScreen} />
+          <Stack.Screen name="Numbering" component={NumberingScreen} />
         </Stack.Group>
       )}
     </Stack.Navigator>

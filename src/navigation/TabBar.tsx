@@ -5,6 +5,7 @@ import { Badge } from '../components/Chip';
 import { Icon, type IconName } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
+import { useForwardTaskCount } from '../hooks/useForwards';
 import { useHome } from '../hooks/useHome';
 import { colors, radii, spacing, tones } from '../theme';
 import type { TabParams } from './routes';
@@ -17,8 +18,10 @@ const tabIcons: Record<keyof TabParams, { selected: IconName; unselected: IconNa
 
 function useBadgeCounts(): Partial<Record<keyof TabParams, number>> {
   const home = useHome().data;
+  const forwardCount = useForwardTaskCount();
   return {
-    Approvals: home?.taskGroups.find(group => group.kind === 'approve')?.count,
+    Approvals:
+      (home?.taskGroups.find(group => group.kind === 'approve')?.count ?? 0) + forwardCount,
   };
 }
 

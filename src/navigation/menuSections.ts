@@ -18,12 +18,25 @@ const isMember: MenuItem['isVisible'] = membership => membership !== null;
 const isAdmin: MenuItem['isVisible'] = membership => membership?.role === 'admin';
 
 export const menuSections: Record<'work' | 'organisation' | 'account', MenuItem[]> = {
-  work: [],
+  work: [
+    {
+      route: 'Appointments',
+      label: 'appointments.title',
+      icon: 'account-switch-outline',
+      isVisible: membership => membership !== null && membership.role !== 'member',
+    },
+    {
+      route: 'RegisterBook',
+      label: 'registers.bookTitle',
+      icon: 'book-open-outline',
+      isVisible: membership => membership?.role === 'secretariat' || isAdmin(membership),
+    },
+  ],
   organisation: [
     {
-      route: 'JoinRequests',
-      label: 'joinRequests.title',
-      icon: 'account-plus-outline',
+      route: 'Administration',
+      label: 'admin.title',
+      icon: 'shield-account-outline',
       isVisible: isAdmin,
     },
     {

@@ -31,6 +31,17 @@ export type RootStackParams = {
   DocumentTasks: { kind: Schema<'DocumentTaskKind'> };
   FileViewer: { file: Schema<'LinkedFile'> };
   JoinRequests: undefined;
+
+  // Hierarchy
+  Administration: undefined;
+  Members: undefined;
+  Units: undefined;
+  RoutingRules: undefined;
+  RoutingRule: { rule: Schema<'RoutingRule'> };
+  Numbering: undefined;
+  RegisterBook: undefined;
+  Appointments: undefined;
+  NewAppointment: undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootStackParams> = NativeStackScreenProps<

@@ -7,4 +7,7 @@ export const taskAppearances: Record<Schema<'DocumentTaskKind'>, { icon: IconNam
   register: { icon: 'book-edit-outline', tone: 'info' },
   revise: { icon: 'file-undo-outline', tone: 'danger' },
   draft: { icon: 'file-edit-outline', tone: 'neutral' },
+  route: { icon: 'routes', tone: 'info' },
+  act: { icon: 'clipboard-check-outline', tone: 'primary' },
+  assign_approver: { icon: 'account-alert-outline', tone: 'danger' },
 };

@@ -9,12 +9,12 @@ import { QueryList } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { Sheet } from '../../components/Sheet';
 import { Row } from '../../components/Stack';
-import { EmptyState } from '../../components/States';
 import { useFormats } from '../../hooks/useFormats';
 import { useDecideJoinRequest, useJoinRequests } from '../../hooks/useOrganisations';
 import { joinCaption } from '../../i18n/formats';
 import type { Schema } from '../../types/api';
 import { AssignmentForm } from './AssignmentForm';
+import { NoJoinRequestsState } from './NoJoinRequestsState';
 
 interface Review {
   request: Schema<'JoinRequest'>;
@@ -62,13 +62,7 @@ export function JoinRequestsScreen() {
     <Screen title={t('joinRequests.title')} dataUpdatedAt={query.dataUpdatedAt}>
       <QueryList
         query={query}
-        emptyState={
-          <EmptyState
-            icon="account-plus-outline"
-            title={t('joinRequests.emptyTitle')}
-            text={t('joinRequests.emptyText')}
-          />
-        }
+        emptyState={<NoJoinRequestsState />}
         renderItem={request => (
           <Card label={request.displayName}>
             <ListRow

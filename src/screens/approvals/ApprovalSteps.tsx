@@ -9,6 +9,7 @@ import { useFormats } from '../../hooks/useFormats';
 import { joinCaption } from '../../i18n/formats';
 import { tones, type Tone } from '../../theme';
 import type { Schema } from '../../types/api';
+import { DeputyChip } from '../appointments/ActingStatus';
 
 type Decision = Schema<'ApprovalStep'>['decision'];
 
@@ -46,6 +47,7 @@ export function ApprovalSteps({ steps }: { steps: Schema<'ApprovalStep'>[] }) {
           trailing={<DecisionChip decision={decision} />}
           isLast={index === steps.length - 1}
         >
+          {approver && !decidedAt && <DeputyChip principalId={approver.id} />}
           {actingFor && (
             <Caption color={tones.violet.text}>
               {t('approvals.actingFor', { name: actingFor.displayName })}

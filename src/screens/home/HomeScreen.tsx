@@ -3,6 +3,7 @@ import { QueryBody } from '../../components/QueryView';
 import { TabScreen } from '../../components/TabScreen';
 import { useHome } from '../../hooks/useHome';
 import type { Schema } from '../../types/api';
+import { NewOrganisationSetup } from '../admin/SetupChecklist';
 import { GreetingCard } from './GreetingCard';
 import { OrganisationPill } from './OrganisationPill';
 import { QuickActions } from './QuickActions';
@@ -25,6 +26,7 @@ export function HomeScreen() {
         {home => (
           <>
             <GreetingCard taskCount={countTasks(home)} />
+            <NewOrganisationSetup />
             <TaskFigures home={home} />
             <TaskList taskGroups={home.taskGroups} />
             <QuickActions />

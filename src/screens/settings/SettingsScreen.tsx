@@ -19,6 +19,7 @@ import { languageNames } from '../../i18n';
 import { joinCaption } from '../../i18n/formats';
 import type { RootScreenProps } from '../../navigation/routes';
 import type { Schema } from '../../types/api';
+import { OwnActingStatus } from '../appointments/ActingStatus';
 import { NameForm } from './NameForm';
 import { SignOutSheet } from './SignOutSheet';
 
@@ -42,6 +43,7 @@ function ProfileCard({ user }: { user: Schema<'User'> }) {
           )}
         </Column>
       </Row>
+      {membership && <OwnActingStatus />}
     </Card>
   );
 }

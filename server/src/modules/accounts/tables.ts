@@ -2,17 +2,21 @@ import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { idColumn, instantColumn } from '../../database/columns.ts';
 import { languages } from '../../schemas.ts';
 
-export const users = pgTable('users', {
-  id: idColumn(),
-  phone: text().unique(),
-  email: text().unique(),
-  /** Empty until the user completes the profile. */
-  displayName: text().notNull().default(''),
-  /** `createSearchKey(displayName)`. */
-  searchKey: text().notNull().default(''),
-  language: text({ enum: languages }).notNull().default('lo'),
-  createdAt: instantColumn().notNull(),
-});
+export const users = pgTable(
+  'users',
+  {
+    id: idColumn(),
+    phone: text().unique(),
+    email: text().unique(),
+    /** Empty until the user completes the profile. */
+    displayName: text().notNull().default(''),
+    /** `createSearchKey(displayName)`. */
+    searchKey: text().notNull().default(''),
+    language: text({ enum: languages }).notNull().default('lo'),
+    createdAt: instantColumn().notNull(),
+  },
+  table => [index('users_by_name').on(table.displayName, table.id)],
+);
 
 export const signInCodes = pgTable(
   'sign_in_codes',

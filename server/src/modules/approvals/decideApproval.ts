@@ -1,8 +1,8 @@
 import { and, eq, or, sql } from 'drizzle-orm';
 import type { MemberContext } from '../../context.ts';
 import { getOnlyRow } from '../../database/queries.ts';
-import { runInTransaction } from '../../database/transaction.ts';
 import { AppError, requireFound } from '../../errors.ts';
+import { runWithSharedHierarchyLock } from '../administration/hierarchyLock.ts';
 import { canReadDocument, grantReadAccess } from '../documents/access.ts';
 import { changeDocument, notifyReaders } from '../documents/changeDocument.ts';
 import { documents, type DocumentRow } from '../documents/tables.ts';
@@ -53,7 +53,7 @@ export function decideApproval(
   approvalId: string,
   { decision, comment }: Decision,
 ): Promise<DocumentRow> {
-  return runInTransaction(context, async context => {
+  return runWithSharedHierarchyLock(context, async context => {
     const { database, clock, userId } = context;
     const { approval, document } = await lockDecidableStep(context, approvalId);
     const now = clock.now();

@@ -1,6 +1,7 @@
 import { and, eq } from 'drizzle-orm';
 import type { AppContext, MemberContext } from '../../context.ts';
 import { runInTransaction } from '../../database/transaction.ts';
+import { runWithSharedHierarchyLock } from '../administration/hierarchyLock.ts';
 import { grantReadAccess } from '../documents/access.ts';
 import { lockDocumentForAction } from '../documents/actions.ts';
 import { changeDocument } from '../documents/changeDocument.ts';
@@ -14,7 +15,7 @@ export function submitForApproval(
   documentId: string,
   comment: string | null,
 ): Promise<DocumentRow> {
-  return runInTransaction(context, async context => {
+  return runWithSharedHierarchyLock(context, async context => {
     const document = await lockDocumentForAction(context, documentId, 'submit');
     const submitterId = context.userId;
     const round = document.approvalRound + 1;

@@ -3,6 +3,7 @@ import type { AppContext, MemberContext } from '../../context.ts';
 import { requireFound } from '../../errors.ts';
 import { isDeputyForApproval } from '../approvals/conditions.ts';
 import { approvals } from '../approvals/tables.ts';
+import { isDeputyForForward } from '../forwarding/conditions.ts';
 import { isActiveMember } from '../organisations/members.ts';
 import { memberships } from '../organisations/tables.ts';
 import { documents, type DocumentRow } from './tables.ts';
@@ -39,6 +40,7 @@ export function canReadDocument(reader: Reader): SQL {
           where ${approvals.decision} = 'pending' and ${isDeputyForApproval(reader)}
         )
       )
+      or ${isDeputyForForward(reader)}
     )
   )`;
 }

@@ -2,6 +2,7 @@ import type { MemberContext } from '../../context.ts';
 import { AppError, type ErrorDetail } from '../../errors.ts';
 import { buildSubmissionChain } from '../approvals/buildApprovalChain.ts';
 import { findDecidableApproval } from '../approvals/conditions.ts';
+import { canForwardDocument, isForwardHandler } from '../forwarding/conditions.ts';
 import { lockReadableDocument } from './access.ts';
 import { documentStatusEnum, type DocumentRow, type DocumentStatus } from './tables.ts';
 
@@ -27,6 +28,7 @@ function isOwnerOrRegistrar(context: MemberContext, document: DocumentRow): bool
 }
 
 const unarchivedStatuses = documentStatusEnum.enumValues.filter(status => status !== 'archived');
+const forwardableStatuses = unarchivedStatuses.filter(status => status !== 'draft');
 
 const actionRules = {
   edit: { statuses: ['draft', 'registered'], isPermitted: isOwnerOrRegistrar },
@@ -72,6 +74,16 @@ const actionRules = {
   },
   comment: { statuses: unarchivedStatuses, isPermitted: () => true },
   archive: { statuses: unarchivedStatuses, isPermitted: ({ role }) => role === 'admin' },
+  forward: { statuses: forwardableStatuses, isPermitted: canForwardDocument },
+  pass_on: {
+    statuses: forwardableStatuses,
+    isPermitted: (context, document) => isForwardHandler(context, document, 'routing'),
+  },
+  mark_done: {
+    statuses: forwardableStatuses,
+    isPermitted: (context, document) => isForwardHandler(context, document, 'delivered'),
+  },
+  return_forward: { statuses: forwardableStatuses, isPermitted: isForwardHandler },
 } satisfies Record<string, ActionRule>;
 
 export type DocumentActionType = keyof typeof actionRules;

@@ -3,6 +3,7 @@ import type { MemberContext } from '../../context.ts';
 import { requireFound } from '../../errors.ts';
 import { users } from '../accounts/tables.ts';
 import { listApprovalSteps } from '../approvals/listApprovalSteps.ts';
+import { listDocumentForwards } from '../forwarding/listForwards.ts';
 import { units } from '../organisations/tables.ts';
 import { canReadDocument } from './access.ts';
 import { listDocumentActions } from './actions.ts';
@@ -27,7 +28,7 @@ export async function getDocumentDetail(
     .where(and(eq(documents.id, documentId), canReadDocument(context)));
   const { document, summary, owner } = requireFound(row);
 
-  const [accessUnits, attachments, approvalSteps, actions] = await Promise.all([
+  const [accessUnits, attachments, approvalSteps, actions, forwards] = await Promise.all([
     database
       .select({ id: units.id, name: units.name })
       .from(units)
@@ -36,6 +37,16 @@ export async function getDocumentDetail(
     listAttachments(context, document),
     listApprovalSteps(context, document),
     listDocumentActions(context, document),
+    listDocumentForwards(context, documentId),
   ]);
-  return { ...document, ...summary, owner, accessUnits, attachments, approvalSteps, actions };
+  return {
+    ...document,
+    ...summary,
+    owner,
+    accessUnits,
+    attachments,
+    approvalSteps,
+    actions,
+    forwards,
+  };
 }

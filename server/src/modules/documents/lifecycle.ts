@@ -1,6 +1,7 @@
 import type { MemberContext } from '../../context.ts';
 import { runInTransaction } from '../../database/transaction.ts';
 import { withdrawPendingApproval } from '../approvals/submission.ts';
+import { cancelOpenForwards } from '../forwarding/handlers.ts';
 import { lockDocumentForAction } from './actions.ts';
 import { changeDocument } from './changeDocument.ts';
 import type { DocumentRow } from './tables.ts';
@@ -29,6 +30,7 @@ export function archiveDocument(context: MemberContext, documentId: string): Pro
   return runInTransaction(context, async context => {
     const document = await lockDocumentForAction(context, documentId, 'archive');
     await withdrawPendingApproval(context, documentId);
+    await cancelOpenForwards(context, documentId);
     return changeDocument(
       context,
       document,

@@ -13,6 +13,7 @@ import {
 } from '../../schemas.ts';
 import { approvalStepSchema } from '../approvals/stepSchema.ts';
 import { linkedFileSchema } from '../files/schemas.ts';
+import { forwardSchema } from '../forwarding/forwardSchema.ts';
 import { documentActionTypes } from './actions.ts';
 import { auditActions, directionEnum, documentStatusEnum, urgencyEnum } from './tables.ts';
 import { documentTaskKinds } from './tasks.ts';
@@ -67,6 +68,7 @@ export const documentDetailSchema = documentSummarySchema
     attachments: z.array(attachmentSchema),
     approvalSteps: z.array(approvalStepSchema),
     actions: z.array(documentActionSchema),
+    forwards: z.array(forwardSchema),
   })
   .meta({ id: 'DocumentDetail' });
 export type DocumentDetail = z.infer<typeof documentDetailSchema>;

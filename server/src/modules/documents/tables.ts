@@ -164,6 +164,13 @@ export const auditActions = [
   'revised',
   'marked_sent',
   'archived',
+  'approval_reassigned',
+  'approval_stranded',
+  'handed_over',
+  'forwarded',
+  'forward_passed_on',
+  'forward_returned',
+  'forward_done',
 ] as const;
 export type AuditAction = (typeof auditActions)[number];
 

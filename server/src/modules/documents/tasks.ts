@@ -1,6 +1,7 @@
 import { sql, type SQL } from 'drizzle-orm';
 import { canDecideApproval } from '../approvals/conditions.ts';
 import { approvals } from '../approvals/tables.ts';
+import { hasForwardTask } from '../forwarding/conditions.ts';
 import type { Reader } from './access.ts';
 import { documents } from './tables.ts';
 
@@ -10,6 +11,12 @@ export const documentTaskConditions = {
     select ${approvals.documentId} from ${approvals}
     where ${approvals.decision} = 'pending' and ${canDecideApproval(reader)}
   )`,
+  route: reader => hasForwardTask(reader, 'routing'),
+  act: reader => hasForwardTask(reader, 'delivered'),
+  assign_approver: reader => sql`(${reader.role} = 'admin' and ${documents.id} in (
+    select ${approvals.documentId} from ${approvals}
+    where ${approvals.orgId} = ${reader.orgId} and ${approvals.decision} = 'pending' and ${approvals.approverId} is null
+  ))`,
   register: reader =>
     sql`(${documents.sentToSecretariatAt} is not null and ${reader.role} in ('secretariat', 'admin'))`,
   revise: reader =>

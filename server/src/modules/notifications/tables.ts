@@ -16,6 +16,14 @@ export const notificationKinds = [
   'approval_requested',
   'document_approved',
   'document_rejected',
+  'approval_stranded',
+  'documents_handed_over',
+  'appointment_created',
+  'appointment_revoked',
+  'forward_to_route',
+  'forward_delivered',
+  'forward_returned',
+  'forward_done',
 ] as const;
 export type NotificationKind = (typeof notificationKinds)[number];
 

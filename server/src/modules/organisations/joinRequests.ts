@@ -1,6 +1,5 @@
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { MemberContext } from '../../context.ts';
-import { runInTransaction } from '../../database/transaction.ts';
 import { AppError, requireFound } from '../../errors.ts';
 import {
   buildPage,
@@ -10,6 +9,7 @@ import {
   type PageQuery,
 } from '../../pagination.ts';
 import { users } from '../accounts/tables.ts';
+import { changeHierarchy } from '../administration/changeHierarchy.ts';
 import { notifyUsers } from '../notifications/notifyUsers.ts';
 import { publishMembershipChange } from './members.ts';
 import type { Assignment, JoinRequest } from './schemas.ts';
@@ -55,7 +55,7 @@ export function decideJoinRequest(
   membershipId: string,
   assignment: Assignment | null,
 ): Promise<void> {
-  return runInTransaction(context, async context => {
+  return changeHierarchy(context, async context => {
     const { database, clock, orgId } = context;
     const isThisRequest = and(eq(memberships.id, membershipId), eq(memberships.orgId, orgId));
     const [row] = await database.select().from(memberships).where(isThisRequest).for('update');

@@ -10,6 +10,8 @@ import { useDocumentCommand, useDocumentCommentCommand } from '../../../hooks/us
 import type { Schema } from '../../../types/api';
 import { ApprovalSteps } from '../../approvals/ApprovalSteps';
 import { DecisionPrompt } from '../../approvals/DecisionPrompt';
+import { ForwardPrompt } from '../../forwarding/ForwardPrompt';
+import { findHeldForward, HandleForwardPrompt } from '../../forwarding/HandleForwardPrompt';
 import { actionAppearances, type ActionName } from './documentActions';
 
 const confirmedCommands = {
@@ -114,6 +116,14 @@ export function ActionPrompt({ name, ...props }: PromptProps<PromptedAction>) {
     case 'comment':
     case 'return_to_owner':
       return <CommentCommand name={name} {...props} />;
+    case 'forward':
+      return <ForwardPrompt documentId={props.document.id} onDone={props.onDone} />;
+    case 'pass_on':
+    case 'mark_done':
+    case 'return_forward': {
+      const forward = findHeldForward(props.document.forwards, name);
+      return forward && <HandleForwardPrompt command={name} forward={forward} {...props} />;
+    }
     default:
       return <ConfirmedCommand name={name} {...props} />;
   }

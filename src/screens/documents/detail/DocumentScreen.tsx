@@ -14,6 +14,7 @@ import type { RootScreenProps } from '../../../navigation/routes';
 import { spacing } from '../../../theme';
 import type { Schema } from '../../../types/api';
 import { ApprovalStepsCard } from '../../approvals/ApprovalSteps';
+import { ForwardCards } from '../../forwarding/ForwardCards';
 import { ActionBar, ActionMenu } from './ActionControls';
 import { ActionPrompt, type PromptedAction } from './ActionPrompt';
 import { AttachmentsCard } from './AttachmentsCard';
@@ -29,6 +30,7 @@ function DocumentSections({ document }: { document: Schema<'DocumentDetail'> }) 
   return (
     <Column gap="md" style={styles.sections}>
       <SummaryCard document={document} />
+      <ForwardCards forwards={document.forwards} />
       <AttachmentsCard attachments={document.attachments} />
       <ApprovalStepsCard steps={document.approvalSteps} />
       <Heading>{t('documents.timeline')}</Heading>

@@ -23,6 +23,13 @@ const eventAppearances: Record<Schema<'AuditAction'>, { icon: IconName; tone: To
   revised: { icon: 'file-undo-outline', tone: 'info' },
   marked_sent: { icon: 'send-check-outline', tone: 'success' },
   archived: { icon: 'archive-outline', tone: 'neutral' },
+  approval_reassigned: { icon: 'account-arrow-right-outline', tone: 'info' },
+  approval_stranded: { icon: 'account-alert-outline', tone: 'danger' },
+  handed_over: { icon: 'account-arrow-right-outline', tone: 'neutral' },
+  forwarded: { icon: 'share-outline', tone: 'primary' },
+  forward_passed_on: { icon: 'arrow-right', tone: 'info' },
+  forward_returned: { icon: 'undo-variant', tone: 'danger' },
+  forward_done: { icon: 'check', tone: 'success' },
 };
 
 interface TimelineRowProps {

@@ -25,6 +25,9 @@ interface ActionAppearance {
 export const actionAppearances: Record<ActionName, ActionAppearance> = {
   approve: { icon: 'check', variant: 'success', worksOffline: true },
   reject: { icon: 'close', variant: 'danger', worksOffline: true },
+  pass_on: { icon: 'arrow-right', variant: 'primary' },
+  mark_done: { icon: 'check', variant: 'success' },
+  return_forward: { icon: 'undo-variant', variant: 'danger' },
   register: { icon: 'book-edit-outline', variant: 'primary' },
   return_to_owner: { icon: 'undo-variant', variant: 'primary' },
   send_to_secretariat: { icon: 'tray-arrow-up', variant: 'primary' },
@@ -32,6 +35,7 @@ export const actionAppearances: Record<ActionName, ActionAppearance> = {
   mark_sent: { icon: 'send-check-outline', variant: 'primary' },
   submit: { icon: 'arrow-up-bold-outline', variant: 'primary' },
   withdraw: { icon: 'undo-variant', variant: 'danger' },
+  forward: { icon: 'share-outline', variant: 'primary' },
   edit: { icon: 'pencil-outline', variant: 'primary', isMenuOnly: true, worksOffline: true },
   comment: { icon: 'comment-outline', variant: 'primary', isMenuOnly: true },
   archive: { icon: 'archive-outline', variant: 'danger', isMenuOnly: true },
