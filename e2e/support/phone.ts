@@ -59,6 +59,11 @@ export function createPhone(page, server, language) {
       await phone.press(name, page.getByRole('navigation'));
     },
 
+    async openAdministrationItem(name) {
+      await phone.openMenuItem(t('admin.title'));
+      await phone.press(name);
+    },
+
     /** Presses `buttonName` and answers the file chooser with paths or `{ name, mimeType, buffer }`. */
     async pickFiles(buttonName, files) {
       const [fileChooser] = await Promise.all([

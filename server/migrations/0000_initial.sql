@@ -3,6 +3,8 @@ CREATE TYPE "public"."attendance_review_status" AS ENUM('pending', 'accepted', '
 CREATE TYPE "public"."direction" AS ENUM('internal', 'incoming', 'outgoing');--> statement-breakpoint
 CREATE TYPE "public"."document_status" AS ENUM('draft', 'registered', 'in_review', 'signing', 'approved', 'rejected', 'sent', 'archived');--> statement-breakpoint
 CREATE TYPE "public"."urgency" AS ENUM('normal', 'urgent', 'most_urgent');--> statement-breakpoint
+CREATE TYPE "public"."forward_status" AS ENUM('routing', 'delivered', 'done', 'returned', 'cancelled');--> statement-breakpoint
+CREATE TYPE "public"."route_label" AS ENUM('office_assistant', 'ministry_secretariat', 'other');--> statement-breakpoint
 CREATE TYPE "public"."meeting_response" AS ENUM('accepted', 'pending', 'declined');--> statement-breakpoint
 CREATE TYPE "public"."membership_status" AS ENUM('pending', 'active', 'declined', 'removed');--> statement-breakpoint
 CREATE TYPE "public"."role" AS ENUM('member', 'approver', 'secretariat', 'admin');--> statement-breakpoint
@@ -176,6 +178,36 @@ CREATE TABLE "files" (
 	"page_count" integer NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"claimed_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "forward_handlers" (
+	"forward_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	CONSTRAINT "forward_handlers_forward_id_user_id_pk" PRIMARY KEY("forward_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "forwards" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"document_id" uuid NOT NULL,
+	"from_user_id" uuid NOT NULL,
+	"to_unit_id" uuid,
+	"to_user_id" uuid,
+	"route_snapshot" jsonb NOT NULL,
+	"step_index" integer NOT NULL,
+	"status" "forward_status" NOT NULL,
+	"instruction" text,
+	"sent_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "forwards_one_recipient" CHECK (num_nonnulls("forwards"."to_unit_id", "forwards"."to_user_id") = 1)
+);
+--> statement-breakpoint
+CREATE TABLE "routing_steps" (
+	"org_id" uuid NOT NULL,
+	"from_unit_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"unit_id" uuid NOT NULL,
+	"label" "route_label" NOT NULL,
+	CONSTRAINT "routing_steps_from_unit_id_position_pk" PRIMARY KEY("from_unit_id","position")
 );
 --> statement-breakpoint
 CREATE TABLE "holidays" (
@@ -365,6 +397,16 @@ ALTER TABLE "documents" ADD CONSTRAINT "documents_submitter_id_users_id_fk" FORE
 ALTER TABLE "registers" ADD CONSTRAINT "registers_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "forward_handlers" ADD CONSTRAINT "forward_handlers_forward_id_forwards_id_fk" FOREIGN KEY ("forward_id") REFERENCES "public"."forwards"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "forward_handlers" ADD CONSTRAINT "forward_handlers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "forwards" ADD CONSTRAINT "forwards_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "forwards" ADD CONSTRAINT "forwards_document_id_documents_id_fk" FOREIGN KEY ("document_id") REFERENCES "public"."documents"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "forwards" ADD CONSTRAINT "forwards_from_user_id_users_id_fk" FOREIGN KEY ("from_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "forwards" ADD CONSTRAINT "forwards_to_unit_id_units_id_fk" FOREIGN KEY ("to_unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "forwards" ADD CONSTRAINT "forwards_to_user_id_users_id_fk" FOREIGN KEY ("to_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "routing_steps" ADD CONSTRAINT "routing_steps_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "routing_steps" ADD CONSTRAINT "routing_steps_from_unit_id_units_id_fk" FOREIGN KEY ("from_unit_id") REFERENCES "public"."units"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "routing_steps" ADD CONSTRAINT "routing_steps_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "holidays" ADD CONSTRAINT "holidays_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "law_articles" ADD CONSTRAINT "law_articles_law_id_laws_id_fk" FOREIGN KEY ("law_id") REFERENCES "public"."laws"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -396,6 +438,7 @@ ALTER TABLE "summaries" ADD CONSTRAINT "summaries_document_id_documents_id_fk" F
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_address_created_at_index" ON "sign_in_codes" USING btree ("address","created_at");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_ip_address_created_at_index" ON "sign_in_codes" USING btree ("ip_address","created_at");--> statement-breakpoint
+CREATE INDEX "users_by_name" ON "users" USING btree ("display_name","id");--> statement-breakpoint
 CREATE INDEX "acting_appointments_deputy_id_end_date_index" ON "acting_appointments" USING btree ("deputy_id","end_date");--> statement-breakpoint
 CREATE INDEX "acting_appointments_principal_id_end_date_index" ON "acting_appointments" USING btree ("principal_id","end_date");--> statement-breakpoint
 CREATE UNIQUE INDEX "approvals_document_id_round_step_index_index" ON "approvals" USING btree ("document_id","round","step_index");--> statement-breakpoint
@@ -416,6 +459,10 @@ CREATE INDEX "documents_by_owner" ON "documents" USING btree ("owner_id","status
 CREATE INDEX "documents_to_register" ON "documents" USING btree ("org_id") WHERE "documents"."sent_to_secretariat_at" is not null;--> statement-breakpoint
 CREATE INDEX "documents_by_completion" ON "documents" USING btree ("org_id","completed_at");--> statement-breakpoint
 CREATE INDEX "documents_open_by_due_date" ON "documents" USING btree ("org_id","due_date") WHERE "documents"."completed_at" is null and "documents"."status" not in ('sent', 'archived');--> statement-breakpoint
+CREATE INDEX "forward_handlers_user_id_index" ON "forward_handlers" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "forwards_document_id_index" ON "forwards" USING btree ("document_id");--> statement-breakpoint
+CREATE INDEX "forwards_open" ON "forwards" USING btree ("org_id") WHERE "forwards"."status" in ('routing', 'delivered');--> statement-breakpoint
+CREATE INDEX "routing_steps_org_id_index" ON "routing_steps" USING btree ("org_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "holidays_org_id_date_index" ON "holidays" USING btree ("org_id","date");--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "law_articles_law_id_position_index" ON "law_articles" USING btree ("law_id","position");--> statement-breakpoint

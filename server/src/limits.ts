@@ -18,6 +18,10 @@ export const limits = {
   summaryPageCount: 30,
   lawArticleCount: 3000,
   lawArticleLength: 100_000,
+  routeStepCount: 10,
+  registerSuffixLength: 20,
+  registerNumber: 999_999,
+  registerBookRowCount: 50_000,
 } as const;
 
 export function toMegabytes(byteCount: number): number {

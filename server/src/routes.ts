@@ -1,10 +1,13 @@
 import { accountRoutes } from './modules/accounts/routes.ts';
+import { administrationRoutes } from './modules/administration/routes.ts';
+import { appointmentRoutes } from './modules/appointments/routes.ts';
 import { approvalRoutes } from './modules/approvals/routes.ts';
 import { calendarRoutes } from './modules/calendar/routes.ts';
 import { attendanceRoutes } from './modules/attendance/routes.ts';
 import { documentRoutes } from './modules/documents/routes.ts';
 import { fileRoutes } from './modules/files/routes.ts';
 import { holidayRoutes } from './modules/holidays/routes.ts';
+import { forwardingRoutes } from './modules/forwarding/routes.ts';
 import { homeRoutes } from './modules/home/routes.ts';
 import { notificationRoutes } from './modules/notifications/routes.ts';
 import { roomRoutes } from './modules/meetings/roomRoutes.ts';
@@ -13,6 +16,7 @@ import { lawRoutes } from './modules/laws/routes.ts';
 import { organisationRoutes } from './modules/organisations/routes.ts';
 import { summaryRoutes } from './modules/summaries/routes.ts';
 import { reportRoutes } from './modules/reports/routes.ts';
+import { registerRoutes } from './modules/registers/routes.ts';
 import { systemRoutes } from './modules/system/routes.ts';
 
 export const routePlugins = [
@@ -32,4 +36,8 @@ export const routePlugins = [
   holidayRoutes,
   reportRoutes,
   lawRoutes,
+  administrationRoutes,
+  appointmentRoutes,
+  forwardingRoutes,
+  registerRoutes,
 ];

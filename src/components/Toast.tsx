@@ -10,8 +10,6 @@ type ToastType = 'success' | 'error' | 'info';
 
 const ERROR_VISIBILITY_MS = 6000;
 const VISIBILITY_MS = 2500;
-/** Keeps the header's buttons reachable. */
-const HEADER_CLEARANCE = 68;
 
 function ToastCard({ icon, text }: { icon: IconName; text?: string }) {
   if (!text) return null;
@@ -33,7 +31,7 @@ const toastConfig: ToastConfig = {
 
 export function ToastHost() {
   const { top } = useSafeAreaInsets();
-  return <Toast config={toastConfig} topOffset={top + HEADER_CLEARANCE} />;
+  return <Toast config={toastConfig} topOffset={top + spacing.sm} />;
 }
 
 export function showToast(text: string | undefined, type: ToastType = 'success'): void {
@@ -46,6 +44,8 @@ export function showToast(text: string | undefined, type: ToastType = 'success')
 
 const styles = StyleSheet.create({
   toast: {
+    // The header's buttons stay usable under a toast.
+    pointerEvents: 'none',
     maxWidth: '92%',
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,

@@ -2,12 +2,19 @@ import { createDrawerNavigator } from '@react-navigation/drawer';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StyleSheet } from 'react-native';
 import { useOptionalMembership } from '../hooks/useMembership';
+import { AdministrationScreen } from '../screens/admin/AdministrationScreen';
 import { JoinRequestsScreen } from '../screens/admin/JoinRequestsScreen';
 import { DeadlinesScreen } from '../screens/calendar/DeadlinesScreen';
 import { AttendanceScreen } from '../screens/attendance/AttendanceScreen';
 import { HolidaysScreen } from '../screens/attendance/holidays/HolidaysScreen';
 import { WorkScheduleScreen } from '../screens/attendance/schedule/WorkScheduleScreen';
 import { StaffAttendanceScreen } from '../screens/attendance/staff/StaffAttendanceScreen';
+import { MembersScreen } from '../screens/admin/members/MembersScreen';
+import { RoutingRuleScreen } from '../screens/admin/routing/RoutingRuleScreen';
+import { RoutingRulesScreen } from '../screens/admin/routing/RoutingRulesScreen';
+import { UnitsScreen } from '../screens/admin/units/UnitsScreen';
+import { AppointmentsScreen } from '../screens/appointments/AppointmentsScreen';
+import { NewAppointmentScreen } from '../screens/appointments/NewAppointmentScreen';
 import { DocumentScreen } from '../screens/documents/detail/DocumentScreen';
 import { DocumentTasksScreen } from '../screens/documents/DocumentTasksScreen';
 import { EditDocumentScreen } from '../screens/documents/form/EditDocumentScreen';
@@ -26,6 +33,8 @@ import { LawScreen } from '../screens/laws/LawScreen';
 import { OrganisationsScreen } from '../screens/organisations/OrganisationsScreen';
 import { OutboxScreen } from '../screens/outbox/OutboxScreen';
 import { ReportsScreen } from '../screens/reports/ReportsScreen';
+import { NumberingScreen } from '../screens/registers/NumberingScreen';
+import { RegisterBookScreen } from '../screens/registers/RegisterBookScreen';
 import { ChangePinScreen } from '../screens/settings/ChangePinScreen';
 import { DevicesScreen } from '../screens/settings/DevicesScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
@@ -83,6 +92,9 @@ export function RootNavigator() {
           <Stack.Screen name="Deadlines" component={DeadlinesScreen} />
           <Stack.Screen name="Attendance" component={AttendanceScreen} />
           <Stack.Screen name="Reports" component={ReportsScreen} />
+          <Stack.Screen name="Appointments" component={AppointmentsScreen} />
+          <Stack.Screen name="NewAppointment" component={NewAppointmentScreen} />
+          <Stack.Screen name="RegisterBook" component={RegisterBookScreen} />
         </Stack.Group>
       )}
 
@@ -94,6 +106,12 @@ export function RootNavigator() {
           <Stack.Screen name="WorkSchedule" component={WorkScheduleScreen} />
           <Stack.Screen name="Holidays" component={HolidaysScreen} />
           <Stack.Screen name="ImportLaw" component={ImportLawScreen} />
+          <Stack.Screen name="Administration" component={AdministrationScreen} />
+          <Stack.Screen name="Members" component={MembersScreen} />
+          <Stack.Screen name="Units" component={UnitsScreen} />
+          <Stack.Screen name="RoutingRules" component={RoutingRulesScreen} />
+          <Stack.Screen name="RoutingRule" component={RoutingRuleScreen} />
+          <Stack.Screen name="Numbering" component={NumberingScreen} />
         </Stack.Group>
       )}
     </Stack.Navigator>

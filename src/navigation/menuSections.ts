@@ -14,8 +14,16 @@ export interface MenuItem {
   isVisible(membership: Schema<'OwnMembership'> | null): boolean;
 }
 
-const isMember: MenuItem['isVisible'] = membership => membership !== null;
-const isAdmin: MenuItem['isVisible'] = membership => membership?.role === 'admin';
+type MembershipTest = MenuItem['isVisible'];
+
+const isAnyone: MembershipTest = () => true;
+const isMember: MembershipTest = membership => membership !== null;
+const canReadReports: MembershipTest = membership =>
+  membership?.role === 'admin' || membership?.isUnitHead === true;
+
+function hasRole(...roles: Schema<'Role'>[]): MembershipTest {
+  return membership => membership !== null && roles.includes(membership.role);
+}
 
 export const menuSections: Record<'work' | 'organisation' | 'account', MenuItem[]> = {
   work: [
@@ -25,50 +33,37 @@ export const menuSections: Record<'work' | 'organisation' | 'account', MenuItem[
       icon: 'clock-check-outline',
       isVisible: isMember,
     },
+    { route: 'LawAssistant', label: 'laws.ask.title', icon: 'scale-balance', isVisible: isAnyone },
     {
-      route: 'LawAssistant',
-      label: 'laws.ask.title',
-      icon: 'scale-balance',
-      isVisible: () => true,
+      route: 'Appointments',
+      label: 'appointments.title',
+      icon: 'account-switch-outline',
+      isVisible: hasRole('approver', 'secretariat', 'admin'),
+    },
+    {
+      route: 'RegisterBook',
+      label: 'registers.bookTitle',
+      icon: 'book-open-outline',
+      isVisible: hasRole('secretariat', 'admin'),
     },
   ],
   organisation: [
     {
-      route: 'JoinRequests',
-      label: 'joinRequests.title',
-      icon: 'account-plus-outline',
-      isVisible: isAdmin,
+      route: 'Administration',
+      label: 'admin.title',
+      icon: 'shield-account-outline',
+      isVisible: hasRole('admin'),
     },
-    {
-      route: 'Reports',
-      label: 'reports.title',
-      icon: 'chart-bar',
-      isVisible: membership => isAdmin(membership) || membership?.isUnitHead === true,
-    },
-    {
-      route: 'StaffAttendance',
-      label: 'attendance.staff.title',
-      icon: 'account-clock-outline',
-      isVisible: isAdmin,
-    },
-    {
-      route: 'WorkSchedule',
-      label: 'attendance.workHours',
-      icon: 'clock-edit-outline',
-      isVisible: isAdmin,
-    },
-    { route: 'Holidays', label: 'holidays.title', icon: 'calendar-star', isVisible: isAdmin },
+    { route: 'Reports', label: 'reports.title', icon: 'chart-bar', isVisible: canReadReports },
     {
       route: 'Organisations',
       label: 'menu.switchOrganisation',
       icon: 'swap-horizontal',
       isVisible: isMember,
     },
-    { route: 'Rooms', label: 'rooms.title', icon: 'door-open', isVisible: isAdmin },
-    { route: 'LawLibrary', label: 'laws.library.title', icon: 'bookshelf', isVisible: isAdmin },
   ],
   account: [
     { route: 'Outbox', label: 'queue.waiting', icon: 'progress-upload', isVisible: isMember },
-    { route: 'Settings', label: 'settings.title', icon: 'cog-outline', isVisible: () => true },
+    { route: 'Settings', label: 'settings.title', icon: 'cog-outline', isVisible: isAnyone },
   ],
 };

@@ -53,6 +53,17 @@ export type RootStackParams = {
   Law: { lawId: string };
   LawArticle: { lawId: string; articleId: string };
   ImportLaw: undefined;
+
+  // Hierarchy
+  Administration: undefined;
+  Members: undefined;
+  Units: undefined;
+  RoutingRules: undefined;
+  RoutingRule: { rule: Schema<'RoutingRule'> };
+  Numbering: undefined;
+  RegisterBook: undefined;
+  Appointments: undefined;
+  NewAppointment: undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootStackParams> = NativeStackScreenProps<

@@ -5,6 +5,7 @@ import { seedDocuments } from './seedDocuments.ts';
 import { seedMeetings } from './seedMeetings.ts';
 import { seedLongReport } from './seedLongReport.ts';
 import { seedLaws } from './seedLaws.ts';
+import { seedHierarchy } from './seedHierarchy.ts';
 import { seedMinistry } from './seedMinistry.ts';
 
 /** Runs the real operations at past times, in one transaction so that an interrupt leaves nothing. */
@@ -18,6 +19,7 @@ export async function seedSampleData({ app, clock }: LocalServer): Promise<void>
     await seedLongReport(ministry);
     await seedAttendance(ministry);
     await seedLaws(ministry);
+    await seedHierarchy(ministry);
   });
   clock.reset();
 }

@@ -4,6 +4,7 @@ import { TabScreen } from '../../components/TabScreen';
 import { useHome } from '../../hooks/useHome';
 import type { Schema } from '../../types/api';
 import { HomeAttendanceRow } from '../attendance/HomeAttendanceRow';
+import { NewOrganisationSetup } from '../admin/SetupChecklist';
 import { GreetingCard } from './GreetingCard';
 import { OrganisationPill } from './OrganisationPill';
 import { QuickActions } from './QuickActions';
@@ -29,6 +30,7 @@ export function HomeScreen() {
             <GreetingCard taskCount={countTasks(home)}>
               <HomeAttendanceRow attendance={home.attendance} />
             </GreetingCard>
+            <NewOrganisationSetup />
             <TaskFigures home={home} />
             <TaskList taskGroups={home.taskGroups} />
             <TodayMeetings meetings={home.todayMeetings} />

@@ -11,6 +11,8 @@ export function useOpenNotification(): (notification: Schema<'Notification'>) =>
 
   return ({ kind, document, subjectId }) => {
     if (document) navigation.navigate('Document', { documentId: document.id });
+    else if (kind === 'documents_handed_over') openTab('Documents');
+    else if (kind.startsWith('appointment_')) navigation.navigate('Appointments');
     else if (kind === 'meeting_uninvited') openTab('Calendar');
     else if (kind.startsWith('meeting_') && subjectId)
       navigation.navigate('Meeting', { meetingId: subjectId });

@@ -25,6 +25,14 @@ export const notificationKinds = [
   'meeting_declined',
   'meeting_transferred',
   'meeting_reminder',
+  'approval_stranded',
+  'documents_handed_over',
+  'appointment_created',
+  'appointment_revoked',
+  'forward_to_route',
+  'forward_delivered',
+  'forward_returned',
+  'forward_done',
 ] as const;
 export type NotificationKind = (typeof notificationKinds)[number];
 
