@@ -22,6 +22,8 @@ export const markLayout = {
 const INK_COLOR = '0.1 0.2 0.65';
 const INK_WIDTH = 1.4;
 const QR_QUIET_ZONE_MODULES = 2;
+/** A reader accepts any of the eight masks. Scoring them all takes ten times as long as encoding. */
+const QR_MASK_PATTERN = 2;
 
 /** The curve passes through the midpoints between samples, as it does in the app. */
 function drawStroke([first, ...points]: Point[]): string {
@@ -65,7 +67,11 @@ function drawTextLine(text: string, line: { baseline: number; fontSize: number }
 
 function drawQrCode(url: string): string {
   const { x, y, size } = markLayout.qrCode;
-  const qrCode = encodeQrCode(url, { ecc: 'M', border: QR_QUIET_ZONE_MODULES });
+  const qrCode = encodeQrCode(url, {
+    ecc: 'M',
+    border: QR_QUIET_ZONE_MODULES,
+    maskPattern: QR_MASK_PATTERN,
+  });
   const rectangles: string[] = [];
   for (const [rowIndex, row] of qrCode.data.entries()) {
     for (let start = row.indexOf(true); start !== -1;) {
