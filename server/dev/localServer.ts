@@ -30,6 +30,7 @@ export async function createLocalServer(options: LocalServerOptions): Promise<Lo
     database: await openMigratedDatabase(options.databaseUrl),
     clock,
     secret: 'development-secret-of-32-characters',
+    publicUrl: process.env.PUBLIC_URL ?? `http://127.0.0.1:${process.env.DEV_PORT ?? 4000}`,
     requestsPerMinute: Number.MAX_SAFE_INTEGER,
     fileStorage: createDirectoryStorage(options.storageDirectory),
     workerPool: createWorkerPool(new URL('./worker.js', import.meta.url)),

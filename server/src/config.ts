@@ -28,6 +28,7 @@ export const serverConfigSchema = databaseConfigSchema.extend({
   TLS_CERTIFICATE_FILE: fileContentSchema,
   TLS_KEY_FILE: fileContentSchema,
   SECRET: z.string().min(32),
+  PUBLIC_URL: serviceUrlSchema,
   STORAGE_DIRECTORY: z.string(),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string(),

@@ -11,8 +11,10 @@ import type { Realtime } from './plugins/realtime.ts';
 export interface Dependencies {
   database: PooledDatabase;
   clock: Clock;
-  /** Keys the hashes of sign-in codes. */
+  /** Keys the hashes of sign-in codes and the encryption of signing keys. */
   secret: string;
+  /** The address at which the public reaches this server. Signatures carry it in their QR code. */
+  publicUrl: string;
   requestsPerMinute: number;
   fileStorage: FileStorage;
   workerPool: WorkerPool;

@@ -19,6 +19,7 @@ await runCommand(async () => {
       workerPool,
       clock: systemClock,
       secret: config.SECRET,
+      publicUrl: config.PUBLIC_URL,
       requestsPerMinute: config.REQUESTS_PER_MINUTE,
       fileStorage: createDirectoryStorage(config.STORAGE_DIRECTORY),
       mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),

@@ -5,6 +5,7 @@ import { fileRoutes } from './modules/files/routes.ts';
 import { homeRoutes } from './modules/home/routes.ts';
 import { organisationRoutes } from './modules/organisations/routes.ts';
 import { systemRoutes } from './modules/system/routes.ts';
+import { signatureRoutes } from './modules/signatures/routes.ts';
 
 export const routePlugins = [
   systemRoutes,
@@ -14,4 +15,5 @@ export const routePlugins = [
   fileRoutes,
   documentRoutes,
   approvalRoutes,
+  signatureRoutes,
 ];

@@ -38,6 +38,7 @@ const env = {
   TLS_CERTIFICATE_FILE: join(directory, 'cert.pem'),
   TLS_KEY_FILE: join(directory, 'key.pem'),
   SECRET: 'a-test-secret-of-at-least-32-characters',
+  PUBLIC_URL: 'https://office.example.la',
   STORAGE_DIRECTORY: join(directory, 'files'),
   SMTP_URL: `smtp://127.0.0.1:${smtpServer.server.address().port}`,
   MAIL_FROM: 'office@example.la',
@@ -106,6 +107,7 @@ it('offers no SMS sign-in without a gateway', async () => {
 it.each([
   ['TLS_CERTIFICATE_FILE', ''],
   ['SECRET', 'short'],
+  ['PUBLIC_URL', ''],
   ['DATABASE_URL', `${env.DATABASE_URL}_missing`],
 ])('fails at start-up and names an invalid %s', async (name, value) => {
   const startup = runFile(process.execPath, ['dist/main.js'], { env: { ...env, [name]: value } });

@@ -46,6 +46,8 @@ it('has only the expected public routes', () => {
     '/auth/verify',
     '/capabilities',
     '/health/live',
+    '/verify/{code}',
+    '/verify/{code}/root.crt',
   ]);
 });
 

@@ -13,7 +13,15 @@ export interface DocumentFilters {
 }
 
 export type DocumentCommand =
-  'discard' | 'send-to-secretariat' | 'register' | 'withdraw' | 'revise' | 'mark-sent' | 'archive';
+  | 'discard'
+  | 'send-to-secretariat'
+  | 'register'
+  | 'withdraw'
+  | 'revise'
+  | 'mark-sent'
+  | 'archive'
+  | 'remind-signers'
+  | 'cancel-signing';
 export type DocumentCommentCommand = 'comments' | 'return-to-owner' | 'submit';
 
 export const documentKeys = {

@@ -12,6 +12,9 @@ import { OrganisationsScreen } from '../screens/organisations/OrganisationsScree
 import { ChangePinScreen } from '../screens/settings/ChangePinScreen';
 import { DevicesScreen } from '../screens/settings/DevicesScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { RequestSignaturesScreen } from '../screens/signing/request/RequestSignaturesScreen';
+import { SavedSignatureScreen } from '../screens/signing/SavedSignatureScreen';
+import { SignScreen } from '../screens/signing/SignScreen';
 import { colors, radii } from '../theme';
 import type { DrawerParams, RootStackParams } from './routes';
 import { SideMenu } from './SideMenu';
@@ -54,6 +57,14 @@ export function RootNavigator() {
           <Stack.Screen name="EditDocument" component={EditDocumentScreen} />
           <Stack.Screen name="DocumentTasks" component={DocumentTasksScreen} />
           <Stack.Screen name="FileViewer" component={FileViewerScreen} />
+          <Stack.Screen name="RequestSignatures" component={RequestSignaturesScreen} />
+          {/* The swipe to go back would interrupt a pen stroke. */}
+          <Stack.Screen name="Sign" component={SignScreen} options={{ gestureEnabled: false }} />
+          <Stack.Screen
+            name="SavedSignature"
+            component={SavedSignatureScreen}
+            options={{ gestureEnabled: false }}
+          />
         </Stack.Group>
       )}
 

@@ -35,5 +35,6 @@ export const menuSections: Record<'work' | 'organisation' | 'account', MenuItem[
   ],
   account: [
     { route: 'Settings', label: 'settings.title', icon: 'cog-outline', isVisible: () => true },
+    { route: 'SavedSignature', label: 'signing.savedTitle', icon: 'draw-pen', isVisible: isMember },
   ],
 };

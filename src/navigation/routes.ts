@@ -31,6 +31,10 @@ export type RootStackParams = {
   DocumentTasks: { kind: Schema<'DocumentTaskKind'> };
   FileViewer: { file: Schema<'LinkedFile'> };
   JoinRequests: undefined;
+
+  RequestSignatures: { documentId: string };
+  Sign: { documentId: string; signRequestId: string };
+  SavedSignature: undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootStackParams> = NativeStackScreenProps<

@@ -14,6 +14,7 @@ export interface FileProperties {
   sha256: string;
   /** Zero for a file that the server cannot render. */
   pageCount: number;
+  hasSignatures: boolean;
 }
 
 /** A4 at 300 dots per inch. */
@@ -70,6 +71,10 @@ export function describeFile(bytes: Uint8Array, mime: string, pageCount: number)
     pageCount,
     sizeBytes: bytes.length,
     sha256: createHash('sha256').update(bytes).digest('hex'),
+    // A signature dictionary is never compressed and its keys are never encrypted.
+    hasSignatures:
+      mime === mimeTypes.pdf &&
+      Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length).includes('/ByteRange'),
   };
 }
 

@@ -3,12 +3,18 @@ import { writeWorkbook } from '../spreadsheet.ts';
 import { extractText } from './extractText.ts';
 import { inspectUpload } from './inspectUpload.ts';
 import { renderPage } from './renderPage.ts';
+import { assertPdfSignable } from './signing/assertPdfSignable.ts';
+import { combinePhotos } from './signing/combinePhotos.ts';
+import { signPdf } from './signing/signPdf.ts';
 
 const tasks = {
   inspectUpload,
   renderPage,
   extractText,
   writeWorkbook,
+  assertPdfSignable,
+  combinePhotos,
+  signPdf,
 };
 
 export type TaskName = keyof typeof tasks;

@@ -9,6 +9,7 @@ import { Card } from '../Card';
 import { Row } from '../Stack';
 import { Caption, Text } from '../Text';
 import { StatusChip, UrgencyChip, useDueText } from './DocumentChips';
+import { SignedChip } from './SignedChip';
 
 interface DocumentCardProps {
   document: Schema<'DocumentSummary'>;
@@ -33,6 +34,7 @@ export function DocumentCard({ document, children }: DocumentCardProps) {
             {document.refNo ?? t('documents.noNumber')}
           </Text>
           <UrgencyChip urgency={document.urgency} />
+          <SignedChip document={document} />
         </Row>
         <StatusChip document={document} />
       </Row>

@@ -19,9 +19,12 @@ export const documentStatuses = Object.keys(statusTones) as Schema<'DocumentStat
 
 export function StatusChip({ document }: { document: Schema<'DocumentSummary'> }) {
   const { t } = useTranslation();
-  return (
-    <Chip label={t(`documents.statuses.${document.status}`)} tone={statusTones[document.status]} />
-  );
+  const { status, signing } = document;
+  const label =
+    signing?.status === 'open'
+      ? t('signing.statusChip', { replace: signing })
+      : t(`documents.statuses.${status}`);
+  return <Chip label={label} tone={statusTones[status]} />;
 }
 
 export function UrgencyChip({ urgency }: { urgency: Schema<'Urgency'> }) {

@@ -3,6 +3,7 @@ import type { Schema } from '../../types/api';
 import type { IconName } from '../Icon';
 
 export const taskAppearances: Record<Schema<'DocumentTaskKind'>, { icon: IconName; tone: Tone }> = {
+  sign: { icon: 'draw-pen', tone: 'violet' },
   approve: { icon: 'check-decagram-outline', tone: 'warning' },
   register: { icon: 'book-edit-outline', tone: 'info' },
   revise: { icon: 'file-undo-outline', tone: 'danger' },

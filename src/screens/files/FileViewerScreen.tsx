@@ -13,7 +13,8 @@ export function FileViewerScreen({ route }: RootScreenProps<'FileViewer'>) {
   const { t } = useTranslation();
   const { file } = route.params;
   const [showsOriginal, setShowsOriginal] = useState(false);
-  const canShowOriginal = file.mime === 'application/pdf';
+  // The native PDF view omits signature marks on Android.
+  const canShowOriginal = file.mime === 'application/pdf' && !file.hasSignatures;
 
   function renderContent() {
     if (file.pageCount === 0)

@@ -14,7 +14,7 @@ import type { Schema } from '../../types/api';
 type TaskKind = Schema<'DocumentTaskKind'>;
 
 /** These figure cards are shown even at zero. */
-const PERMANENT_KINDS: TaskKind[] = ['approve', 'draft'];
+const PERMANENT_KINDS: TaskKind[] = ['sign', 'approve', 'draft'];
 
 function TaskRow({ kind, document }: { kind: TaskKind; document: Schema<'DocumentSummary'> }) {
   const { t } = useTranslation();

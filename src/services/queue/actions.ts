@@ -3,11 +3,19 @@ import type { Socket } from 'socket.io-client';
 import type { ApiClient } from '../api/apiClient';
 import type { FileStore } from '../files/fileStore';
 import { sendDecision, type DecisionPayload } from './sendDecision';
+import {
+  sendDecline,
+  sendSignature,
+  type DeclinePayload,
+  type SignaturePayload,
+} from './sendSignature';
 
 /** The payload of each type of queued action. These shapes are stored data: keep old ones readable. */
 export interface ActionPayloads {
   approve: DecisionPayload;
   reject: DecisionPayload;
+  sign: SignaturePayload;
+  decline_signature: DeclinePayload;
 }
 export type ActionType = keyof ActionPayloads;
 
@@ -44,6 +52,8 @@ const senders: {
 } = {
   approve: sendDecision,
   reject: sendDecision,
+  sign: sendSignature,
+  decline_signature: sendDecline,
 };
 
 export function sendAction<Type extends ActionType>(

@@ -2,10 +2,11 @@ import type { MemberContext } from '../../context.ts';
 import { AppError, type ErrorDetail } from '../../errors.ts';
 import { buildSubmissionChain } from '../approvals/buildApprovalChain.ts';
 import { findDecidableApproval } from '../approvals/conditions.ts';
+import { isFullySigned, signingActionRules } from '../signatures/actionRules.ts';
 import { lockReadableDocument } from './access.ts';
 import { documentStatusEnum, type DocumentRow, type DocumentStatus } from './tables.ts';
 
-interface ActionRule {
+export interface ActionRule {
   /** The statuses in which the action exists. */
   statuses: readonly DocumentStatus[];
   /** Whether the action is this member's to take. Others are not shown it. */
@@ -66,12 +67,15 @@ const actionRules = {
   },
   revise: { statuses: ['rejected'], isPermitted: isOwner },
   mark_sent: {
-    statuses: ['approved'],
-    isPermitted: (context, document) =>
-      document.direction === 'outgoing' && isOwnerOrRegistrar(context, document),
+    statuses: ['approved', 'registered'],
+    isPermitted: async (context, document) =>
+      document.direction === 'outgoing' &&
+      isOwnerOrRegistrar(context, document) &&
+      (document.status === 'approved' || (await isFullySigned(context, document))),
   },
   comment: { statuses: unarchivedStatuses, isPermitted: () => true },
   archive: { statuses: unarchivedStatuses, isPermitted: ({ role }) => role === 'admin' },
+  ...signingActionRules,
 } satisfies Record<string, ActionRule>;
 
 export type DocumentActionType = keyof typeof actionRules;

@@ -1,6 +1,7 @@
 import type { MemberContext } from '../../context.ts';
 import { runInTransaction } from '../../database/transaction.ts';
 import { AppError } from '../../errors.ts';
+import { assertSignedFilesUnchanged } from '../signatures/fileVersions.ts';
 import { isRegistrar, lockDocumentForAction } from './actions.ts';
 import { setAttachments } from './attachments.ts';
 import { changeDocument } from './changeDocument.ts';
@@ -30,6 +31,7 @@ export function editDocument(
   return runInTransaction(context, async context => {
     const document = await lockDocumentForAction(context, documentId, 'edit');
     if (edit.revision !== document.revision) throw new AppError('DOCUMENT_CHANGED');
+    await assertSignedFilesUnchanged(context, document, edit.fileIds);
 
     const registerEntry = document.registeredAt
       ? await resolveRegisterEntry(context, document, edit)

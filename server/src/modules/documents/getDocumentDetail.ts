@@ -4,6 +4,7 @@ import { requireFound } from '../../errors.ts';
 import { users } from '../accounts/tables.ts';
 import { listApprovalSteps } from '../approvals/listApprovalSteps.ts';
 import { units } from '../organisations/tables.ts';
+import { findSignRequestDetail } from '../signatures/signRequestQueries.ts';
 import { canReadDocument } from './access.ts';
 import { listDocumentActions } from './actions.ts';
 import { listAttachments } from './attachments.ts';
@@ -27,7 +28,7 @@ export async function getDocumentDetail(
     .where(and(eq(documents.id, documentId), canReadDocument(context)));
   const { document, summary, owner } = requireFound(row);
 
-  const [accessUnits, attachments, approvalSteps, actions] = await Promise.all([
+  const [accessUnits, attachments, approvalSteps, actions, signRequest] = await Promise.all([
     database
       .select({ id: units.id, name: units.name })
       .from(units)
@@ -36,6 +37,16 @@ export async function getDocumentDetail(
     listAttachments(context, document),
     listApprovalSteps(context, document),
     listDocumentActions(context, document),
+    findSignRequestDetail(context, document.id),
   ]);
-  return { ...document, ...summary, owner, accessUnits, attachments, approvalSteps, actions };
+  return {
+    ...document,
+    ...summary,
+    owner,
+    accessUnits,
+    attachments,
+    approvalSteps,
+    actions,
+    signRequest,
+  };
 }

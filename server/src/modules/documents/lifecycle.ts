@@ -1,6 +1,8 @@
 import type { MemberContext } from '../../context.ts';
 import { runInTransaction } from '../../database/transaction.ts';
 import { withdrawPendingApproval } from '../approvals/submission.ts';
+import { voidSignatures } from '../signatures/fileVersions.ts';
+import { closeOpenSignRequest } from '../signatures/manageSignRequest.ts';
 import { lockDocumentForAction } from './actions.ts';
 import { changeDocument } from './changeDocument.ts';
 import type { DocumentRow } from './tables.ts';
@@ -8,6 +10,7 @@ import type { DocumentRow } from './tables.ts';
 export function reviseDocument(context: MemberContext, documentId: string): Promise<DocumentRow> {
   return runInTransaction(context, async context => {
     const document = await lockDocumentForAction(context, documentId, 'revise');
+    await voidSignatures(context, document);
     return changeDocument(
       context,
       document,
@@ -29,6 +32,7 @@ export function archiveDocument(context: MemberContext, documentId: string): Pro
   return runInTransaction(context, async context => {
     const document = await lockDocumentForAction(context, documentId, 'archive');
     await withdrawPendingApproval(context, documentId);
+    await closeOpenSignRequest(context, documentId);
     return changeDocument(
       context,
       document,

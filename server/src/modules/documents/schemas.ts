@@ -13,6 +13,7 @@ import {
 } from '../../schemas.ts';
 import { approvalStepSchema } from '../approvals/stepSchema.ts';
 import { linkedFileSchema } from '../files/schemas.ts';
+import { signingProgressSchema, signRequestSchema } from '../signatures/schemas.ts';
 import { documentActionTypes } from './actions.ts';
 import { auditActions, directionEnum, documentStatusEnum, urgencyEnum } from './tables.ts';
 import { documentTaskKinds } from './tasks.ts';
@@ -38,6 +39,7 @@ export const documentSummarySchema = z
     dueDate: z.iso.date().nullable(),
     isOpen: z.boolean().describe('Whether work remains, so that the due date still applies.'),
     listedAt: z.date(),
+    signing: signingProgressSchema.nullable(),
   })
   .meta({ id: 'DocumentSummary' });
 export type DocumentSummary = z.infer<typeof documentSummarySchema>;
@@ -66,6 +68,7 @@ export const documentDetailSchema = documentSummarySchema
     sentToSecretariatAt: z.date().nullable(),
     attachments: z.array(attachmentSchema),
     approvalSteps: z.array(approvalStepSchema),
+    signRequest: signRequestSchema.nullable(),
     actions: z.array(documentActionSchema),
   })
   .meta({ id: 'DocumentDetail' });

@@ -1,4 +1,5 @@
 import { sql } from 'drizzle-orm';
+import { signingProgressColumn } from '../signatures/conditions.ts';
 import { documents } from './tables.ts';
 
 /** Work remains on the document, so its due date still applies. */
@@ -16,4 +17,5 @@ export const documentSummaryColumns = {
   dueDate: documents.dueDate,
   isOpen: isDocumentOpen,
   listedAt: documents.listedAt,
+  signing: signingProgressColumn,
 };

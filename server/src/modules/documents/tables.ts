@@ -164,6 +164,12 @@ export const auditActions = [
   'revised',
   'marked_sent',
   'archived',
+  'signatures_requested',
+  'signed',
+  'signature_declined',
+  'signers_reminded',
+  'signing_cancelled',
+  'signer_removed',
 ] as const;
 export type AuditAction = (typeof auditActions)[number];
 

@@ -1,11 +1,13 @@
 import { sql, type SQL } from 'drizzle-orm';
 import { canDecideApproval } from '../approvals/conditions.ts';
 import { approvals } from '../approvals/tables.ts';
+import { isWaitingForSignature } from '../signatures/conditions.ts';
 import type { Reader } from './access.ts';
 import { documents } from './tables.ts';
 
 /** For each kind of task, the condition that a document waits for `reader`. Home keeps this order. */
 export const documentTaskConditions = {
+  sign: isWaitingForSignature,
   approve: reader => sql`${documents.id} in (
     select ${approvals.documentId} from ${approvals}
     where ${approvals.decision} = 'pending' and ${canDecideApproval(reader)}

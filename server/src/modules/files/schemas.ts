@@ -8,6 +8,7 @@ export const storedFileSchema = z
     mime: z.string(),
     sizeBytes: z.number().int(),
     pageCount: z.number().int().describe('Zero for a file that has no page images.'),
+    hasSignatures: z.boolean(),
   })
   .meta({ id: 'StoredFile' });
 

@@ -1,4 +1,4 @@
-import { integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { idColumn, instantColumn } from '../../database/columns.ts';
 import { users } from '../accounts/tables.ts';
 import { organisations } from '../organisations/tables.ts';
@@ -17,6 +17,7 @@ export const files = pgTable('files', {
   sizeBytes: integer().notNull(),
   sha256: text().notNull(),
   pageCount: integer().notNull(),
+  hasSignatures: boolean().notNull().default(false),
   createdAt: instantColumn().notNull(),
   /** Set by `claimUploads` when a record first refers to the file. */
   claimedAt: instantColumn(),

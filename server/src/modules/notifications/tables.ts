@@ -16,6 +16,12 @@ export const notificationKinds = [
   'approval_requested',
   'document_approved',
   'document_rejected',
+  'signature_requested',
+  'signature_due',
+  'signature_reminder',
+  'signature_declined',
+  'signing_cancelled',
+  'document_signed',
 ] as const;
 export type NotificationKind = (typeof notificationKinds)[number];
 

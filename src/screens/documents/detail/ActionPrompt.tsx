@@ -10,6 +10,7 @@ import { useDocumentCommand, useDocumentCommentCommand } from '../../../hooks/us
 import type { Schema } from '../../../types/api';
 import { ApprovalSteps } from '../../approvals/ApprovalSteps';
 import { DecisionPrompt } from '../../approvals/DecisionPrompt';
+import { DeclinePrompt } from '../../signing/DeclinePrompt';
 import { actionAppearances, type ActionName } from './documentActions';
 
 const confirmedCommands = {
@@ -20,6 +21,8 @@ const confirmedCommands = {
   withdraw: 'withdraw',
   archive: 'archive',
   discard: 'discard',
+  remind_signers: 'remind-signers',
+  cancel_signing: 'cancel-signing',
 } as const;
 
 const commentCommands = {
@@ -28,7 +31,7 @@ const commentCommands = {
   submit: 'submit',
 } as const;
 
-export type PromptedAction = Exclude<ActionName, 'edit'>;
+export type PromptedAction = Exclude<ActionName, 'edit' | 'sign' | 'request_signatures'>;
 
 interface PromptProps<Name> {
   name: Name;
@@ -109,6 +112,8 @@ export function ActionPrompt({ name, ...props }: PromptProps<PromptedAction>) {
       )?.approvalId;
       return approvalId && <DecisionPrompt decision={name} approvalId={approvalId} {...props} />;
     }
+    case 'decline_signature':
+      return <DeclinePrompt {...props} />;
     case 'submit':
       return <SubmitCommand name={name} {...props} />;
     case 'comment':

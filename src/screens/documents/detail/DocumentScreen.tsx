@@ -14,6 +14,7 @@ import type { RootScreenProps } from '../../../navigation/routes';
 import { spacing } from '../../../theme';
 import type { Schema } from '../../../types/api';
 import { ApprovalStepsCard } from '../../approvals/ApprovalSteps';
+import { SignersCard } from '../../signing/SignersCard';
 import { ActionBar, ActionMenu } from './ActionControls';
 import { ActionPrompt, type PromptedAction } from './ActionPrompt';
 import { AttachmentsCard } from './AttachmentsCard';
@@ -30,6 +31,7 @@ function DocumentSections({ document }: { document: Schema<'DocumentDetail'> }) 
     <Column gap="md" style={styles.sections}>
       <SummaryCard document={document} />
       <AttachmentsCard attachments={document.attachments} />
+      <SignersCard signRequest={document.signRequest} />
       <ApprovalStepsCard steps={document.approvalSteps} />
       <Heading>{t('documents.timeline')}</Heading>
     </Column>
@@ -55,9 +57,13 @@ export function DocumentScreen({ navigation, route }: RootScreenProps<'Document'
 
   const actions = waitingAction ? [] : listOfferedActions(document);
   const selectAction = (name: ActionName): void => {
-    if (name !== 'edit') return setSheet({ name, document });
+    if (name !== 'edit' && name !== 'sign' && name !== 'request_signatures')
+      return setSheet({ name, document });
     closeSheet();
-    navigation.navigate('EditDocument', { documentId });
+    if (name === 'edit') navigation.navigate('EditDocument', { documentId });
+    if (name === 'request_signatures') navigation.navigate('RequestSignatures', { documentId });
+    if (name === 'sign' && document.signRequest)
+      navigation.navigate('Sign', { documentId, signRequestId: document.signRequest.id });
   };
   const actionBar = actions.length > 0 && <ActionBar actions={actions} onSelect={selectAction} />;
 

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Card, Divider } from '../../../components/Card';
 import { Chip } from '../../../components/Chip';
 import { DueChip, StatusChip, UrgencyChip } from '../../../components/documents/DocumentChips';
+import { SignedChip } from '../../../components/documents/SignedChip';
 import { Row } from '../../../components/Stack';
 import { Caption, Text } from '../../../components/Text';
 import { useFormats } from '../../../hooks/useFormats';
@@ -29,6 +30,7 @@ export function SummaryCard({ document }: { document: Schema<'DocumentDetail'> }
     <Card>
       <Row wrap gap="xs">
         <StatusChip document={document} />
+        <SignedChip document={document} />
         {document.sentToSecretariatAt && (
           <Chip tone="warning" label={t('documents.tasks.register')} />
         )}

@@ -23,6 +23,12 @@ const eventAppearances: Record<Schema<'AuditAction'>, { icon: IconName; tone: To
   revised: { icon: 'file-undo-outline', tone: 'info' },
   marked_sent: { icon: 'send-check-outline', tone: 'success' },
   archived: { icon: 'archive-outline', tone: 'neutral' },
+  signatures_requested: { icon: 'file-sign', tone: 'violet' },
+  signed: { icon: 'draw-pen', tone: 'success' },
+  signature_declined: { icon: 'close', tone: 'danger' },
+  signers_reminded: { icon: 'bell-ring-outline', tone: 'violet' },
+  signing_cancelled: { icon: 'undo-variant', tone: 'neutral' },
+  signer_removed: { icon: 'account-remove-outline', tone: 'warning' },
 };
 
 interface TimelineRowProps {

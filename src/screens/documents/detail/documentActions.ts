@@ -23,6 +23,8 @@ interface ActionAppearance {
 
 /** In order of prominence: the first two actions on offer become the footer's buttons. */
 export const actionAppearances: Record<ActionName, ActionAppearance> = {
+  sign: { icon: 'draw-pen', variant: 'primary', worksOffline: true },
+  decline_signature: { icon: 'close', variant: 'danger', worksOffline: true },
   approve: { icon: 'check', variant: 'success', worksOffline: true },
   reject: { icon: 'close', variant: 'danger', worksOffline: true },
   register: { icon: 'book-edit-outline', variant: 'primary' },
@@ -31,6 +33,9 @@ export const actionAppearances: Record<ActionName, ActionAppearance> = {
   revise: { icon: 'file-undo-outline', variant: 'primary' },
   mark_sent: { icon: 'send-check-outline', variant: 'primary' },
   submit: { icon: 'arrow-up-bold-outline', variant: 'primary' },
+  request_signatures: { icon: 'file-sign', variant: 'primary', worksOffline: true },
+  remind_signers: { icon: 'bell-ring-outline', variant: 'primary' },
+  cancel_signing: { icon: 'undo-variant', variant: 'danger', isMenuOnly: true },
   withdraw: { icon: 'undo-variant', variant: 'danger' },
   edit: { icon: 'pencil-outline', variant: 'primary', isMenuOnly: true, worksOffline: true },
   comment: { icon: 'comment-outline', variant: 'primary', isMenuOnly: true },
