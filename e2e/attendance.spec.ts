@@ -75,7 +75,7 @@ test('a check-in without location access is saved, and an admin reviews it', asy
   await expect(phone.getText('Check-out recorded')).toBeVisible();
 
   const admin = await openPhone('admin');
-  await admin.openMenuItem('Staff attendance');
+  await admin.openAdministrationItem('Staff attendance');
   await admin.openTab('For review');
   const card = admin.getByRole('group', 'Manivanh V.');
   await expect(card).toContainText('Location access was denied');
@@ -94,7 +94,7 @@ test('an admin sets the work hours and takes the geofence from their location', 
     ...AT_OFFICE,
     geolocation: { latitude: 19.8856, longitude: 102.1347 },
   });
-  await admin.openMenuItem('Work hours');
+  await admin.openAdministrationItem('Work hours');
   await admin.openField('Work starts');
   await admin.fill('Work starts', '08:30');
   await admin.press('Done');
@@ -113,7 +113,7 @@ test('an admin sets the work hours and takes the geofence from their location', 
 
 test('an admin adds and deletes a holiday', async ({ openPhone }) => {
   const admin = await openPhone('admin');
-  await admin.openMenuItem('Holidays');
+  await admin.openAdministrationItem('Holidays');
   await admin.press('Add holiday');
   await admin.fill('Name', 'Boat racing festival');
   await admin.openField('Date');

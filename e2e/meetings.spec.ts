@@ -76,7 +76,7 @@ test("the month opens on the organisation's today on a phone in another zone", a
 
 test('an admin adds, renames and deletes a room', async ({ openPhone }) => {
   const admin = await openPhone('admin');
-  await admin.openMenuItem('Rooms');
+  await admin.openAdministrationItem('Rooms');
 
   await admin.press('Add room');
   await admin.fill('Room name', 'Annex');

@@ -35,7 +35,7 @@ defineCapture('attendance', async ({ openPhone, server, capture }) => {
 defineCapture('attendance administration', async ({ openPhone, capture }) => {
   const phone = await openPhone('admin', { permissions: [] });
   const { t } = phone;
-  await phone.openMenuItem(t('attendance.staff.title'));
+  await phone.openAdministrationItem(t('attendance.staff.title'));
   await capture(phone, 'staff-attendance');
   await phone.openTab(t('attendance.forReview'));
   await capture(phone, 'attendance-review');
@@ -44,7 +44,7 @@ defineCapture('attendance administration', async ({ openPhone, capture }) => {
   await phone.press(t('common.close'));
   await phone.press(t('common.back'));
 
-  await phone.openMenuItem(t('attendance.workHours'));
+  await phone.openAdministrationItem(t('attendance.workHours'));
   await capture(phone, 'work-hours');
   await phone.openField(t('attendance.schedule.timeZone'));
   await capture(phone, 'time-zone-picker');
@@ -55,7 +55,7 @@ defineCapture('attendance administration', async ({ openPhone, capture }) => {
   await capture(phone, 'work-hours', 'error');
   await phone.press(t('common.back'));
 
-  await phone.openMenuItem(t('holidays.title'));
+  await phone.openAdministrationItem(t('holidays.title'));
   await capture(phone, 'holidays');
   await phone.press('ວັນຊາດ (National Day)');
   await capture(phone, 'holiday-sheet');
@@ -107,7 +107,7 @@ defineCapture('attendance of a new organisation', async ({ openPhone, server, ca
   await phone.openMenuItem(t('reports.title'));
   await capture(phone, 'reports', 'empty');
   await phone.press(t('common.back'));
-  await phone.openMenuItem(t('attendance.staff.title'));
+  await phone.openAdministrationItem(t('attendance.staff.title'));
   await phone.openTab(t('attendance.forReview'));
   await capture(phone, 'attendance-review', 'empty');
 });

@@ -75,7 +75,7 @@ defineCapture('room booking', async ({ openPhone, connectApi, capture }) => {
   await capture(phone, 'new-meeting', 'clash');
   await phone.press(t('common.close'));
 
-  await phone.openMenuItem(t('rooms.title'));
+  await phone.openAdministrationItem(t('rooms.title'));
   await capture(phone, 'rooms');
   await phone.press(room.name);
   await capture(phone, 'room-sheet');
@@ -96,6 +96,6 @@ defineCapture('no meetings', async ({ openPhone, server, capture }) => {
   await capture(phone, 'calendar', 'empty');
   await phone.openTab(t('calendar.views.agenda'));
   await capture(phone, 'agenda', 'empty');
-  await phone.openMenuItem(t('rooms.title'));
+  await phone.openAdministrationItem(t('rooms.title'));
   await capture(phone, 'rooms', 'empty');
 });

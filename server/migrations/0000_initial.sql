@@ -8,6 +8,9 @@ CREATE TYPE "public"."route_label" AS ENUM('office_assistant', 'ministry_secreta
 CREATE TYPE "public"."meeting_response" AS ENUM('accepted', 'pending', 'declined');--> statement-breakpoint
 CREATE TYPE "public"."membership_status" AS ENUM('pending', 'active', 'declined', 'removed');--> statement-breakpoint
 CREATE TYPE "public"."role" AS ENUM('member', 'approver', 'secretariat', 'admin');--> statement-breakpoint
+CREATE TYPE "public"."sign_request_status" AS ENUM('open', 'completed', 'declined', 'cancelled');--> statement-breakpoint
+CREATE TYPE "public"."signer_status" AS ENUM('pending', 'signed', 'declined');--> statement-breakpoint
+CREATE TYPE "public"."signing_mode" AS ENUM('sequential', 'parallel');--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -176,6 +179,7 @@ CREATE TABLE "files" (
 	"size_bytes" integer NOT NULL,
 	"sha256" text NOT NULL,
 	"page_count" integer NOT NULL,
+	"has_signatures" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"claimed_at" timestamp (3) with time zone
 );
@@ -356,6 +360,54 @@ CREATE TABLE "search_passages" (
 	"gram_hashes" smallint[] NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "saved_signatures" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"strokes" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sign_requests" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"document_id" uuid NOT NULL,
+	"round" integer NOT NULL,
+	"mode" "signing_mode" NOT NULL,
+	"status" "sign_request_status" NOT NULL,
+	"signer_count" integer NOT NULL,
+	"signed_count" integer DEFAULT 0 NOT NULL,
+	"original_file_id" uuid NOT NULL,
+	"current_file_id" uuid NOT NULL,
+	"verification_code" text NOT NULL,
+	"previous_status" "document_status" NOT NULL,
+	"previous_completed_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"reminded_at" timestamp (3) with time zone,
+	"voided_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "signers" (
+	"sign_request_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"order" integer NOT NULL,
+	"status" "signer_status" NOT NULL,
+	"signed_at" timestamp (3) with time zone,
+	"placement" jsonb,
+	"signed_file_id" uuid,
+	"certificate_id" uuid,
+	CONSTRAINT "signers_sign_request_id_user_id_pk" PRIMARY KEY("sign_request_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "signing_certificates" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"user_id" uuid,
+	"issuer_id" uuid,
+	"subject_name" text NOT NULL,
+	"certificate_pem" text NOT NULL,
+	"encrypted_private_key" text NOT NULL,
+	"encryption_key_id" text NOT NULL,
+	"not_before" timestamp (3) with time zone NOT NULL,
+	"not_after" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "summaries" (
 	"document_id" uuid PRIMARY KEY NOT NULL,
 	"source_hash" text NOT NULL,
@@ -434,6 +486,16 @@ ALTER TABLE "search_files" ADD CONSTRAINT "search_files_document_id_documents_id
 ALTER TABLE "search_files" ADD CONSTRAINT "search_files_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "search_passages" ADD CONSTRAINT "search_passages_document_id_documents_id_fk" FOREIGN KEY ("document_id") REFERENCES "public"."documents"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "search_passages" ADD CONSTRAINT "search_passages_file" FOREIGN KEY ("document_id","file_id") REFERENCES "public"."search_files"("document_id","file_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saved_signatures" ADD CONSTRAINT "saved_signatures_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sign_requests" ADD CONSTRAINT "sign_requests_document_id_documents_id_fk" FOREIGN KEY ("document_id") REFERENCES "public"."documents"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sign_requests" ADD CONSTRAINT "sign_requests_original_file_id_files_id_fk" FOREIGN KEY ("original_file_id") REFERENCES "public"."files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sign_requests" ADD CONSTRAINT "sign_requests_current_file_id_files_id_fk" FOREIGN KEY ("current_file_id") REFERENCES "public"."files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "signers" ADD CONSTRAINT "signers_sign_request_id_sign_requests_id_fk" FOREIGN KEY ("sign_request_id") REFERENCES "public"."sign_requests"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "signers" ADD CONSTRAINT "signers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "signers" ADD CONSTRAINT "signers_signed_file_id_files_id_fk" FOREIGN KEY ("signed_file_id") REFERENCES "public"."files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "signers" ADD CONSTRAINT "signers_certificate_id_signing_certificates_id_fk" FOREIGN KEY ("certificate_id") REFERENCES "public"."signing_certificates"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "signing_certificates" ADD CONSTRAINT "signing_certificates_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "signing_certificates" ADD CONSTRAINT "signing_certificates_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "summaries" ADD CONSTRAINT "summaries_document_id_documents_id_fk" FOREIGN KEY ("document_id") REFERENCES "public"."documents"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_address_created_at_index" ON "sign_in_codes" USING btree ("address","created_at");--> statement-breakpoint
@@ -483,4 +545,8 @@ CREATE INDEX "memberships_unit_id_index" ON "memberships" USING btree ("unit_id"
 CREATE INDEX "units_org_id_index" ON "units" USING btree ("org_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "units_one_root" ON "units" USING btree ("org_id") WHERE "units"."parent_unit_id" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "search_passages_document_id_file_id_position_index" ON "search_passages" USING btree ("document_id","file_id","position");--> statement-breakpoint
+CREATE UNIQUE INDEX "sign_requests_document_id_round_index" ON "sign_requests" USING btree ("document_id","round");--> statement-breakpoint
+CREATE INDEX "sign_requests_verification_code_index" ON "sign_requests" USING btree ("verification_code");--> statement-breakpoint
+CREATE INDEX "signers_pending" ON "signers" USING btree ("user_id") WHERE "signers"."status" = 'pending';--> statement-breakpoint
+CREATE INDEX "signing_certificates_org_id_user_id_index" ON "signing_certificates" USING btree ("org_id","user_id");--> statement-breakpoint
 CREATE INDEX "summaries_requested_at_index" ON "summaries" USING btree ("requested_at");

@@ -33,6 +33,7 @@ export const serverConfigSchema = databaseConfigSchema.extend({
   TLS_CERTIFICATE_FILE: fileContentSchema,
   TLS_KEY_FILE: fileContentSchema,
   SECRET: z.string().min(32),
+  PUBLIC_URL: serviceUrlSchema,
   STORAGE_DIRECTORY: z.string().optional(),
   S3_ENDPOINT: serviceUrlSchema.optional(),
   S3_REGION: z.string().default('us-east-1'),

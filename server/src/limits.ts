@@ -22,6 +22,7 @@ export const limits = {
   registerSuffixLength: 20,
   registerNumber: 999_999,
   registerBookRowCount: 50_000,
+  signersPerRequest: 50,
 } as const;
 
 export function toMegabytes(byteCount: number): number {

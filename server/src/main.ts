@@ -32,6 +32,7 @@ await runCommand(async () => {
       workerPool,
       clock: systemClock,
       secret: config.SECRET,
+      publicUrl: config.PUBLIC_URL,
       requestsPerMinute: config.REQUESTS_PER_MINUTE,
       fileStorage: await createFileStorage(config),
       mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),

@@ -18,6 +18,7 @@ import { summaryRoutes } from './modules/summaries/routes.ts';
 import { reportRoutes } from './modules/reports/routes.ts';
 import { registerRoutes } from './modules/registers/routes.ts';
 import { systemRoutes } from './modules/system/routes.ts';
+import { signatureRoutes } from './modules/signatures/routes.ts';
 
 export const routePlugins = [
   systemRoutes,
@@ -40,4 +41,5 @@ export const routePlugins = [
   appointmentRoutes,
   forwardingRoutes,
   registerRoutes,
+  signatureRoutes,
 ];

@@ -47,6 +47,8 @@ it('has only the expected public routes', () => {
     '/capabilities',
     '/health/live',
     '/health/ready',
+    '/verify/{code}',
+    '/verify/{code}/root.crt',
   ]);
 });
 

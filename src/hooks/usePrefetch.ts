@@ -8,9 +8,10 @@ import { defineDocumentListQuery, defineDocumentQuery, defineTimelineQuery } fro
 import { useHome } from './useHome';
 import { useMembership } from './useMembership';
 import { useAccountServices, useIsOnline } from './useServices';
+import { prefetchSigningData } from './useSignatures';
 
 /** The tasks that can be done offline. */
-const PREFETCHED_TASKS: Schema<'DocumentTaskKind'>[] = ['approve'];
+const PREFETCHED_TASKS: Schema<'DocumentTaskKind'>[] = ['sign', 'approve'];
 /** Bounds the data that one very long file can use up. Later pages load when they are viewed. */
 const MAXIMUM_PAGES_PER_FILE = 100;
 /** Lets the screen's own requests go first on a slow link. */
@@ -23,6 +24,8 @@ function listImagePaths({ attachments }: Schema<'DocumentDetail'>): string[] {
     ...Array.from({ length: Math.min(pageCount, MAXIMUM_PAGES_PER_FILE) }, (_, index) =>
       getPageImagePath(fileUrl, index + 1, 'reading'),
     ),
+    // Signing opens on the last page.
+    getPageImagePath(fileUrl, pageCount, 'reading'),
   ]);
 }
 
@@ -38,6 +41,7 @@ async function prefetchTasks(
   const skipFailure = (): undefined => undefined;
 
   await fetchPagedQuery(account, ...defineInboxQuery(orgId, 'waiting'));
+  await prefetchSigningData(account);
   const imagePaths: string[] = [];
   for (const task of PREFETCHED_TASKS) {
     for (const { id } of await fetchPagedQuery(

@@ -38,6 +38,9 @@ import { RegisterBookScreen } from '../screens/registers/RegisterBookScreen';
 import { ChangePinScreen } from '../screens/settings/ChangePinScreen';
 import { DevicesScreen } from '../screens/settings/DevicesScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { RequestSignaturesScreen } from '../screens/signing/request/RequestSignaturesScreen';
+import { SavedSignatureScreen } from '../screens/signing/SavedSignatureScreen';
+import { SignScreen } from '../screens/signing/SignScreen';
 import { colors, radii } from '../theme';
 import type { DrawerParams, RootStackParams } from './routes';
 import { SideMenu } from './SideMenu';
@@ -95,6 +98,14 @@ export function RootNavigator() {
           <Stack.Screen name="Appointments" component={AppointmentsScreen} />
           <Stack.Screen name="NewAppointment" component={NewAppointmentScreen} />
           <Stack.Screen name="RegisterBook" component={RegisterBookScreen} />
+          <Stack.Screen name="RequestSignatures" component={RequestSignaturesScreen} />
+          {/* The swipe to go back would interrupt a pen stroke. */}
+          <Stack.Screen name="Sign" component={SignScreen} options={{ gestureEnabled: false }} />
+          <Stack.Screen
+            name="SavedSignature"
+            component={SavedSignatureScreen}
+            options={{ gestureEnabled: false }}
+          />
         </Stack.Group>
       )}
 

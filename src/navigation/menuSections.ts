@@ -64,6 +64,7 @@ export const menuSections: Record<'work' | 'organisation' | 'account', MenuItem[
   ],
   account: [
     { route: 'Outbox', label: 'queue.waiting', icon: 'progress-upload', isVisible: isMember },
+    { route: 'SavedSignature', label: 'signing.savedTitle', icon: 'draw-pen', isVisible: isMember },
     { route: 'Settings', label: 'settings.title', icon: 'cog-outline', isVisible: isAnyone },
   ],
 };

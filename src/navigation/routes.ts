@@ -64,6 +64,10 @@ export type RootStackParams = {
   RegisterBook: undefined;
   Appointments: undefined;
   NewAppointment: undefined;
+
+  RequestSignatures: { documentId: string };
+  Sign: { documentId: string; signRequestId: string };
+  SavedSignature: undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootStackParams> = NativeStackScreenProps<

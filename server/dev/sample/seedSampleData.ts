@@ -7,6 +7,7 @@ import { seedLongReport } from './seedLongReport.ts';
 import { seedLaws } from './seedLaws.ts';
 import { seedHierarchy } from './seedHierarchy.ts';
 import { seedMinistry } from './seedMinistry.ts';
+import { seedSignatures } from './seedSignatures.ts';
 
 /** Runs the real operations at past times, in one transaction so that an interrupt leaves nothing. */
 export async function seedSampleData({ app, clock }: LocalServer): Promise<void> {
@@ -20,6 +21,7 @@ export async function seedSampleData({ app, clock }: LocalServer): Promise<void>
     await seedAttendance(ministry);
     await seedLaws(ministry);
     await seedHierarchy(ministry);
+    await seedSignatures(ministry);
   });
   clock.reset();
 }

@@ -7,6 +7,9 @@ import { extractText } from './extractText.ts';
 import { inspectUpload } from './inspectUpload.ts';
 import { renderPage } from './renderPage.ts';
 import { selectKeySentences } from './selectKeySentences.ts';
+import { assertPdfSignable } from './signing/assertPdfSignable.ts';
+import { combinePhotos } from './signing/combinePhotos.ts';
+import { signPdf } from './signing/signPdf.ts';
 
 const tasks = {
   inspectUpload,
@@ -17,6 +20,9 @@ const tasks = {
   selectKeySentences,
   parseLaw,
   buildLawIndex,
+  assertPdfSignable,
+  combinePhotos,
+  signPdf,
 };
 
 export type TaskName = keyof typeof tasks;

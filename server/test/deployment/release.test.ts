@@ -61,6 +61,7 @@ it('exits with 0 on SIGTERM', async () => {
 it.each([
   ['TLS_CERTIFICATE_FILE', ''],
   ['SECRET', 'short'],
+  ['PUBLIC_URL', ''],
   ['STORAGE_DIRECTORY', ''],
   ['DATABASE_URL', `${deployment.env.DATABASE_URL}_missing`],
 ])('fails at start-up and names an invalid %s', async (name, value) => {

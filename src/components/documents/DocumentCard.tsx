@@ -10,6 +10,7 @@ import { Row } from '../Stack';
 import { Caption } from '../Text';
 import { StatusChip, UrgencyChip, useDueText } from './DocumentChips';
 import { MatchableField, MatchExcerpt } from './SearchMatch';
+import { SignedChip } from './SignedChip';
 
 interface DocumentCardProps {
   document: Schema<'ListedDocument'>;
@@ -42,6 +43,7 @@ export function DocumentCard({ document, children }: DocumentCardProps) {
             {document.refNo ?? t('documents.noNumber')}
           </MatchableField>
           <UrgencyChip urgency={document.urgency} />
+          <SignedChip document={document} />
         </Row>
         <StatusChip document={document} />
       </Row>

@@ -4,6 +4,12 @@ import type { ApiClient } from '../api/apiClient';
 import type { FileStore } from '../files/fileStore';
 import { sendCheckIn, sendCheckOut, type CheckInPayload } from './sendAttendance';
 import { sendDecision, type DecisionPayload } from './sendDecision';
+import {
+  sendDecline,
+  sendSignature,
+  type DeclinePayload,
+  type SignaturePayload,
+} from './sendSignature';
 
 /** The payload of each type of queued action. These shapes are stored data: keep old ones readable. */
 export interface ActionPayloads {
@@ -11,6 +17,8 @@ export interface ActionPayloads {
   reject: DecisionPayload;
   check_in: CheckInPayload;
   check_out: null;
+  sign: SignaturePayload;
+  decline_signature: DeclinePayload;
 }
 export type ActionType = keyof ActionPayloads;
 
@@ -49,6 +57,8 @@ const senders: {
   reject: sendDecision,
   check_in: sendCheckIn,
   check_out: sendCheckOut,
+  sign: sendSignature,
+  decline_signature: sendDecline,
 };
 
 export function sendAction<Type extends ActionType>(

@@ -12,6 +12,7 @@ import {
 import type { Assignment } from '../organisations/schemas.ts';
 import { memberships, units } from '../organisations/tables.ts';
 import { assertUnitsExist } from '../organisations/units.ts';
+import { cancelSignRequestsOfMember } from '../signatures/manageSignRequest.ts';
 import { changeHierarchy } from './changeHierarchy.ts';
 import { countOpenDocuments, handOverDocuments } from './handover.ts';
 import type { MemberDetail } from './schemas.ts';
@@ -104,6 +105,7 @@ async function releaseResponsibilities(
   successorId: string | null,
 ): Promise<void> {
   await handOverDocuments(context, userId, successorId);
+  await cancelSignRequestsOfMember(context, userId);
   await vacateHeadedUnits(context, userId);
   await revokeAppointmentsOfMember(context, userId, ['principalId', 'deputyId']);
   await removeMemberFromMeetings(context, userId, successorId);

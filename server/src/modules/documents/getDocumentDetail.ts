@@ -5,6 +5,7 @@ import { users } from '../accounts/tables.ts';
 import { listApprovalSteps } from '../approvals/listApprovalSteps.ts';
 import { listDocumentForwards } from '../forwarding/listForwards.ts';
 import { units } from '../organisations/tables.ts';
+import { findSignRequestDetail } from '../signatures/signRequestQueries.ts';
 import { canReadDocument } from './access.ts';
 import { listDocumentActions } from './actions.ts';
 import { listAttachments } from './attachments.ts';
@@ -28,17 +29,19 @@ export async function getDocumentDetail(
     .where(and(eq(documents.id, documentId), canReadDocument(context)));
   const { document, summary, owner } = requireFound(row);
 
-  const [accessUnits, attachments, approvalSteps, actions, forwards] = await Promise.all([
-    database
-      .select({ id: units.id, name: units.name })
-      .from(units)
-      .where(inArray(units.id, document.accessUnitIds))
-      .orderBy(units.name),
-    listAttachments(context, document),
-    listApprovalSteps(context, document),
-    listDocumentActions(context, document),
-    listDocumentForwards(context, documentId),
-  ]);
+  const [accessUnits, attachments, approvalSteps, actions, forwards, signRequest] =
+    await Promise.all([
+      database
+        .select({ id: units.id, name: units.name })
+        .from(units)
+        .where(inArray(units.id, document.accessUnitIds))
+        .orderBy(units.name),
+      listAttachments(context, document),
+      listApprovalSteps(context, document),
+      listDocumentActions(context, document),
+      listDocumentForwards(context, documentId),
+      findSignRequestDetail(context, document.id),
+    ]);
   return {
     ...document,
     ...summary,
@@ -48,5 +51,6 @@ export async function getDocumentDetail(
     approvalSteps,
     actions,
     forwards,
+    signRequest,
   };
 }

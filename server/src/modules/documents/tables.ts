@@ -174,6 +174,12 @@ export const auditActions = [
   'forward_passed_on',
   'forward_returned',
   'forward_done',
+  'signatures_requested',
+  'signed',
+  'signature_declined',
+  'signers_reminded',
+  'signing_cancelled',
+  'signer_removed',
 ] as const;
 export type AuditAction = (typeof auditActions)[number];
 

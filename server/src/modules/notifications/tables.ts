@@ -33,6 +33,12 @@ export const notificationKinds = [
   'forward_delivered',
   'forward_returned',
   'forward_done',
+  'signature_requested',
+  'signature_due',
+  'signature_reminder',
+  'signature_declined',
+  'signing_cancelled',
+  'document_signed',
 ] as const;
 export type NotificationKind = (typeof notificationKinds)[number];
 

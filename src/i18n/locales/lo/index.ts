@@ -26,6 +26,7 @@ import rooms from './rooms.json';
 import routing from './routing.json';
 import settings from './settings.json';
 import signIn from './signIn.json';
+import signing from './signing.json';
 import summary from './summary.json';
 import tabs from './tabs.json';
 import units from './units.json';
@@ -59,6 +60,7 @@ export default {
   routing,
   settings,
   signIn,
+  signing,
   summary,
   tabs,
   units,

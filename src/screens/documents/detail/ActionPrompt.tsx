@@ -12,6 +12,7 @@ import { ApprovalSteps } from '../../approvals/ApprovalSteps';
 import { DecisionPrompt } from '../../approvals/DecisionPrompt';
 import { ForwardPrompt } from '../../forwarding/ForwardPrompt';
 import { findHeldForward, HandleForwardPrompt } from '../../forwarding/HandleForwardPrompt';
+import { DeclinePrompt } from '../../signing/DeclinePrompt';
 import { actionAppearances, type ActionName } from './documentActions';
 
 const confirmedCommands = {
@@ -22,6 +23,8 @@ const confirmedCommands = {
   withdraw: 'withdraw',
   archive: 'archive',
   discard: 'discard',
+  remind_signers: 'remind-signers',
+  cancel_signing: 'cancel-signing',
 } as const;
 
 const commentCommands = {
@@ -30,7 +33,7 @@ const commentCommands = {
   submit: 'submit',
 } as const;
 
-export type PromptedAction = Exclude<ActionName, 'edit'>;
+export type PromptedAction = Exclude<ActionName, 'edit' | 'sign' | 'request_signatures'>;
 
 interface PromptProps<Name> {
   name: Name;
@@ -111,6 +114,8 @@ export function ActionPrompt({ name, ...props }: PromptProps<PromptedAction>) {
       )?.approvalId;
       return approvalId && <DecisionPrompt decision={name} approvalId={approvalId} {...props} />;
     }
+    case 'decline_signature':
+      return <DeclinePrompt {...props} />;
     case 'submit':
       return <SubmitCommand name={name} {...props} />;
     case 'comment':

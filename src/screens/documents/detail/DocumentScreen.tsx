@@ -15,6 +15,7 @@ import { spacing } from '../../../theme';
 import type { Schema } from '../../../types/api';
 import { ApprovalStepsCard } from '../../approvals/ApprovalSteps';
 import { ForwardCards } from '../../forwarding/ForwardCards';
+import { SignersCard } from '../../signing/SignersCard';
 import { ActionBar, ActionMenu } from './ActionControls';
 import { ActionPrompt, type PromptedAction } from './ActionPrompt';
 import { AttachmentsCard } from './AttachmentsCard';
@@ -34,6 +35,7 @@ function DocumentSections({ document }: { document: Schema<'DocumentDetail'> }) 
       <ForwardCards forwards={document.forwards} />
       <AttachmentsCard attachments={document.attachments} />
       <MachineSummaryCard document={document} />
+      <SignersCard signRequest={document.signRequest} />
       <ApprovalStepsCard steps={document.approvalSteps} />
       <Heading>{t('documents.timeline')}</Heading>
     </Column>
@@ -59,9 +61,13 @@ export function DocumentScreen({ navigation, route }: RootScreenProps<'Document'
 
   const actions = waitingAction ? [] : listOfferedActions(document);
   const selectAction = (name: ActionName): void => {
-    if (name !== 'edit') return setSheet({ name, document });
+    if (name !== 'edit' && name !== 'sign' && name !== 'request_signatures')
+      return setSheet({ name, document });
     closeSheet();
-    navigation.navigate('EditDocument', { documentId });
+    if (name === 'edit') navigation.navigate('EditDocument', { documentId });
+    if (name === 'request_signatures') navigation.navigate('RequestSignatures', { documentId });
+    if (name === 'sign' && document.signRequest)
+      navigation.navigate('Sign', { documentId, signRequestId: document.signRequest.id });
   };
   const actionBar = actions.length > 0 && <ActionBar actions={actions} onSelect={selectAction} />;
 

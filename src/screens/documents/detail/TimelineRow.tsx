@@ -30,6 +30,12 @@ const eventAppearances: Record<Schema<'AuditAction'>, { icon: IconName; tone: To
   forward_passed_on: { icon: 'arrow-right', tone: 'info' },
   forward_returned: { icon: 'undo-variant', tone: 'danger' },
   forward_done: { icon: 'check', tone: 'success' },
+  signatures_requested: { icon: 'file-sign', tone: 'violet' },
+  signed: { icon: 'draw-pen', tone: 'success' },
+  signature_declined: { icon: 'close', tone: 'danger' },
+  signers_reminded: { icon: 'bell-ring-outline', tone: 'violet' },
+  signing_cancelled: { icon: 'undo-variant', tone: 'neutral' },
+  signer_removed: { icon: 'account-remove-outline', tone: 'warning' },
 };
 
 interface TimelineRowProps {
