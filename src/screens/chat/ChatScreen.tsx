@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button, FLOATING_BUTTON_CLEARANCE, FloatingButton } from '../../components/Button';
+import { QueryList } from '../../components/QueryView';
+import { EmptyState, NoResultsState } from '../../components/States';
+import { TabScreen } from '../../components/TabScreen';
+import { SearchField } from '../../components/TextField';
+import { useConversationList } from '../../hooks/useConversations';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { spacing } from '../../theme';
+import { ConversationRow } from './ConversationRow';
+
+export function ChatScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [typedSearch, setTypedSearch] = useState('');
+  const search = useDebouncedValue(typedSearch.trim());
+  const query = useConversationList(search);
+  const isEmpty = search === '' && query.data?.length === 0;
+  const newChatButton = {
+    label: t('chat.newChat'),
+    icon: 'message-plus-outline' as const,
+    onPress: () => navigation.navigate('NewChat'),
+  };
+
+  return (
+    <TabScreen title={t('tabs.Chat')} dataUpdatedAt={query.dataUpdatedAt}>
+      <View style={styles.search}>
+        <SearchField value={typedSearch} onChange={setTypedSearch} placeholder={t('chat.search')} />
+      </View>
+      <QueryList
+        query={query}
+        renderItem={conversation => <ConversationRow conversation={conversation} />}
+        contentContainerStyle={styles.list}
+        emptyState={
+          isEmpty ? (
+            <EmptyState
+              icon="forum-outline"
+              title={t('chat.emptyTitle')}
+              text={t('chat.emptyText')}
+            >
+              <Button {...newChatButton} />
+            </EmptyState>
+          ) : (
+            <NoResultsState />
+          )
+        }
+      />
+      {!isEmpty && <FloatingButton {...newChatButton} />}
+    </TabScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+  list: { gap: spacing.sm, paddingBottom: FLOATING_BUTTON_CLEARANCE },
+});
