@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { io } from 'socket.io-client';
 import { createPhoto } from './support/files';
 import { expect, test } from './support/fixtures';
 
@@ -163,4 +164,36 @@ test("a removed member's open group closes at once", async ({ openPhone }) => {
   await director.press('Remove from group');
 
   await expect(member.getText('Not available')).toBeVisible();
+});
+
+test('scrolling back loads older pages up to the first message', async ({
+  openPhone,
+  connectApi,
+  server,
+}) => {
+  const [minister, admin] = await Promise.all([connectApi('minister'), connectApi('admin')]);
+  const { id: conversationId } = await minister.call('POST', '/conversations/direct', {
+    userId: admin.userId,
+  });
+  const token = await server.run('createSession', 'minister@example.la');
+  const profile = await fetch(`${server.serverUrl}/me`, {
+    headers: { authorization: `Bearer ${token}` },
+  });
+  const [{ orgId }] = (await profile.json()).memberships;
+  const socket = io(server.serverUrl, { auth: { token }, transports: ['websocket'] });
+  for (let number = 1; number <= 100; number += 1)
+    await socket.emitWithAck('message:send', {
+      orgId,
+      conversationId,
+      clientId: crypto.randomUUID(),
+      text: `Note ${number}`,
+    });
+  socket.close();
+  const phone = await openConversation(await openPhone('admin'), 'Khamla S.');
+  await phone.getText('Note 100').hover();
+
+  await expect(async () => {
+    await phone.page.mouse.wheel(0, -1500);
+    await expect(phone.getText('Note 1')).toBeInViewport({ timeout: 300 });
+  }).toPass({ timeout: 30_000 });
 });

@@ -21,8 +21,8 @@ export function useMessageTranslation({ id: messageId, conversationId }: Schema<
   const isOnline = useIsOnline();
 
   return useQuery({
-    // Translations never change. The key has no organisation, and `staleTime` ignores invalidation.
     queryKey: ['translation', messageId, language],
+    // A translation never changes, so a reconnect does not refetch it.
     staleTime: 'static',
     enabled: isOnline,
     queryFn: ({ signal }) =>

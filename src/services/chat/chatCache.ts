@@ -53,13 +53,13 @@ export function findListedConversation(
 function patchConversation(
   queryClient: QueryClient,
   ref: ConversationRef,
-  update: (conversation: Conversation) => Conversation,
+  update: (conversation: Conversation) => Conversation | undefined,
 ): void {
   patchQuery(queryClient, chatKeys.detail(ref), update);
   patchQuery<ConversationPages>(queryClient, chatKeys.list(ref.orgId), data => {
     const previous = findInPages(data, ref.conversationId);
-    if (!previous) return undefined;
-    const updated = update(previous);
+    const updated = previous && update(previous);
+    if (!previous || !updated) return undefined;
     const isMoved = updated.listedAt !== previous.listedAt;
     const pages = data.pages.map((page, pageIndex) => {
       if (!isMoved)
@@ -110,7 +110,7 @@ export function removeRecentThread(queryClient: QueryClient, ref: ConversationRe
   );
 }
 
-/** Shows a stored message. Its sender calls this twice, for the event and for the acknowledgement. */
+/** Shows a stored message. For its sender this runs twice: on the event and on the acknowledgement. */
 export function applyMessage(
   queryClient: QueryClient,
   { orgId, message }: ServerEvents['message:new'],
@@ -122,17 +122,14 @@ export function applyMessage(
   const hasGap = message.sequence > (thread.messages[0]?.sequence ?? 0) + 1;
   if (hasGap) void queryClient.invalidateQueries({ queryKey: chatKeys.thread(ref) });
 
-  const unreadIncrement = isOwn ? 0 : 1;
-  patchConversation(queryClient, ref, conversation =>
-    message.sequence <= (conversation.lastMessage?.sequence ?? 0)
-      ? conversation
-      : {
-          ...conversation,
-          lastMessage: message,
-          listedAt: message.sentAt,
-          unreadCount: conversation.unreadCount + unreadIncrement,
-        },
-  );
+  patchConversation(queryClient, ref, conversation => {
+    const nextSequence = (conversation.lastMessage?.sequence ?? 0) + 1;
+    if (message.sequence < nextSequence) return conversation;
+    // After a missed message only the server knows the unread count.
+    if (message.sequence > nextSequence) return undefined;
+    const unreadCount = conversation.unreadCount + (isOwn ? 0 : 1);
+    return { ...conversation, lastMessage: message, listedAt: message.sentAt, unreadCount };
+  });
   if (!isOwn) patchUnreadTotal(queryClient, orgId, count => count + 1);
 }
 

@@ -40,7 +40,7 @@ interface BubbleStatusProps {
 export function BubbleStatus({ isOwn, text, mark }: BubbleStatusProps) {
   const { muted } = getBubbleColors(isOwn);
   return (
-    <Row gap="xs" justify="flex-end">
+    <Row gap="xs" style={styles.status}>
       <Caption color={muted}>{text}</Caption>
       {mark && (
         <View
@@ -74,6 +74,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
     boxShadow: shadows.card,
   },
+  status: { marginLeft: 'auto' },
   wide: { width: '86%' },
   panel: {
     marginHorizontal: -6,

@@ -91,7 +91,9 @@ export function Composer({ conversation }: { conversation: Schema<'Conversation'
           placeholder={t('chat.message')}
           placeholderTextColor={colors.textSecondary}
           maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
-          style={[styles.input, fontStyle, text === '' && styles.emptyInput]}
+          // A grown input does not always shrink when its value is cleared.
+          numberOfLines={text === '' ? 1 : undefined}
+          style={[styles.input, fontStyle]}
         />
         <Touchable
           aria-label={t('common.send')}
@@ -120,8 +122,6 @@ const styles = StyleSheet.create({
     lineHeight: textVariants.body.lineHeight,
     color: colors.text,
   },
-  // A grown multiline input does not always shrink when its value is cleared.
-  emptyInput: { height: MINIMUM_TARGET_SIZE },
   send: {
     width: MINIMUM_TARGET_SIZE,
     height: MINIMUM_TARGET_SIZE,

@@ -31,15 +31,9 @@ export const MessageBubble = memo(function MessageBubble({
     ? { icon: 'check-all' as const, label: t('chat.read') }
     : { icon: 'check' as const, label: t('chat.sent') };
 
-  function renderText() {
-    if (isTranslating && lang && lang !== i18n.language)
-      return <TranslatedText message={message} sourceLanguage={lang} isOwn={isOwn} />;
-    return text ? (
-      <Text selectable color={getBubbleColors(isOwn).text}>
-        {text}
-      </Text>
-    ) : null;
-  }
+  const status = (
+    <BubbleStatus isOwn={isOwn} text={formatTime(sentAt)} mark={isOwn ? mark : undefined} />
+  );
 
   return (
     <Bubble isOwn={isOwn} isWide={hasDocument || (file !== null && !isPhoto(file))}>
@@ -55,8 +49,18 @@ export const MessageBubble = memo(function MessageBubble({
       )}
       {file && <MessageFile file={file} />}
       {hasDocument && <SharedDocument message={message} />}
-      {renderText()}
-      <BubbleStatus isOwn={isOwn} text={formatTime(sentAt)} mark={isOwn ? mark : undefined} />
+      {isTranslating && lang && lang !== i18n.language ? (
+        <TranslatedText message={message} sourceLanguage={lang} isOwn={isOwn} status={status} />
+      ) : (
+        <>
+          {text ? (
+            <Text selectable color={getBubbleColors(isOwn).text}>
+              {text}
+            </Text>
+          ) : null}
+          {status}
+        </>
+      )}
     </Bubble>
   );
 });

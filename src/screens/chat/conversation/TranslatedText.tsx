@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Row } from '../../../components/Stack';
@@ -14,10 +14,12 @@ interface TranslatedTextProps {
   message: Schema<'Message'>;
   sourceLanguage: Language;
   isOwn: boolean;
+  /** The time and mark, which share the line of the translation's caption. */
+  status: ReactNode;
 }
 
 /** The original stays on screen until its translation arrives, and after a failure. */
-export function TranslatedText({ message, sourceLanguage, isOwn }: TranslatedTextProps) {
+export function TranslatedText({ message, sourceLanguage, isOwn, status }: TranslatedTextProps) {
   const { t } = useTranslation();
   const { data, isError, isFetching, isEnabled, refetch } = useMessageTranslation(message);
   const [showsOriginal, setShowsOriginal] = useState(false);
@@ -58,6 +60,7 @@ export function TranslatedText({ message, sourceLanguage, isOwn }: TranslatedTex
             </Caption>
           </Touchable>
         )}
+        {status}
       </Row>
     </>
   );
