@@ -1,12 +1,14 @@
-import { and, desc, eq, ne, not, or, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, ne, not, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { MemberContext } from '../../context.ts';
-import { getOnlyRow } from '../../database/queries.ts';
+import type { Database } from '../../database/connection.ts';
+import { getOnlyRow, getPreparedQuery } from '../../database/queries.ts';
 import { runInTransaction } from '../../database/transaction.ts';
 import { AppError, requireFound } from '../../errors.ts';
 import { buildPage, decodeCursor, timeCursorSchema, type Page } from '../../pagination.ts';
 import { createContainsPattern } from '../../text/searchKey.ts';
 import { users } from '../accounts/tables.ts';
+import { readerPlaceholders } from '../documents/access.ts';
 import { files } from '../files/tables.ts';
 import { assertMembersExist } from '../organisations/members.ts';
 import { acceptsMessages, isOwnMemberRow, isVisibleMessage } from './access.ts';
@@ -18,15 +20,13 @@ import { unreadCount } from './unread.ts';
 const peerRows = alias(conversationMembers, 'peer_rows');
 const peers = alias(users, 'peers');
 
-/** Returns the caller's conversations that match `condition`, most recent first. */
-async function selectConversations(
-  context: MemberContext,
-  condition: SQL | undefined,
-  limit: number,
-): Promise<Conversation[]> {
-  const { database, orgId, userId } = context;
+const { placeholder } = sql;
+
+/** Selects the caller's conversations that match `condition`, most recent first. */
+function selectConversations(database: Database, condition: SQL | undefined) {
+  const { userId } = readerPlaceholders;
   const isMemberRow = sql`member.conversation_id = ${conversations.id}`;
-  const rows = await database
+  return database
     .select({
       id: conversations.id,
       isGroup: conversations.isGroup,
@@ -46,7 +46,7 @@ async function selectConversations(
       file: files,
     })
     .from(conversations)
-    .innerJoin(conversationMembers, isOwnMemberRow(context))
+    .innerJoin(conversationMembers, isOwnMemberRow(readerPlaceholders))
     .leftJoin(
       peerRows,
       and(
@@ -60,43 +60,55 @@ async function selectConversations(
     .leftJoin(users, eq(users.id, messages.senderId))
     .leftJoin(files, eq(files.id, messages.fileId))
     .where(condition)
-    .orderBy(desc(conversations.listedAt), desc(conversations.id))
-    .limit(limit);
+    .orderBy(desc(conversations.listedAt), desc(conversations.id));
+}
 
-  return rows.map(({ message, senderName, file, ...conversation }) => ({
-    ...conversation,
-    lastMessage: message && buildMessage(orgId, { message, senderName: senderName ?? '', file }),
-  }));
+type ConversationRow = Awaited<ReturnType<typeof selectConversations>>[number];
+
+function buildConversation(
+  orgId: string,
+  { message, senderName, file, ...conversation }: ConversationRow,
+): Conversation {
+  const lastMessage =
+    message && buildMessage(orgId, { message, senderName: senderName ?? '', file });
+  return { ...conversation, lastMessage };
 }
 
 /** A one-to-one conversation is listed from its first message. */
 export async function listConversations(
-  context: MemberContext,
+  { database, orgId, userId }: MemberContext,
   { cursor, limit, search }: ConversationQuery,
 ): Promise<Page<Conversation>> {
-  const after = decodeCursor(cursor, timeCursorSchema);
-  const condition = and(
-    or(sql`${conversations.isGroup}`, ne(conversations.lastSequence, 0)),
-    search
-      ? sql`coalesce(${conversations.searchKey}, ${peers.searchKey}) like ${createContainsPattern(search)}`
-      : undefined,
-    after && sql`(${conversations.listedAt}, ${conversations.id}) < (${after[0]}, ${after[1]})`,
+  const [listedAt = 'infinity', id = null] = decodeCursor(cursor, timeCursorSchema) ?? [];
+  const query = getPreparedQuery(database, 'listConversations', () =>
+    selectConversations(
+      database,
+      and(
+        sql`(${conversations.isGroup} or ${conversations.lastSequence} > 0)`,
+        sql`coalesce(${conversations.searchKey}, ${peers.searchKey}) like ${placeholder('pattern')}`,
+        sql`(${conversations.listedAt}, ${conversations.id}) < (${placeholder('listedAt')}, ${placeholder('id')})`,
+      ),
+    ).limit(placeholder('limit')),
   );
-  const rows = await selectConversations(context, condition, limit + 1);
-  return buildPage(rows, limit, row => [row.listedAt, row.id]);
+  const pattern = createContainsPattern(search);
+  const rows = await query.execute({ orgId, userId, pattern, listedAt, id, limit: limit + 1 });
+  return buildPage(
+    rows.map(row => buildConversation(orgId, row)),
+    limit,
+    row => [row.listedAt, row.id],
+  );
 }
 
 /** Throws NOT_FOUND unless the caller is a member. */
 export async function getConversation(
-  context: MemberContext,
+  { database, orgId, userId }: MemberContext,
   conversationId: string,
 ): Promise<Conversation> {
-  const [conversation] = await selectConversations(
-    context,
-    eq(conversations.id, conversationId),
-    1,
+  const query = getPreparedQuery(database, 'getConversation', () =>
+    selectConversations(database, eq(conversations.id, placeholder('conversationId'))),
   );
-  return requireFound(conversation);
+  const [row] = await query.execute({ orgId, userId, conversationId });
+  return buildConversation(orgId, requireFound(row));
 }
 
 /** Returns the one conversation of the caller and `peerId`, creating it if necessary. */

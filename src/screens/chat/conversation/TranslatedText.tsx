@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Row } from '../../../components/Stack';
+import { StyleSheet, View } from 'react-native';
 import { Caption, Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useMessageTranslation } from '../../../hooks/useMessageTranslation';
@@ -51,7 +50,7 @@ export function TranslatedText({ message, sourceLanguage, isOwn, status }: Trans
       <Text selectable color={bubbleColors.text}>
         {data && !showsOriginal ? data.text : message.text}
       </Text>
-      <Row wrap style={styles.footer}>
+      <View style={styles.footer}>
         <Caption color={bubbleColors.muted}>{caption}</Caption>
         {action && (
           <Touchable onPress={action.onPress} hitSlop={HIT_SLOP}>
@@ -61,11 +60,13 @@ export function TranslatedText({ message, sourceLanguage, isOwn, status }: Trans
           </Touchable>
         )}
         {status}
-      </Row>
+      </View>
     </>
   );
 }
 
 const HIT_SLOP = (MINIMUM_TARGET_SIZE - textVariants.caption.lineHeight) / 2;
 
-const styles = StyleSheet.create({ footer: { columnGap: spacing.sm, rowGap: 0 } });
+const styles = StyleSheet.create({
+  footer: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+});
