@@ -4,6 +4,7 @@ import { createWorkerPool } from '../src/adapters/workerPool.ts';
 import { buildApp, type AppOptions } from '../src/app.ts';
 import type { Dependencies } from '../src/context.ts';
 import { openMigratedDatabase } from '../src/database/migrate.ts';
+import { fakeTranslator } from '../test/support/fakeTranslator.ts';
 import { createSettableClock, type SettableClock } from './clock.ts';
 import { createFakeSenders, type FakeSenders, type SentCode } from './fakeSenders.ts';
 
@@ -36,6 +37,7 @@ export async function createLocalServer(options: LocalServerOptions): Promise<Lo
     mailer: senders.mailer,
     smsSender: senders.smsSender,
     pushSender: senders.pushSender,
+    translator: fakeTranslator,
     ...options.overrides,
   };
   const app = await buildApp(dependencies, {

@@ -4,6 +4,7 @@ import helmet from '@fastify/helmet';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import type { AppContext, Dependencies } from './context.ts';
+import { registerChatEvents } from './modules/chat/socketHandlers.ts';
 import { registerAuthentication } from './plugins/authentication.ts';
 import { registerErrorHandler } from './plugins/errorHandler.ts';
 import { registerIdempotency } from './plugins/idempotency.ts';
@@ -55,6 +56,7 @@ export async function buildApp(
   registerErrorHandler(app);
   registerAuthentication(app, context, consumeRequest);
   registerSocketAuthentication(io, context);
+  registerChatEvents(io, context, consumeRequest);
   registerIdempotency(app);
   await registerOpenApi(app);
 

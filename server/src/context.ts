@@ -1,6 +1,7 @@
 import type { BaseLogger } from 'pino';
 import type { FileStorage } from './adapters/fileStorage.ts';
 import type { Mailer, PushSender, SmsSender } from './adapters/senders.ts';
+import type { Translator } from './adapters/translator.ts';
 import type { WorkerPool } from './adapters/workerPool.ts';
 import type { Clock } from './clock.ts';
 import type { Database, PooledDatabase } from './database/connection.ts';
@@ -19,6 +20,7 @@ export interface Dependencies {
   mailer: Mailer;
   smsSender: SmsSender | null;
   pushSender: PushSender | null;
+  translator: Translator | null;
 }
 
 export type CommitCallback = (context: AppContext) => unknown;

@@ -54,6 +54,11 @@ const errorStatuses = {
   APPROVAL_CHAIN_EMPTY: 409,
   APPROVAL_ALREADY_DECIDED: 409,
   APPROVAL_WITHDRAWN: 409,
+
+  // Chat
+  RECIPIENT_LEFT: 409,
+  TRANSLATION_NOT_CONFIGURED: 409,
+  TRANSLATION_FAILED: 503,
 } as const;
 
 export type ErrorCode = keyof typeof errorStatuses;

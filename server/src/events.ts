@@ -1,7 +1,8 @@
 import { z } from 'zod';
+import { chatEventSchemas } from './modules/chat/schemas.ts';
 import { documentStatusSchema } from './modules/documents/schemas.ts';
 
-/** Events that the server emits. Each is a hint: the app reads the data itself over REST. */
+/** Events that the server emits. Delivery is not guaranteed: the app catches up over REST. */
 export const serverEventsSchema = z
   .object({
     'document:status': z.object({
@@ -11,6 +12,7 @@ export const serverEventsSchema = z
     }),
     'membership:changed': z.object({ orgId: z.uuid() }),
     'notification:new': z.object({ orgId: z.uuid() }),
+    ...chatEventSchemas,
   })
   .meta({ id: 'ServerEvents' });
 

@@ -1,5 +1,7 @@
 import { createDirectoryStorage } from './adapters/fileStorage.ts';
+import { createLanguageModel } from './adapters/languageModel.ts';
 import { createSmtpMailer } from './adapters/smtpMailer.ts';
+import { createModelTranslator } from './adapters/translator.ts';
 import { createWorkerPool } from './adapters/workerPool.ts';
 import { buildApp } from './app.ts';
 import { systemClock } from './clock.ts';
@@ -12,6 +14,13 @@ await runCommand(async () => {
   const config = parseConfig(serverConfigSchema, process.env);
   const database = await openMigratedDatabase(config.DATABASE_URL);
   const workerPool = createWorkerPool(new URL('./workers/main.js', import.meta.url));
+  const languageModel = config.LANGUAGE_MODEL_URL
+    ? createLanguageModel({
+        url: config.LANGUAGE_MODEL_URL,
+        model: config.LANGUAGE_MODEL_NAME,
+        apiKey: config.LANGUAGE_MODEL_API_KEY,
+      })
+    : null;
 
   const app = await buildApp(
     {
@@ -24,6 +33,7 @@ await runCommand(async () => {
       mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
       smsSender: null,
       pushSender: null,
+      translator: languageModel && createModelTranslator(languageModel),
     },
     {
       logLevel: config.LOG_LEVEL,

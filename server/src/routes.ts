@@ -1,5 +1,7 @@
 import { accountRoutes } from './modules/accounts/routes.ts';
 import { approvalRoutes } from './modules/approvals/routes.ts';
+import { conversationRoutes } from './modules/chat/conversationRoutes.ts';
+import { messageRoutes } from './modules/chat/messageRoutes.ts';
 import { documentRoutes } from './modules/documents/routes.ts';
 import { fileRoutes } from './modules/files/routes.ts';
 import { homeRoutes } from './modules/home/routes.ts';
@@ -14,4 +16,6 @@ export const routePlugins = [
   fileRoutes,
   documentRoutes,
   approvalRoutes,
+  conversationRoutes,
+  messageRoutes,
 ];

@@ -20,7 +20,7 @@ interface QueryOptions {
   isTransient?: boolean;
 }
 
-const TRANSIENT_OPTIONS = { meta: { isTransient: true }, gcTime: 5 * 60 * 1000 };
+export const TRANSIENT_OPTIONS = { meta: { isTransient: true }, gcTime: 5 * 60 * 1000 };
 
 export function useApiQuery<Data>(
   queryKey: QueryKey,

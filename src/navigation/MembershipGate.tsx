@@ -4,6 +4,7 @@ import { ErrorState } from '../components/States';
 import { useAccount } from '../hooks/useAccount';
 import { useAccountSync } from '../hooks/useAccountSync';
 import { useAppLifecycle } from '../hooks/useAppLifecycle';
+import { useChatUpdates } from '../hooks/useConversations';
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
 import { MembershipContext } from '../hooks/useMembership';
 import { useServices, useSessionState } from '../hooks/useServices';
@@ -21,6 +22,7 @@ export function MembershipGate() {
   const chosenOrgId = useSessionState(state => state.settings.orgId);
   useAppLifecycle();
   useLiveUpdates();
+  useChatUpdates();
   useAccountSync(account);
 
   if (!account && !error) return <LaunchScreen />;

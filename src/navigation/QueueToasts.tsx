@@ -15,7 +15,7 @@ export function QueueToasts() {
       queue.subscribeToOutcomes(({ type, refusal }) => {
         if (session.store.getState().isLocked) return;
         if (refusal) showToast(translateError(t, refusal), 'error');
-        else showToast(t(`queue.sent.${type}`));
+        else if (type !== 'message') showToast(t(`queue.sent.${type}`));
       }),
     [queue, session, t],
   );

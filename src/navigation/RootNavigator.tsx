@@ -3,6 +3,11 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StyleSheet } from 'react-native';
 import { useOptionalMembership } from '../hooks/useMembership';
 import { JoinRequestsScreen } from '../screens/admin/JoinRequestsScreen';
+import { ConversationScreen } from '../screens/chat/conversation/ConversationScreen';
+import { ConversationDetailsScreen } from '../screens/chat/details/ConversationDetailsScreen';
+import { NewChatScreen } from '../screens/chat/NewChatScreen';
+import { NewGroupScreen } from '../screens/chat/NewGroupScreen';
+import { NoContactsScreen } from '../screens/chat/NoContactsScreen';
 import { DocumentScreen } from '../screens/documents/detail/DocumentScreen';
 import { DocumentTasksScreen } from '../screens/documents/DocumentTasksScreen';
 import { EditDocumentScreen } from '../screens/documents/form/EditDocumentScreen';
@@ -45,6 +50,7 @@ export function RootNavigator() {
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="Devices" component={DevicesScreen} />
       <Stack.Screen name="ChangePin" component={ChangePinScreen} />
+      {!membership && <Stack.Screen name="NoContacts" component={NoContactsScreen} />}
 
       {membership && (
         <Stack.Group>
@@ -54,6 +60,10 @@ export function RootNavigator() {
           <Stack.Screen name="EditDocument" component={EditDocumentScreen} />
           <Stack.Screen name="DocumentTasks" component={DocumentTasksScreen} />
           <Stack.Screen name="FileViewer" component={FileViewerScreen} />
+          <Stack.Screen name="NewChat" component={NewChatScreen} />
+          <Stack.Screen name="NewGroup" component={NewGroupScreen} />
+          <Stack.Screen name="Conversation" component={ConversationScreen} />
+          <Stack.Screen name="ConversationDetails" component={ConversationDetailsScreen} />
         </Stack.Group>
       )}
 

@@ -13,12 +13,14 @@ const tabIcons: Record<keyof TabParams, { selected: IconName; unselected: IconNa
   Home: { selected: 'home-variant', unselected: 'home-variant-outline' },
   Documents: { selected: 'file-document', unselected: 'file-document-outline' },
   Approvals: { selected: 'check-decagram', unselected: 'check-decagram-outline' },
+  Chat: { selected: 'message-text', unselected: 'message-text-outline' },
 };
 
 function useBadgeCounts(): Partial<Record<keyof TabParams, number>> {
   const home = useHome().data;
   return {
     Approvals: home?.taskGroups.find(group => group.kind === 'approve')?.count,
+    Chat: home?.unreadMessageCount,
   };
 }
 

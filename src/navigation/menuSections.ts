@@ -18,7 +18,14 @@ const isMember: MenuItem['isVisible'] = membership => membership !== null;
 const isAdmin: MenuItem['isVisible'] = membership => membership?.role === 'admin';
 
 export const menuSections: Record<'work' | 'organisation' | 'account', MenuItem[]> = {
-  work: [],
+  work: [
+    {
+      route: 'NoContacts',
+      label: 'tabs.Chat',
+      icon: 'message-text-outline',
+      isVisible: membership => membership === null,
+    },
+  ],
   organisation: [
     {
       route: 'JoinRequests',

@@ -12,6 +12,7 @@ export type TabParams = {
   Home: undefined;
   Documents: undefined;
   Approvals: undefined;
+  Chat: undefined;
 };
 
 export type DrawerParams = {
@@ -31,6 +32,12 @@ export type RootStackParams = {
   DocumentTasks: { kind: Schema<'DocumentTaskKind'> };
   FileViewer: { file: Schema<'LinkedFile'> };
   JoinRequests: undefined;
+
+  NoContacts: undefined;
+  NewChat: undefined;
+  NewGroup: undefined;
+  Conversation: { conversationId: string };
+  ConversationDetails: { conversationId: string };
 };
 
 export type RootScreenProps<Name extends keyof RootStackParams> = NativeStackScreenProps<

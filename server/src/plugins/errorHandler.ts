@@ -1,15 +1,12 @@
-import type { FastifyError, FastifyInstance } from 'fastify';
-import {
-  hasZodFastifySchemaValidationErrors,
-  type ZodFastifySchemaValidationError,
-} from 'fastify-type-provider-zod';
+import type { FastifyError, FastifyInstance, FastifySchemaValidationError } from 'fastify';
+import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import { AppError } from '../errors.ts';
 
-function convertValidationIssue({
+export function convertValidationIssue({
   instancePath,
   keyword,
   params,
-}: ZodFastifySchemaValidationError): AppError {
+}: Pick<FastifySchemaValidationError, 'instancePath' | 'keyword' | 'params'>): AppError {
   const field = instancePath.slice(1).replaceAll('/', '.');
   const maximum = Number(params.maximum);
   if (keyword === 'too_big' && params.origin === 'string')

@@ -7,7 +7,7 @@ import '../events.ts';
 
 const DESCRIPTION =
   'Socket.IO connections pass the session token as `auth.token`. ' +
-  'The schema `ServerEvents` maps each event name to its payload.';
+  'The schemas `ServerEvents`, `ClientEvents` and `Acknowledgements` map each event name to its payload.';
 
 export async function registerOpenApi(app: FastifyInstance): Promise<void> {
   await app.register(swagger, {

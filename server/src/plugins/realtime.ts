@@ -40,11 +40,18 @@ export function createSocketServer(app: FastifyInstance, pool: pg.Pool): Server 
 }
 
 export function createRealtime(io: Server): Realtime {
+  function emitLocally(userIds: string[], name: string, payload: unknown): void {
+    io.local.to(userIds.map(userId => `user:${userId}`)).emit(name, payload);
+  }
+  io.on('emitToUsers', emitLocally);
+
   return {
     emitToUsers(userIds, name, payload) {
       // Socket.IO broadcasts to every socket when the room list is empty.
       if (userIds.length === 0) return;
-      io.to(userIds.map(userId => `user:${userId}`)).emit<string>(name, payload);
+      // A cluster-wide broadcast would hold local delivery back until PostgreSQL has relayed it.
+      emitLocally(userIds, name, payload);
+      io.serverSideEmit('emitToUsers', userIds, name, payload);
     },
     disconnectSession(sessionId) {
       io.in(`session:${sessionId}`).disconnectSockets(true);

@@ -3,11 +3,13 @@ import type { Socket } from 'socket.io-client';
 import type { ApiClient } from '../api/apiClient';
 import type { FileStore } from '../files/fileStore';
 import { sendDecision, type DecisionPayload } from './sendDecision';
+import { sendMessage, type MessagePayload } from './sendMessage';
 
 /** The payload of each type of queued action. These shapes are stored data: keep old ones readable. */
 export interface ActionPayloads {
   approve: DecisionPayload;
   reject: DecisionPayload;
+  message: MessagePayload;
 }
 export type ActionType = keyof ActionPayloads;
 
@@ -44,6 +46,7 @@ const senders: {
 } = {
   approve: sendDecision,
   reject: sendDecision,
+  message: sendMessage,
 };
 
 export function sendAction<Type extends ActionType>(

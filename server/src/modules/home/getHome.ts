@@ -1,6 +1,7 @@
 import { and, desc, sql } from 'drizzle-orm';
 import type { MemberContext } from '../../context.ts';
 import { getPreparedQuery } from '../../database/queries.ts';
+import { countUnreadMessages } from '../chat/unread.ts';
 import { canReadDocument, readerPlaceholders } from '../documents/access.ts';
 import { documentSummaryColumns } from '../documents/summaryColumns.ts';
 import { documents } from '../documents/tables.ts';
@@ -31,9 +32,10 @@ async function getTaskGroup(context: MemberContext, kind: DocumentTaskKind): Pro
 }
 
 export async function getHome(context: MemberContext): Promise<Home> {
-  const [taskGroups, joinRequestCount] = await Promise.all([
+  const [taskGroups, joinRequestCount, unreadMessageCount] = await Promise.all([
     Promise.all(documentTaskKinds.map(kind => getTaskGroup(context, kind))),
     countJoinRequests(context),
+    countUnreadMessages(context),
   ]);
-  return { taskGroups, joinRequestCount };
+  return { taskGroups, joinRequestCount, unreadMessageCount };
 }

@@ -14,6 +14,7 @@ export const homeSchema = z
   .object({
     taskGroups: z.array(taskGroupSchema),
     joinRequestCount: z.number().int(),
+    unreadMessageCount: z.number().int(),
   })
   .meta({ id: 'Home' });
 export type Home = z.infer<typeof homeSchema>;

@@ -14,6 +14,13 @@ const pushBodies = {
     vi: 'Bạn có thông báo mới',
     zh: '您有一条新通知',
   },
+  message: {
+    lo: 'ທ່ານມີຂໍ້ຄວາມໃໝ່',
+    en: 'You have a new message',
+    th: 'คุณมีข้อความใหม่',
+    vi: 'Bạn có tin nhắn mới',
+    zh: '您有一条新消息',
+  },
 } satisfies Record<string, Record<Language, string>>;
 
 /** Starts sending and returns at once: a slow or failing sender never affects the action. */

@@ -2,7 +2,9 @@ import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { emptySchema } from '../../schemas.ts';
 
-const capabilitiesSchema = z.object({ canSendSms: z.boolean() }).meta({ id: 'Capabilities' });
+const capabilitiesSchema = z
+  .object({ canSendSms: z.boolean(), canTranslate: z.boolean() })
+  .meta({ id: 'Capabilities' });
 
 export const systemRoutes: FastifyPluginAsyncZod = async app => {
   app.get(
@@ -25,6 +27,7 @@ export const systemRoutes: FastifyPluginAsyncZod = async app => {
     },
     async ({ context }) => ({
       canSendSms: context.smsSender !== null,
+      canTranslate: context.translator !== null,
     }),
   );
 };
