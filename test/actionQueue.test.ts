@@ -128,6 +128,15 @@ it('holds up only later actions on the same subject', async () => {
   expect(listSentLabels()).toEqual(['failing', 'other subject']);
 });
 
+it('sends a decision while an upload is still running', async () => {
+  send = jest.fn(({ fileKeys }) => (fileKeys ? new Promise(() => {}) : Promise.resolve()));
+  await queue.enqueue({ type: 'message', subjectId: 'chat', label: 'upload', fileKeys: ['key'] });
+
+  await enqueue('decision');
+
+  expect(getItems()).toMatchObject([{ label: 'upload' }]);
+});
+
 it('shows an action older than 30 days as expired', async () => {
   await enqueue('first');
   jest.setSystemTime(Date.now() + 31 * DAY_MS);

@@ -44,7 +44,7 @@ defineCapture('attendance administration', async ({ openPhone, capture }) => {
   await phone.press(t('common.close'));
   await phone.press(t('common.back'));
 
-  await phone.openAdministrationItem(t('attendance.workHours'));
+  await phone.press(t('attendance.workHours'));
   await capture(phone, 'work-hours');
   await phone.openField(t('attendance.schedule.timeZone'));
   await capture(phone, 'time-zone-picker');
@@ -55,7 +55,7 @@ defineCapture('attendance administration', async ({ openPhone, capture }) => {
   await capture(phone, 'work-hours', 'error');
   await phone.press(t('common.back'));
 
-  await phone.openAdministrationItem(t('holidays.title'));
+  await phone.press(t('holidays.title'));
   await capture(phone, 'holidays');
   await phone.press('ວັນຊາດ (National Day)');
   await capture(phone, 'holiday-sheet');

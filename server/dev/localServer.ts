@@ -6,6 +6,7 @@ import { buildApp, type AppOptions } from '../src/app.ts';
 import type { Dependencies } from '../src/context.ts';
 import { openMigratedDatabase } from '../src/database/migrate.ts';
 import { createLawSearch } from '../src/modules/laws/search/lawSearch.ts';
+import { fakeTranslator } from '../test/support/fakeTranslator.ts';
 import { createSettableClock, type SettableClock } from './clock.ts';
 import { createFakeSenders, type FakeSenders, type SentCode } from './fakeSenders.ts';
 
@@ -42,6 +43,7 @@ export async function createLocalServer(options: LocalServerOptions): Promise<Lo
     pushSender: senders.pushSender,
     summariser: createExtractiveSummariser(workerPool),
     lawSearch: createLawSearch(),
+    translator: fakeTranslator,
     ...options.overrides,
   };
   const app = await buildApp(dependencies, {

@@ -2,6 +2,7 @@ import type { BaseLogger } from 'pino';
 import type { FileStorage } from './adapters/fileStorage.ts';
 import type { Mailer, PushSender, SmsSender } from './adapters/senders.ts';
 import type { Summariser } from './adapters/summariser.ts';
+import type { Translator } from './adapters/translator.ts';
 import type { WorkerPool } from './adapters/workerPool.ts';
 import type { Clock } from './clock.ts';
 import type { Database, PooledDatabase } from './database/connection.ts';
@@ -25,6 +26,7 @@ export interface Dependencies {
   pushSender: PushSender | null;
   summariser: Summariser;
   lawSearch: LawSearch;
+  translator: Translator | null;
 }
 
 export type CommitCallback = (context: AppContext) => unknown;

@@ -132,6 +132,11 @@ const errorStatuses = {
   SIGN_REQUEST_ANSWERED: 409,
   SIGN_REQUEST_DECLINED: 409,
   SIGN_REQUEST_WITHDRAWN: 409,
+
+  // Chat
+  RECIPIENT_LEFT: 409,
+  TRANSLATION_NOT_CONFIGURED: 409,
+  TRANSLATION_FAILED: 503,
 } as const;
 
 export type ErrorCode = keyof typeof errorStatuses;

@@ -23,6 +23,7 @@ export const limits = {
   registerNumber: 999_999,
   registerBookRowCount: 50_000,
   signersPerRequest: 50,
+  groupMemberCount: 500,
 } as const;
 
 export function toMegabytes(byteCount: number): number {

@@ -2,6 +2,7 @@ import { createLanguageModel } from './adapters/languageModel.ts';
 import { createLanguageModelSummariser } from './adapters/languageModelSummariser.ts';
 import { createSmtpMailer } from './adapters/smtpMailer.ts';
 import { createExtractiveSummariser } from './adapters/summariser.ts';
+import { createModelTranslator } from './adapters/translator.ts';
 import { createWorkerPool } from './adapters/workerPool.ts';
 import { buildApp } from './app.ts';
 import { systemClock } from './clock.ts';
@@ -41,6 +42,7 @@ await runCommand(async () => {
       summariser: languageModel
         ? createLanguageModelSummariser(languageModel)
         : createExtractiveSummariser(workerPool),
+      translator: languageModel && createModelTranslator(languageModel),
       lawSearch: createLawSearch(),
     },
     { logLevel: config.LOG_LEVEL, tls, trustedProxies: config.TRUSTED_PROXIES },

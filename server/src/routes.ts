@@ -4,6 +4,8 @@ import { appointmentRoutes } from './modules/appointments/routes.ts';
 import { approvalRoutes } from './modules/approvals/routes.ts';
 import { calendarRoutes } from './modules/calendar/routes.ts';
 import { attendanceRoutes } from './modules/attendance/routes.ts';
+import { conversationRoutes } from './modules/chat/conversationRoutes.ts';
+import { messageRoutes } from './modules/chat/messageRoutes.ts';
 import { documentRoutes } from './modules/documents/routes.ts';
 import { fileRoutes } from './modules/files/routes.ts';
 import { holidayRoutes } from './modules/holidays/routes.ts';
@@ -42,4 +44,6 @@ export const routePlugins = [
   forwardingRoutes,
   registerRoutes,
   signatureRoutes,
+  conversationRoutes,
+  messageRoutes,
 ];

@@ -29,7 +29,7 @@ type PageRequest<Item> = (api: ApiClient, cursor: string | undefined) => ApiCall
 
 const TRANSIENT_LIFETIME_MS = 5 * 60 * 1000;
 
-function getCacheOptions({ isTransient, isEssential }: QueryOptions) {
+export function getCacheOptions({ isTransient, isEssential }: QueryOptions) {
   return {
     meta: { isTransient, isEssential },
     ...(isTransient && { gcTime: TRANSIENT_LIFETIME_MS }),

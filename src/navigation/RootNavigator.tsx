@@ -15,6 +15,11 @@ import { RoutingRulesScreen } from '../screens/admin/routing/RoutingRulesScreen'
 import { UnitsScreen } from '../screens/admin/units/UnitsScreen';
 import { AppointmentsScreen } from '../screens/appointments/AppointmentsScreen';
 import { NewAppointmentScreen } from '../screens/appointments/NewAppointmentScreen';
+import { ConversationScreen } from '../screens/chat/conversation/ConversationScreen';
+import { ConversationDetailsScreen } from '../screens/chat/details/ConversationDetailsScreen';
+import { NewChatScreen } from '../screens/chat/NewChatScreen';
+import { NewGroupScreen } from '../screens/chat/NewGroupScreen';
+import { NoContactsScreen } from '../screens/chat/NoContactsScreen';
 import { DocumentScreen } from '../screens/documents/detail/DocumentScreen';
 import { DocumentTasksScreen } from '../screens/documents/DocumentTasksScreen';
 import { EditDocumentScreen } from '../screens/documents/form/EditDocumentScreen';
@@ -79,6 +84,7 @@ export function RootNavigator() {
       <Stack.Screen name="LawLibrary" component={LawLibraryScreen} />
       <Stack.Screen name="Law" component={LawScreen} />
       <Stack.Screen name="LawArticle" component={LawArticleScreen} />
+      {!membership && <Stack.Screen name="NoContacts" component={NoContactsScreen} />}
 
       {membership && (
         <Stack.Group>
@@ -106,6 +112,10 @@ export function RootNavigator() {
             component={SavedSignatureScreen}
             options={{ gestureEnabled: false }}
           />
+          <Stack.Screen name="NewChat" component={NewChatScreen} />
+          <Stack.Screen name="NewGroup" component={NewGroupScreen} />
+          <Stack.Screen name="Conversation" component={ConversationScreen} />
+          <Stack.Screen name="ConversationDetails" component={ConversationDetailsScreen} />
         </Stack.Group>
       )}
 

@@ -15,6 +15,7 @@ const tabIcons: Record<keyof TabParams, { selected: IconName; unselected: IconNa
   Documents: { selected: 'file-document', unselected: 'file-document-outline' },
   Approvals: { selected: 'check-decagram', unselected: 'check-decagram-outline' },
   Calendar: { selected: 'calendar-month', unselected: 'calendar-month-outline' },
+  Chat: { selected: 'message-text', unselected: 'message-text-outline' },
 };
 
 function useBadgeCounts(): Partial<Record<keyof TabParams, number>> {
@@ -23,6 +24,7 @@ function useBadgeCounts(): Partial<Record<keyof TabParams, number>> {
   return {
     Approvals:
       (home?.taskGroups.find(group => group.kind === 'approve')?.count ?? 0) + forwardCount,
+    Chat: home?.unreadMessageCount,
   };
 }
 

@@ -33,6 +33,12 @@ export const menuSections: Record<'work' | 'organisation' | 'account', MenuItem[
       icon: 'clock-check-outline',
       isVisible: isMember,
     },
+    {
+      route: 'NoContacts',
+      label: 'tabs.Chat',
+      icon: 'message-text-outline',
+      isVisible: membership => !isMember(membership),
+    },
     { route: 'LawAssistant', label: 'laws.ask.title', icon: 'scale-balance', isVisible: isAnyone },
     {
       route: 'Appointments',

@@ -13,6 +13,7 @@ export type TabParams = {
   Documents: undefined;
   Approvals: undefined;
   Calendar: undefined;
+  Chat: undefined;
 };
 
 export type DrawerParams = {
@@ -68,6 +69,12 @@ export type RootStackParams = {
   RequestSignatures: { documentId: string };
   Sign: { documentId: string; signRequestId: string };
   SavedSignature: undefined;
+
+  NoContacts: undefined;
+  NewChat: undefined;
+  NewGroup: undefined;
+  Conversation: { conversationId: string };
+  ConversationDetails: { conversationId: string };
 };
 
 export type RootScreenProps<Name extends keyof RootStackParams> = NativeStackScreenProps<

@@ -1,6 +1,7 @@
 import { runInTransaction } from '../../src/database/transaction.ts';
 import type { LocalServer } from '../localServer.ts';
 import { seedAttendance } from './seedAttendance.ts';
+import { seedChat } from './seedChat.ts';
 import { seedDocuments } from './seedDocuments.ts';
 import { seedMeetings } from './seedMeetings.ts';
 import { seedLongReport } from './seedLongReport.ts';
@@ -22,6 +23,7 @@ export async function seedSampleData({ app, clock }: LocalServer): Promise<void>
     await seedLaws(ministry);
     await seedHierarchy(ministry);
     await seedSignatures(ministry);
+    await seedChat(ministry);
   });
   clock.reset();
 }

@@ -38,6 +38,14 @@ export interface ActionQueueOptions {
 const ACTION_LIFETIME_MS = 30 * 24 * 60 * 60 * 1000;
 const MAXIMUM_BACKOFF_FACTOR = 60;
 
+/** Each lane sends one action at a time. Uploads have their own, so that none delays a decision. */
+const LANES = ['request', 'upload'] as const;
+type Lane = (typeof LANES)[number];
+
+function getLane({ fileKeys }: QueueItem): Lane {
+  return fileKeys?.length ? 'upload' : 'request';
+}
+
 export function createActionQueue({
   storedItems,
   send,
@@ -49,7 +57,7 @@ export function createActionQueue({
   const heldItemIds = new Set<string>();
   let lastUpdate: Promise<unknown> = Promise.resolve();
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
-  let isSending = false;
+  const busyLanes = new Set<Lane>();
   let isClosed = false;
 
   /** Stores the change before it shows. Updates run one at a time, so none overwrites another. */
@@ -74,12 +82,17 @@ export function createActionQueue({
 
   const getRetryTime = (item: QueueItem): number => backoffs.get(item.id)?.retryAt ?? 0;
 
-  function postponeItems(items: QueueItem[]): void {
+  function findDueItem(lane: Lane): QueueItem | undefined {
+    return listSendableItems().find(
+      item => getLane(item) === lane && getRetryTime(item) <= Date.now(),
+    );
+  }
+
+  function postponeItem({ id }: QueueItem): void {
+    const failureCount = backoffs.get(id)?.failureCount ?? 0;
     const jitter = 0.5 + Math.random() / 2;
-    const failureCount = Math.max(...items.map(item => backoffs.get(item.id)?.failureCount ?? 0));
-    const retryAt =
-      Date.now() + initialBackoffMs * Math.min(2 ** failureCount, MAXIMUM_BACKOFF_FACTOR) * jitter;
-    for (const item of items) backoffs.set(item.id, { failureCount: failureCount + 1, retryAt });
+    const delayMs = initialBackoffMs * Math.min(2 ** failureCount, MAXIMUM_BACKOFF_FACTOR) * jitter;
+    backoffs.set(id, { failureCount: failureCount + 1, retryAt: Date.now() + delayMs });
   }
 
   /** Resolves to the refusal, or to null on success. Rejects if the action should be sent again. */
@@ -110,20 +123,28 @@ export function createActionQueue({
       outcomeListeners.forEach(listener => listener(outcome));
     } catch (error) {
       if (hasErrorCode(error, 'UNAUTHENTICATED')) isClosed = true;
-      else postponeItems([item]);
+      else postponeItem(item);
     }
   }
 
-  async function sendDueItems(): Promise<void> {
-    if (isSending) return;
-    isSending = true;
-    clearTimeout(retryTimer);
-    const findDueItem = () => listSendableItems().find(item => getRetryTime(item) <= Date.now());
-    for (let item = findDueItem(); item && !isClosed; item = findDueItem()) await sendItem(item);
-    isSending = false;
+  async function drainLane(lane: Lane): Promise<void> {
+    busyLanes.add(lane);
+    for (let item = findDueItem(lane); item && !isClosed; item = findDueItem(lane))
+      await sendItem(item);
+    busyLanes.delete(lane);
+    sendDueItems();
+  }
 
-    const retryTimes = listSendableItems().map(getRetryTime);
-    if (retryTimes.length > 0 && !isClosed)
+  /** Starts each idle lane that has a due item, and sets the timer for the earliest retry. */
+  function sendDueItems(): void {
+    clearTimeout(retryTimer);
+    if (isClosed) return;
+    for (const lane of LANES) if (!busyLanes.has(lane) && findDueItem(lane)) void drainLane(lane);
+
+    const retryTimes = listSendableItems()
+      .filter(item => !busyLanes.has(getLane(item)))
+      .map(getRetryTime);
+    if (retryTimes.length > 0)
       retryTimer = setTimeout(sendDueItems, Math.min(...retryTimes) - Date.now());
   }
 
@@ -135,7 +156,7 @@ export function createActionQueue({
 
   function releaseItem(id: string): void {
     heldItemIds.delete(id);
-    void sendDueItems();
+    sendDueItems();
   }
 
   return {
@@ -151,12 +172,12 @@ export function createActionQueue({
       });
       const release = (): void => releaseItem(item.id);
       if (loadPayload) replacePayload(item.id, loadPayload).then(release, release);
-      void sendDueItems();
+      sendDueItems();
     },
     dismiss: id => updateItems(items => items.filter(item => item.id !== id || !item.refusal)),
     flush() {
       backoffs.clear();
-      void sendDueItems();
+      sendDueItems();
     },
     subscribeToOutcomes(listener) {
       outcomeListeners.add(listener);

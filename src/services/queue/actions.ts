@@ -10,6 +10,7 @@ import {
   type DeclinePayload,
   type SignaturePayload,
 } from './sendSignature';
+import { sendMessage, type MessagePayload } from './sendMessage';
 
 /** The payload of each type of queued action. These shapes are stored data: keep old ones readable. */
 export interface ActionPayloads {
@@ -19,6 +20,7 @@ export interface ActionPayloads {
   check_out: null;
   sign: SignaturePayload;
   decline_signature: DeclinePayload;
+  message: MessagePayload;
 }
 export type ActionType = keyof ActionPayloads;
 
@@ -59,6 +61,7 @@ const senders: {
   check_out: sendCheckOut,
   sign: sendSignature,
   decline_signature: sendDecline,
+  message: sendMessage,
 };
 
 export function sendAction<Type extends ActionType>(

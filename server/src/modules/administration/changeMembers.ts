@@ -3,6 +3,7 @@ import type { MemberContext } from '../../context.ts';
 import { AppError, requireFound } from '../../errors.ts';
 import { users } from '../accounts/tables.ts';
 import { revokeAppointmentsOfMember } from '../appointments/changeAppointments.ts';
+import { removeFromAllGroups } from '../chat/groups.ts';
 import { removeMemberFromMeetings } from '../meetings/lifecycle.ts';
 import {
   isActiveMember,
@@ -109,6 +110,7 @@ async function releaseResponsibilities(
   await vacateHeadedUnits(context, userId);
   await revokeAppointmentsOfMember(context, userId, ['principalId', 'deputyId']);
   await removeMemberFromMeetings(context, userId, successorId);
+  await removeFromAllGroups(context, context.orgId, userId);
 }
 
 /** `successorId` may be null only if the member has no open documents. */

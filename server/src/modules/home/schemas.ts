@@ -19,6 +19,7 @@ export const homeSchema = z
     unreadNotificationCount: z.number().int(),
     todayMeetings: z.array(meetingSummarySchema),
     attendance: todayAttendanceSchema,
+    unreadMessageCount: z.number().int(),
   })
   .meta({ id: 'Home' });
 export type Home = z.infer<typeof homeSchema>;

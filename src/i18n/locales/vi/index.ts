@@ -3,6 +3,7 @@ import appointments from './appointments.json';
 import approvals from './approvals.json';
 import attendance from './attendance.json';
 import calendar from './calendar.json';
+import chat from './chat.json';
 import common from './common.json';
 import documents from './documents.json';
 import errors from './errors.json';
@@ -37,6 +38,7 @@ export default {
   approvals,
   attendance,
   calendar,
+  chat,
   common,
   documents,
   errors,
