@@ -5,8 +5,8 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { seedSampleData } from '../dev/sample/seedSampleData.ts';
 import { createSession } from '../src/modules/accounts/verifyCode.ts';
-import { createClient } from './support/client.ts';
-import { fillPath, openApiRoutes } from './support/openApiRoutes.ts';
+import { connectSocket, createClient } from './support/client.ts';
+import { fillPath, openApiDocument, openApiRoutes } from './support/openApiRoutes.ts';
 import { createArbitrary } from './support/schemaArbitrary.ts';
 import { startTestServer } from './support/testServer.ts';
 
@@ -78,6 +78,27 @@ function createRequestArbitrary({ path, operation }) {
       body: JSON.stringify(body),
     }));
 }
+
+it.each(Object.entries(openApiDocument.components.schemas.ClientEventsInput.properties))(
+  'the socket event %s never answers 500',
+  async (name, schema) => {
+    const token = await createSession(server.context, callerIds[1], {
+      deviceId: 'socket',
+      deviceName: 'Phone',
+    });
+    const { socket } = await connectSocket(server, { token });
+    const payloads = fc.sample(createArbitrary(schema, [orgId, ...listPathIds('conversationId')]), {
+      seed: SEED,
+      numRuns: 300,
+    });
+
+    const acknowledgements = await Promise.all(
+      payloads.map(payload => socket.emitWithAck(name, payload)),
+    );
+
+    expect(acknowledgements.filter(acknowledgement => acknowledgement?.status === 500)).toEqual([]);
+  },
+);
 
 // Reads run first and deletions last, so that most requests still find the sample records.
 const methodOrder = ['GET', 'PUT', 'POST', 'DELETE'];

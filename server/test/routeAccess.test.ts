@@ -16,6 +16,12 @@ const otherOrganisation = await createTestOrganisation(server);
 const applicant = await createTestUser(server);
 await requireSuccess(applicant.post('/me/join-requests', { orgId: organisation.orgId }));
 
+await requireSuccess(
+  organisation.admin.post(`/members/${organisation.financeMember.userId}/remove`, {
+    successorId: null,
+  }),
+);
+
 const file = await uploadTestFile(organisation.member);
 const document = await createSubmittedDocument(organisation, {
   fileIds: [file.id],
@@ -79,6 +85,7 @@ describe('without a session', () => {
 describe.each([
   ['an admin of another organisation', otherOrganisation.admin],
   ['a pending member', applicant],
+  ['a removed member', organisation.financeMember],
 ])('as %s', (_name, user) => {
   it.each(organisationRoutes)('$method $path answers 404', async ({ method, path }) => {
     expect(await user.root.send(method, fillPath(path, pathValues))).toMatchObject(NOT_FOUND);
@@ -98,14 +105,16 @@ describe("with another organisation's record under the caller's own organisation
   });
 });
 
-describe('without the required role', () => {
+describe.each([
+  ['member', organisation.member],
+  ['approver', organisation.director],
+  ['secretariat', organisation.secretariat],
+])('with the role %s', (role, user) => {
   const restrictedRoutes = organisationRoutes.filter(
-    route => route.roles && !route.roles.includes('member'),
+    route => route.roles && !route.roles.includes(role),
   );
 
   it.each(restrictedRoutes)('$method $path answers 403', async ({ method, path }) => {
-    expect(await organisation.member.root.send(method, fillPath(path, pathValues))).toMatchObject({
-      status: 403,
-    });
+    expect(await user.root.send(method, fillPath(path, pathValues))).toMatchObject({ status: 403 });
   });
 });

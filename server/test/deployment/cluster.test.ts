@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { DateTime } from 'luxon';
 import { expect, it, vi } from 'vitest';
-import { connectSocket } from '../support/client.ts';
+import { connectChat, createTestGroup } from '../support/chat.ts';
+import { connectSocket, requireSuccess } from '../support/client.ts';
 import { createEmail, createTestDocument, uploadTestFile } from '../support/factories.ts';
 import { createDeployment, WAIT } from './support/deployment.ts';
 
@@ -65,4 +67,65 @@ it('applies a request once when both processes receive it', async () => {
   );
 
   expect(responses[1]).toMatchObject({ status: 200, body: responses[0].body });
+});
+
+async function admitColleague() {
+  const colleague = await deployment.signIn(first, createEmail());
+  const client = first.createClient(colleague.token);
+  await client.put('/me', { displayName: 'Colleague', language: 'en' });
+  await client.post('/me/join-requests', { orgId: admin.orgId });
+  const [request] = (await admin.on(first).get('/join-requests')).body.items;
+  await admin
+    .on(first)
+    .post(`/join-requests/${request.id}/approve`, { unitId: admin.unitId, role: 'member' });
+  return colleague;
+}
+
+it('delivers a chat message to a socket on another process', async () => {
+  const colleague = await admitColleague();
+  const group = await createTestGroup(admin.on(first), [colleague]);
+  const { events } = await connectToSecondNode(colleague);
+  const chat = await connectChat(
+    { url: first.url, ca: deployment.ca },
+    admin,
+    admin.orgId,
+    group.id,
+  );
+
+  await chat.send({ text: 'Hello' });
+
+  await vi.waitFor(
+    () =>
+      expect(events.at(-1)).toMatchObject({
+        name: 'message:new',
+        payload: { message: { text: 'Hello' } },
+      }),
+    WAIT,
+  );
+});
+
+it('sends a scheduled meeting reminder once', async () => {
+  // A meeting ends on the day that it starts, so the organisation gets a zone where it is morning.
+  const timeZone = ['Asia/Vientiane', 'Europe/London', 'America/Chicago', 'Pacific/Auckland'].find(
+    zone => DateTime.now().setZone(zone).hour < 20,
+  );
+  const settings = await requireSuccess(admin.on(first).get('/attendance/settings'));
+  await requireSuccess(admin.on(first).put('/attendance/settings', { ...settings, timeZone }));
+  const start = DateTime.now().setZone(timeZone).plus({ minutes: 10 });
+  const times = {
+    date: start.toISODate(),
+    startTime: start.toFormat('HH:mm'),
+    endTime: start.plus({ hours: 1 }).toFormat('HH:mm'),
+  };
+
+  await requireSuccess(admin.on(first).post('/meetings', { title: 'Review', ...times }));
+
+  const listReminders = async () =>
+    (await admin.on(second).get('/notifications')).body.items.filter(
+      ({ kind }) => kind === 'meeting_reminder',
+    );
+  await vi.waitFor(async () => expect(await listReminders()).toHaveLength(1), {
+    timeout: 90_000,
+    interval: 1000,
+  });
 });

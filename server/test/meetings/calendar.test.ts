@@ -16,6 +16,7 @@ beforeEach(async () => {
   server.clock.set(MORNING);
   organisation = await createTestOrganisation(server);
   ({ member } = organisation);
+  await server.database.delete(holidays);
 });
 
 const listTodayMeetings = async () => (await requireSuccess(member.get('/home'))).todayMeetings;

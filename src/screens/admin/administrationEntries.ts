@@ -1,13 +1,25 @@
 import type { ParseKeys } from 'i18next';
 import type { IconName } from '../../components/Icon';
-import type { MenuItem } from '../../navigation/menuSections';
 import type { Tone } from '../../theme';
 import type { Schema } from '../../types/api';
 
 type Overview = Schema<'AdministrationOverview'>;
 
+type AdministrationRoute =
+  | 'JoinRequests'
+  | 'Members'
+  | 'Units'
+  | 'RoutingRules'
+  | 'Appointments'
+  | 'Numbering'
+  | 'StaffAttendance'
+  | 'WorkSchedule'
+  | 'Holidays'
+  | 'Rooms'
+  | 'LawLibrary';
+
 interface AdministrationEntry {
-  route: MenuItem['route'];
+  route: AdministrationRoute;
   label: ParseKeys;
   caption: ParseKeys;
   icon: IconName;
@@ -101,7 +113,7 @@ export const administrationEntries: AdministrationEntry[] = [
 ];
 
 interface SetupStep {
-  route: MenuItem['route'];
+  route: AdministrationRoute;
   label: ParseKeys;
   isDone(overview: Overview): boolean;
 }

@@ -34,6 +34,7 @@ export function buildMessage(orgId: string, { message, senderName, file }: Messa
       mime: file.mime,
       sizeBytes: file.sizeBytes,
       pageCount: file.pageCount,
+      hasSignatures: file.hasSignatures,
       fileUrl: `/orgs/${orgId}/conversations/${conversationId}/messages/${id}/file`,
     },
     hasDocument: message.documentId !== null,

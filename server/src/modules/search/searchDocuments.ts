@@ -51,6 +51,7 @@ function buildSearchQuery(database: Database, query: DocumentQuery, hasStart: bo
     .select({
       ...documentSummaryColumns,
       isOpen: isDocumentOpen.as('is_open'),
+      signing: documentSummaryColumns.signing.as('signing'),
       senderRefNo: documents.senderRefNo,
     })
     .from(documents)
