@@ -33,4 +33,6 @@ textarea {
   outline: none;
 }
 /* react-native-web ignores thumbColor while a switch is on. */
-div:has(+ input[role='switch']) { background-color: white !important; }
+div:has(+ input[role='switch']) {
+  background-color: white !important;
+}

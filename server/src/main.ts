@@ -10,8 +10,8 @@ import { parseConfig, serverConfigSchema } from './config.ts';
 import { openMigratedDatabase } from './database/migrate.ts';
 import { startJobRunner } from './jobs.ts';
 import { collectMetrics, serveMetrics } from './metrics.ts';
-import { createFileStorage, createPushSender, createSmsSender } from './productionAdapters.ts';
 import { createLawSearch } from './modules/laws/search/lawSearch.ts';
+import { createFileStorage, createPushSender, createSmsSender } from './productionAdapters.ts';
 import { runCommand, stopOnSignal } from './runCommand.ts';
 
 await runCommand(async () => {

@@ -39,7 +39,7 @@ export function AnswerCard({ answer: { passage, citations } }: { answer: Schema<
         </Column>
       </Row>
       <View style={styles.quotation}>
-        <HighlightedText segments={passage} />
+        <HighlightedText segments={passage} selectable />
       </View>
       <Caption weight="medium">{t('laws.ask.citationCount', { count: citations.length })}</Caption>
       {citations.map(({ lawId, articleId, ...citation }) => (

@@ -146,7 +146,10 @@ export async function createDeployment() {
       email,
       orgId,
       unitId,
-      on: node => node.createClient(session.token, `/orgs/${orgId}`),
+      on: node => ({
+        ...node.createClient(session.token, `/orgs/${orgId}`),
+        root: node.createClient(session.token),
+      }),
     };
   }
 
