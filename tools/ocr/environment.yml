@@ -1,0 +1,12 @@
+name: champa-ocr
+channels:
+  - conda-forge
+dependencies:
+  - python=3.12
+  - pytorch-cpu=2.10
+  - onnx=1.21
+  - uharfbuzz=0.53
+  - freetype-py=2.5
+  - py-opencv=4.13
+  - numpy=2.5
+  - ruff=0.16
