@@ -36,3 +36,7 @@ it('suggests no date that the calendar lacks', () => {
 it('ignores the number and date of a cited document', () => {
   expect(extractLetterFields('- ອີງຕາມດຳລັດ ເລກທີ 12/ລບ, ລົງວັນທີ 3 ມີນາ 2020')).toEqual({});
 });
+
+it('takes no subject from a wrapped citation', () => {
+  expect(extractLetterFields('ອີງຕາມກົດໝາຍ\nວ່າດ້ວຍງົບປະມານ').title).toBeUndefined();
+});

@@ -11,7 +11,9 @@ export interface LetterFields {
 const HEADER_LINE_COUNT = 20;
 const LAO_DIGIT_ZERO = 0x0ed0;
 
-const SUBJECT = /^(?:ເລື່ອງ\s*[:;]?|(?:subject|re)\s*[:;]|(?=ວ່າດ້ວຍ))\s*(.{3,})/i;
+const LABELLED_SUBJECT = /^(?:ເລື່ອງ\s*[:;]?|(?:subject|re)\s*[:;])\s*(.{3,})/i;
+/** The title of a decision or notice. A wrapped line of the body can start with the same words. */
+const UNLABELLED_SUBJECT = /^((?:ວ່າດ້ວຍ|ກ່ຽວກັບ).{3,})/;
 /** The body begins here, and the numbers and dates in it belong to other documents. */
 const BODY_START = /^[-•\s]*(?:ອີງຕາມ|ອີງໃສ່|dear\b|with reference\b|further to\b)/i;
 const REF_NO = /(?:ເລກທີ|\b(?:no|ref|reference)\b)[\s.:]*([a-z/-]*\d[\w-]*(?:\s*\/\s*[^\s,;]+)*)/i;
@@ -53,18 +55,23 @@ function findFirstValue(lines: string[], parse: (line: string) => string | undef
   return lines.map(parse).find(Boolean);
 }
 
+function findSubject(lines: string[], pattern: RegExp): string | undefined {
+  return findFirstValue(lines, line => line.match(pattern)?.[1])
+    ?.replace(/\s+/g, ' ')
+    .replace(/\.$/, '');
+}
+
 /** Finds the subject, number and date in the heading of a Lao or English letter. */
 export function extractLetterFields(text: string): LetterFields {
   const lines = text.split('\n', HEADER_LINE_COUNT).map(line => line.trim());
   const bodyIndex = lines.findIndex(line => BODY_START.test(line));
-  const headerLines = (bodyIndex < 0 ? lines : lines.slice(0, bodyIndex))
-    .filter(line => !SUBJECT.test(line))
+  const headerLines = bodyIndex < 0 ? lines : lines.slice(0, bodyIndex);
+  const referenceLines = headerLines
+    .filter(line => !LABELLED_SUBJECT.test(line) && !UNLABELLED_SUBJECT.test(line))
     .map(line => line.replace(/[໐-໙]/g, digit => String(digit.charCodeAt(0) - LAO_DIGIT_ZERO)));
   return {
-    title: findFirstValue(lines, line =>
-      line.match(SUBJECT)?.[1]?.replace(/\s+/g, ' ').replace(/\.$/, ''),
-    ),
-    senderRefNo: findFirstValue(headerLines, parseRefNo),
-    senderDate: findFirstValue(headerLines, parseDate),
+    title: findSubject(lines, LABELLED_SUBJECT) ?? findSubject(headerLines, UNLABELLED_SUBJECT),
+    senderRefNo: findFirstValue(referenceLines, parseRefNo),
+    senderDate: findFirstValue(referenceLines, parseDate),
   };
 }
