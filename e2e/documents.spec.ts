@@ -7,6 +7,7 @@ const TITLE = 'Request for census tables';
 async function registerIncomingLetter(secretariat, unitName) {
   await secretariat.press('Incoming letter');
   await secretariat.pickFiles('Camera', await createPhoto());
+  await secretariat.press('Continue');
   await secretariat.fill('Title', TITLE);
   await secretariat.openField('Who can see it');
   await secretariat.choose(unitName);

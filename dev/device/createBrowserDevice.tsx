@@ -1,6 +1,8 @@
 import type { Device, KeyValueStorage, PdfViewProps } from '../../src/device/types';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { files } from './files';
+import { images } from './images';
+import { loadModel } from './loadModel';
 import { pickers } from './pickers';
 
 function createLocalStorage(prefix: string): KeyValueStorage {
@@ -41,5 +43,7 @@ export function createBrowserDevice(): Device {
     },
     PdfView: BrowserPdfView,
     DatePicker: BrowserDatePicker,
+    images,
+    loadModel,
   };
 }

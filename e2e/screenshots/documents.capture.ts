@@ -9,6 +9,7 @@ defineCapture('documents', async ({ openPhone, capture }) => {
   await capture(phone, 'documents');
   await phone.press(t('documents.new'));
   await phone.pickFiles(t('files.sources.camera'), await createPhoto());
+  await phone.press(t('common.continue'));
   await phone.fill(t('documents.fields.title'), 'ຜູ້ຊີ້ນຳ ປຶ້ມ ຢູ່');
   await capture(phone, 'new-document');
   await phone.press(t('documents.actions.register'));

@@ -11,6 +11,7 @@ export const limits = {
   unitTreeDepth: 20,
   accessUnitCount: 1000,
   pageRowCount: 100,
+  ocrTextLength: 200_000,
 } as const;
 
 export function toMegabytes(byteCount: number): number {

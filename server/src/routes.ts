@@ -3,6 +3,7 @@ import { approvalRoutes } from './modules/approvals/routes.ts';
 import { documentRoutes } from './modules/documents/routes.ts';
 import { fileRoutes } from './modules/files/routes.ts';
 import { homeRoutes } from './modules/home/routes.ts';
+import { ocrRoutes } from './modules/ocr/routes.ts';
 import { organisationRoutes } from './modules/organisations/routes.ts';
 import { systemRoutes } from './modules/system/routes.ts';
 
@@ -14,4 +15,5 @@ export const routePlugins = [
   fileRoutes,
   documentRoutes,
   approvalRoutes,
+  ocrRoutes,
 ];

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { DeviceImages, LoadModel } from './ocrTypes';
 
 export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
@@ -79,4 +80,6 @@ export interface Device {
   PdfView: ComponentType<PdfViewProps>;
   /** Shown for as long as it is mounted. */
   DatePicker: ComponentType<DatePickerProps>;
+  images: DeviceImages;
+  loadModel: LoadModel;
 }

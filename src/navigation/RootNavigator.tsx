@@ -9,6 +9,8 @@ import { EditDocumentScreen } from '../screens/documents/form/EditDocumentScreen
 import { NewDocumentScreen } from '../screens/documents/form/NewDocumentScreen';
 import { FileViewerScreen } from '../screens/files/FileViewerScreen';
 import { OrganisationsScreen } from '../screens/organisations/OrganisationsScreen';
+import { DocumentTextScreen } from '../screens/scan/DocumentTextScreen';
+import { ScanScreen } from '../screens/scan/ScanScreen';
 import { ChangePinScreen } from '../screens/settings/ChangePinScreen';
 import { DevicesScreen } from '../screens/settings/DevicesScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
@@ -54,6 +56,8 @@ export function RootNavigator() {
           <Stack.Screen name="EditDocument" component={EditDocumentScreen} />
           <Stack.Screen name="DocumentTasks" component={DocumentTasksScreen} />
           <Stack.Screen name="FileViewer" component={FileViewerScreen} />
+          <Stack.Screen name="Scan" component={ScanScreen} />
+          <Stack.Screen name="DocumentText" component={DocumentTextScreen} />
         </Stack.Group>
       )}
 

@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Recipient } from '../hooks/useSignIn';
+import type { ScanResult } from '../services/ocr/scanPages';
 import type { Schema } from '../types/api';
 
 export type SignInStackParams = {
@@ -26,11 +27,16 @@ export type RootStackParams = {
   ChangePin: undefined;
 
   Document: { documentId: string };
-  NewDocument: { direction?: Schema<'Direction'> };
-  EditDocument: { documentId: string };
+  NewDocument: { direction?: Schema<'Direction'>; scan?: ScanResult };
+  EditDocument: { documentId: string; scan?: ScanResult };
   DocumentTasks: { kind: Schema<'DocumentTaskKind'> };
   FileViewer: { file: Schema<'LinkedFile'> };
   JoinRequests: undefined;
+
+  // OCR
+  /** The result goes to the form at `formRouteKey` or, without one, to a new document. */
+  Scan: { formRouteKey?: string };
+  DocumentText: { documentId: string; file?: Schema<'LinkedFile'> };
 };
 
 export type RootScreenProps<Name extends keyof RootStackParams> = NativeStackScreenProps<

@@ -2,6 +2,7 @@ import type { i18n as I18n } from 'i18next';
 import type { AppConfig } from '../config/appConfig';
 import type { Device } from '../device/types';
 import { createI18n } from '../i18n';
+import { createTextReader, type TextReader } from './ocr/textReader';
 import { createSession, type Session } from './session/createSession';
 
 export interface Services {
@@ -9,6 +10,7 @@ export interface Services {
   config: AppConfig;
   session: Session;
   i18n: I18n;
+  textReader: TextReader;
 }
 
 export function createServices(device: Device, config: AppConfig): Services {
@@ -17,5 +19,5 @@ export function createServices(device: Device, config: AppConfig): Services {
   session.store.subscribe(({ settings }) => {
     if (settings.language !== i18n.language) void i18n.changeLanguage(settings.language);
   });
-  return { device, config, session, i18n };
+  return { device, config, session, i18n, textReader: createTextReader(device) };
 }

@@ -36,6 +36,8 @@ export function createFakeDevice() {
     subscribeToNetworkChange: () => () => {},
     PdfView: () => null,
     DatePicker: () => null,
+    images: { readPixels: jest.fn(), rotate: jest.fn() },
+    loadModel: jest.fn(),
   } satisfies Device;
   return { ...device, storedFiles };
 }

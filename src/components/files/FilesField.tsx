@@ -56,9 +56,11 @@ interface FilesFieldProps extends FieldProps {
   files: FormFile[];
   /** Receives an updater, because uploads finish concurrently. */
   onChange(update: (files: FormFile[]) => FormFile[]): void;
+  /** Replaces the Camera button's single photo. */
+  onScan?(): void;
 }
 
-export function FilesField({ files, onChange, ...field }: FilesFieldProps) {
+export function FilesField({ files, onChange, onScan, ...field }: FilesFieldProps) {
   const { t } = useTranslation();
   const { files: fileStore } = useAccountServices();
   const pick = useMutation({
@@ -93,7 +95,7 @@ export function FilesField({ files, onChange, ...field }: FilesFieldProps) {
               variant="tinted"
               icon={fileSourceIcons[source]}
               label={t(`files.sources.${source}`)}
-              onPress={() => pick.mutate(source)}
+              onPress={() => (source === 'camera' && onScan ? onScan() : pick.mutate(source))}
             />
           ))}
         </Row>

@@ -5,6 +5,8 @@ import { getBrand, getModel, getUniqueId } from 'react-native-device-info';
 import type { Device } from '../types';
 import { biometrics } from './biometrics';
 import { files } from './files';
+import { images } from './images';
+import { loadModel } from './loadModel';
 import { NativeDatePicker } from './NativeDatePicker';
 import { NativePdfView } from './NativePdfView';
 import { pickers } from './pickers';
@@ -29,5 +31,7 @@ export function createNativeDevice(): Device {
     subscribeToNetworkChange: listener => NetInfo.addEventListener(listener),
     PdfView: NativePdfView,
     DatePicker: NativeDatePicker,
+    images,
+    loadModel,
   };
 }

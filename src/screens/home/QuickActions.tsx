@@ -53,6 +53,12 @@ export function QuickActions() {
           label={t('documents.form.newTitle')}
           onPress={() => navigation.navigate('NewDocument', {})}
         />
+        <QuickAction
+          icon="line-scan"
+          tone="violet"
+          label={t('scan.title')}
+          onPress={() => navigation.navigate('Scan', {})}
+        />
       </Row>
     </>
   );

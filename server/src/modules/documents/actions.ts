@@ -72,6 +72,7 @@ const actionRules = {
   },
   comment: { statuses: unarchivedStatuses, isPermitted: () => true },
   archive: { statuses: unarchivedStatuses, isPermitted: ({ role }) => role === 'admin' },
+  edit_text: { statuses: unarchivedStatuses, isPermitted: isOwnerOrRegistrar },
 } satisfies Record<string, ActionRule>;
 
 export type DocumentActionType = keyof typeof actionRules;

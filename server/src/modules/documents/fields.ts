@@ -6,7 +6,8 @@ import { isRegistrar } from './actions.ts';
 import type { DocumentFields } from './schemas.ts';
 import type { DocumentRow } from './tables.ts';
 
-type SearchableFields = Pick<DocumentRow, 'refNo' | 'title' | 'counterparty' | 'senderRefNo'>;
+type SearchableFields = Pick<DocumentRow, 'refNo' | 'title' | 'counterparty' | 'senderRefNo'> &
+  Partial<Pick<DocumentRow, 'ocrText'>>;
 
 /** One line per field, so that a query cannot match across two fields. */
 export function createDocumentSearchKey({
@@ -14,8 +15,9 @@ export function createDocumentSearchKey({
   title,
   counterparty,
   senderRefNo,
+  ocrText,
 }: SearchableFields): string {
-  return [refNo, title, counterparty, senderRefNo]
+  return [refNo, title, counterparty, senderRefNo, ocrText]
     .map(text => createSearchKey(text ?? ''))
     .join('\n');
 }
@@ -50,6 +52,7 @@ export async function resolveDocumentFields(
     accessUnitIds: isVisibleToAllUnits ? [] : chosenUnitIds,
     senderRefNo: isIncoming ? fields.senderRefNo : null,
     senderDate: isIncoming ? fields.senderDate : null,
+    ocrText: (fields.ocrText ?? editedDocument?.ocrText) || null,
   };
   return { ...columns, searchKey: createDocumentSearchKey(columns) };
 }

@@ -13,6 +13,7 @@ import {
 } from '../../schemas.ts';
 import { approvalStepSchema } from '../approvals/stepSchema.ts';
 import { linkedFileSchema } from '../files/schemas.ts';
+import { ocrTextSchema } from '../ocr/schemas.ts';
 import { documentActionTypes } from './actions.ts';
 import { auditActions, directionEnum, documentStatusEnum, urgencyEnum } from './tables.ts';
 import { documentTaskKinds } from './tasks.ts';
@@ -60,6 +61,7 @@ export const documentDetailSchema = documentSummarySchema
     owner: personSchema,
     senderRefNo: z.string().nullable(),
     senderDate: z.iso.date().nullable(),
+    ocrText: z.string().nullable(),
     isVisibleToAllUnits: z.boolean(),
     accessUnits: z.array(z.object({ id: z.uuid(), name: z.string() })),
     registeredAt: z.date().nullable(),
@@ -83,6 +85,7 @@ const documentFieldsSchema = z.object({
   isVisibleToAllUnits: z.boolean().default(false),
   accessUnitIds: z.array(idSchema).max(limits.accessUnitCount).default([]),
   fileIds: z.array(idSchema).max(limits.filesPerDocument).default([]),
+  ocrText: ocrTextSchema.optional().describe('An edit that omits it keeps the text.'),
 });
 export type DocumentFields = z.infer<typeof documentFieldsSchema>;
 

@@ -164,6 +164,7 @@ export const auditActions = [
   'revised',
   'marked_sent',
   'archived',
+  'text_saved',
 ] as const;
 export type AuditAction = (typeof auditActions)[number];
 

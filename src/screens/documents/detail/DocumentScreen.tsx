@@ -14,6 +14,7 @@ import type { RootScreenProps } from '../../../navigation/routes';
 import { spacing } from '../../../theme';
 import type { Schema } from '../../../types/api';
 import { ApprovalStepsCard } from '../../approvals/ApprovalSteps';
+import { DocumentTextCard } from '../../scan/DocumentTextCard';
 import { ActionBar, ActionMenu } from './ActionControls';
 import { ActionPrompt, type PromptedAction } from './ActionPrompt';
 import { AttachmentsCard } from './AttachmentsCard';
@@ -30,6 +31,7 @@ function DocumentSections({ document }: { document: Schema<'DocumentDetail'> }) 
     <Column gap="md" style={styles.sections}>
       <SummaryCard document={document} />
       <AttachmentsCard attachments={document.attachments} />
+      <DocumentTextCard document={document} />
       <ApprovalStepsCard steps={document.approvalSteps} />
       <Heading>{t('documents.timeline')}</Heading>
     </Column>

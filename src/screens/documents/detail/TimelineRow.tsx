@@ -23,6 +23,7 @@ const eventAppearances: Record<Schema<'AuditAction'>, { icon: IconName; tone: To
   revised: { icon: 'file-undo-outline', tone: 'info' },
   marked_sent: { icon: 'send-check-outline', tone: 'success' },
   archived: { icon: 'archive-outline', tone: 'neutral' },
+  text_saved: { icon: 'text-recognition', tone: 'neutral' },
 };
 
 interface TimelineRowProps {

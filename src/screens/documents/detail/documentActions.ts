@@ -3,8 +3,9 @@ import type { IconName } from '../../../components/Icon';
 import type { ErrorDetail } from '../../../errors';
 import type { Schema } from '../../../types/api';
 
-/** The server's `decide` action has two buttons. */
-export type ActionName = Exclude<Schema<'DocumentActionType'>, 'decide'> | 'approve' | 'reject';
+/** The server's `decide` action has two buttons, and `edit_text` has its own card. */
+export type ActionName =
+  Exclude<Schema<'DocumentActionType'>, 'decide' | 'edit_text'> | 'approve' | 'reject';
 
 export interface OfferedAction {
   name: ActionName;

@@ -7,6 +7,8 @@ import { FilesField, getUploadedFileIds } from '../../../components/files/FilesF
 import { FormTextField } from '../../../components/TextField';
 import { useIsRegistrar, useMembership } from '../../../hooks/useMembership';
 import type { Schema } from '../../../types/api';
+import { LetterSuggestions, ScannedTextField } from '../../scan/ScannedTextFields';
+import { useOpenScan } from '../../scan/useScanResult';
 import { useDirectionOptions } from '../useDirectionOptions';
 import { AccessField } from './AccessField';
 import { getDefaultAccess, type DocumentFormValues } from './formValues';
@@ -26,6 +28,7 @@ export function DocumentFields({ form, isRegistered }: DocumentFieldsProps) {
   const directionOptions = useDirectionOptions().filter(
     ({ value }) => isRegistrar || value !== 'incoming',
   );
+  const openScan = useOpenScan();
   const { control } = form;
   const direction = useWatch({ control, name: 'direction' });
 
@@ -69,10 +72,12 @@ export function DocumentFields({ form, isRegistered }: DocumentFieldsProps) {
             label={t('documents.fields.attachments')}
             files={field.value}
             onChange={update => field.onChange(update(form.getValues('fileIds')))}
+            onScan={openScan}
             error={fieldState.error?.message}
           />
         )}
       />
+      <LetterSuggestions form={form} />
       <FormTextField
         control={control}
         name="title"
@@ -136,6 +141,7 @@ export function DocumentFields({ form, isRegistered }: DocumentFieldsProps) {
           autoCorrect={false}
         />
       )}
+      <ScannedTextField form={form} />
     </>
   );
 }

@@ -12,6 +12,7 @@ import { useDraftForm } from '../../../hooks/useDraftForm';
 import { useIsOnline } from '../../../hooks/useServices';
 import type { RootScreenProps } from '../../../navigation/routes';
 import type { Schema } from '../../../types/api';
+import { useScanResult } from '../../scan/useScanResult';
 import { DocumentFields } from './DocumentFields';
 import { convertToFormValues, convertToRequestFields } from './formValues';
 
@@ -25,6 +26,7 @@ function EditDocumentForm({ document }: { document: Schema<'DocumentDetail'> }) 
     `editDocument:${document.id}:${revision}`,
     convertToFormValues(document),
   );
+  useScanResult(draftForm.form);
   const editDocument = useEditDocument(document.id);
 
   const saveDocument = () =>

@@ -11,6 +11,7 @@ import { useDraftForm } from '../../../hooks/useDraftForm';
 import { useIsRegistrar, useMembership } from '../../../hooks/useMembership';
 import { useIsOnline } from '../../../hooks/useServices';
 import type { RootScreenProps } from '../../../navigation/routes';
+import { useScanResult } from '../../scan/useScanResult';
 import { DocumentFields } from './DocumentFields';
 import { convertToRequestFields, createBlankValues } from './formValues';
 
@@ -23,6 +24,7 @@ export function NewDocumentScreen({ navigation, route }: RootScreenProps<'NewDoc
     `newDocument:${membership.orgId}`,
     createBlankValues(route.params.direction ?? 'internal', membership),
   );
+  useScanResult(draftForm.form);
   const createDocument = useCreateDocument();
   const isSavingDraft = createDocument.isPending && createDocument.variables.isDraft;
 

@@ -20,6 +20,7 @@ export interface DocumentFormValues {
   urgency: Schema<'Urgency'>;
   accessUnitIds: Access;
   fileIds: FormFile[];
+  ocrText: string;
 }
 
 export function getDefaultAccess(
@@ -45,6 +46,7 @@ export function createBlankValues(
     urgency: 'normal',
     accessUnitIds: getDefaultAccess(direction, membership),
     fileIds: [],
+    ocrText: '',
   };
 }
 
@@ -61,6 +63,7 @@ export function convertToFormValues(document: Schema<'DocumentDetail'>): Documen
     senderRefNo: document.senderRefNo ?? '',
     accessUnitIds: { isAllUnits: document.isVisibleToAllUnits, units: document.accessUnits },
     fileIds: document.attachments.filter(file => !file.isSuperseded).map(toFormFile),
+    ocrText: document.ocrText ?? '',
   };
 }
 
