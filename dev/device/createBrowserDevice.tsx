@@ -2,6 +2,8 @@ import type { Device, KeyValueStorage, PdfViewProps } from '../../src/device/typ
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { files } from './files';
 import { getLocation } from './location';
+import { images } from './images';
+import { loadModel } from './loadModel';
 import { pickers } from './pickers';
 
 function createLocalStorage(prefix: string): KeyValueStorage {
@@ -43,5 +45,7 @@ export function createBrowserDevice(): Device {
     PdfView: BrowserPdfView,
     DatePicker: BrowserDatePicker,
     getLocation,
+    images,
+    loadModel,
   };
 }

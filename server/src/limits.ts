@@ -24,6 +24,7 @@ export const limits = {
   registerBookRowCount: 50_000,
   signersPerRequest: 50,
   groupMemberCount: 500,
+  ocrTextLength: 200_000,
 } as const;
 
 export function toMegabytes(byteCount: number): number {

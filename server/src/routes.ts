@@ -15,6 +15,7 @@ import { notificationRoutes } from './modules/notifications/routes.ts';
 import { roomRoutes } from './modules/meetings/roomRoutes.ts';
 import { meetingRoutes } from './modules/meetings/routes.ts';
 import { lawRoutes } from './modules/laws/routes.ts';
+import { ocrRoutes } from './modules/ocr/routes.ts';
 import { organisationRoutes } from './modules/organisations/routes.ts';
 import { summaryRoutes } from './modules/summaries/routes.ts';
 import { reportRoutes } from './modules/reports/routes.ts';
@@ -46,4 +47,5 @@ export const routePlugins = [
   signatureRoutes,
   conversationRoutes,
   messageRoutes,
+  ocrRoutes,
 ];

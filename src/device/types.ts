@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { DeviceImages, LoadModel } from './ocrTypes';
 
 export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
@@ -85,4 +86,6 @@ export interface Device {
   DatePicker: ComponentType<DatePickerProps>;
   /** Asks for permission if necessary, then for one position. */
   getLocation(): Promise<LocationResult>;
+  images: DeviceImages;
+  loadModel: LoadModel;
 }

@@ -40,6 +40,8 @@ import { OutboxScreen } from '../screens/outbox/OutboxScreen';
 import { ReportsScreen } from '../screens/reports/ReportsScreen';
 import { NumberingScreen } from '../screens/registers/NumberingScreen';
 import { RegisterBookScreen } from '../screens/registers/RegisterBookScreen';
+import { DocumentTextScreen } from '../screens/scan/DocumentTextScreen';
+import { ScanScreen } from '../screens/scan/ScanScreen';
 import { ChangePinScreen } from '../screens/settings/ChangePinScreen';
 import { DevicesScreen } from '../screens/settings/DevicesScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
@@ -116,6 +118,8 @@ export function RootNavigator() {
           <Stack.Screen name="NewGroup" component={NewGroupScreen} />
           <Stack.Screen name="Conversation" component={ConversationScreen} />
           <Stack.Screen name="ConversationDetails" component={ConversationDetailsScreen} />
+          <Stack.Screen name="Scan" component={ScanScreen} />
+          <Stack.Screen name="DocumentText" component={DocumentTextScreen} />
         </Stack.Group>
       )}
 

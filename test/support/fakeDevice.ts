@@ -37,6 +37,8 @@ export function createFakeDevice() {
     PdfView: () => null,
     DatePicker: () => null,
     getLocation: jest.fn(),
+    images: { readPixels: jest.fn(), rotate: jest.fn() },
+    loadModel: jest.fn(),
   } satisfies Device;
   return { ...device, storedFiles };
 }

@@ -6,6 +6,8 @@ import type { Device } from '../types';
 import { biometrics } from './biometrics';
 import { files } from './files';
 import { getLocation } from './location';
+import { images } from './images';
+import { loadModel } from './loadModel';
 import { NativeDatePicker } from './NativeDatePicker';
 import { NativePdfView } from './NativePdfView';
 import { pickers } from './pickers';
@@ -31,5 +33,7 @@ export function createNativeDevice(): Device {
     PdfView: NativePdfView,
     DatePicker: NativeDatePicker,
     getLocation,
+    images,
+    loadModel,
   };
 }

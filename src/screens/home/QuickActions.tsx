@@ -65,6 +65,12 @@ export function QuickActions() {
           label={t('laws.ask.title')}
           onPress={() => navigation.navigate('LawAssistant')}
         />
+        <QuickAction
+          icon="line-scan"
+          tone="violet"
+          label={t('scan.title')}
+          onPress={() => navigation.navigate('Scan', {})}
+        />
       </Row>
     </>
   );

@@ -88,6 +88,7 @@ const actionRules = {
   },
   return_forward: { statuses: forwardableStatuses, isPermitted: isForwardHandler },
   ...signingActionRules,
+  edit_text: { statuses: unarchivedStatuses, isPermitted: isOwnerOrRegistrar },
 } satisfies Record<string, ActionRule>;
 
 export type DocumentActionType = keyof typeof actionRules;

@@ -35,5 +35,6 @@ export async function resolveDocumentFields(
     accessUnitIds: isVisibleToAllUnits ? [] : chosenUnitIds,
     senderRefNo: isIncoming ? fields.senderRefNo : null,
     senderDate: isIncoming ? fields.senderDate : null,
+    ocrText: (fields.ocrText ?? editedDocument?.ocrText) || null,
   };
 }

@@ -180,6 +180,7 @@ export const auditActions = [
   'signers_reminded',
   'signing_cancelled',
   'signer_removed',
+  'text_saved',
 ] as const;
 export type AuditAction = (typeof auditActions)[number];
 

@@ -25,6 +25,7 @@ import reports from './reports.json';
 import roles from './roles.json';
 import rooms from './rooms.json';
 import routing from './routing.json';
+import scan from './scan.json';
 import settings from './settings.json';
 import signIn from './signIn.json';
 import signing from './signing.json';
@@ -60,6 +61,7 @@ export default {
   roles,
   rooms,
   routing,
+  scan,
   settings,
   signIn,
   signing,

@@ -15,6 +15,7 @@ import { spacing } from '../../../theme';
 import type { Schema } from '../../../types/api';
 import { ApprovalStepsCard } from '../../approvals/ApprovalSteps';
 import { ForwardCards } from '../../forwarding/ForwardCards';
+import { DocumentTextCard } from '../../scan/DocumentTextCard';
 import { SignersCard } from '../../signing/SignersCard';
 import { ActionBar, ActionMenu } from './ActionControls';
 import { ActionPrompt, type PromptedAction } from './ActionPrompt';
@@ -36,6 +37,7 @@ function DocumentSections({ document }: { document: Schema<'DocumentDetail'> }) 
       <AttachmentsCard attachments={document.attachments} />
       <MachineSummaryCard document={document} />
       <SignersCard signRequest={document.signRequest} />
+      <DocumentTextCard document={document} />
       <ApprovalStepsCard steps={document.approvalSteps} />
       <Heading>{t('documents.timeline')}</Heading>
     </Column>

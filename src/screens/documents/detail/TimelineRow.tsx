@@ -36,6 +36,7 @@ const eventAppearances: Record<Schema<'AuditAction'>, { icon: IconName; tone: To
   signers_reminded: { icon: 'bell-ring-outline', tone: 'violet' },
   signing_cancelled: { icon: 'undo-variant', tone: 'neutral' },
   signer_removed: { icon: 'account-remove-outline', tone: 'warning' },
+  text_saved: { icon: 'text-recognition', tone: 'neutral' },
 };
 
 interface TimelineRowProps {
