@@ -54,6 +54,12 @@ export function QuickActions() {
           onPress={() => navigation.navigate('NewDocument', {})}
         />
         <QuickAction
+          icon="line-scan"
+          tone="warning"
+          label={t('scan.title')}
+          onPress={() => navigation.navigate('Scan', {})}
+        />
+        <QuickAction
           icon="calendar-plus"
           tone="success"
           label={t('meetings.bookRoom')}
@@ -64,12 +70,6 @@ export function QuickActions() {
           tone="violet"
           label={t('laws.ask.title')}
           onPress={() => navigation.navigate('LawAssistant')}
-        />
-        <QuickAction
-          icon="line-scan"
-          tone="violet"
-          label={t('scan.title')}
-          onPress={() => navigation.navigate('Scan', {})}
         />
       </Row>
     </>

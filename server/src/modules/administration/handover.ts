@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNull, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, or, sql, type SQL } from 'drizzle-orm';
 import type { MemberContext } from '../../context.ts';
 import { AppError } from '../../errors.ts';
 import { getUser } from '../accounts/profile.ts';
@@ -32,7 +32,8 @@ function isOpenDocumentOf({ database, orgId }: MemberContext, userId: string): S
     or(
       isOwnedAndOpen(userId),
       isSubmittedAndInReview(userId),
-      inArray(documents.id, forwardedDocumentIds),
+      // Unlike `in (select …)`, an array lets PostgreSQL use an index for each alternative.
+      sql`${documents.id} = any(array(${forwardedDocumentIds}))`,
     ),
   );
 }
