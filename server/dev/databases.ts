@@ -50,8 +50,12 @@ export async function createTemporaryDatabase(templateUrl?: string, locale = 'C'
   return getSiblingUrl(name);
 }
 
+/** `with (force)` fails while autovacuum is connected, as this role may not terminate it. */
 export async function dropDatabase(databaseUrl: string): Promise<void> {
+  const name = getDatabaseName(databaseUrl);
   await runMaintenanceQuery(
-    `drop database if exists ${pg.escapeIdentifier(getDatabaseName(databaseUrl))} with (force)`,
+    'select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = current_user',
+    [name],
   );
+  await runMaintenanceQuery(`drop database if exists ${pg.escapeIdentifier(name)}`);
 }

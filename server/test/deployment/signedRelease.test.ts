@@ -56,7 +56,9 @@ it('keeps signatures valid and signing keys usable through the documented backup
 
   await runDocumentedCommands('pg_restore', settings);
 
-  const client = admin.on(await deployment.startNode(settings));
+  const restoredNode = await deployment.startNode(settings);
+  onTestFinished(() => restoredNode.stop());
+  const client = admin.on(restoredNode);
   const [oldSignature] = await verifyDocument(client, document);
   const [newSignature] = await verifyDocument(client, await createSignedDocument(client));
   expect(oldSignature).toMatchObject({ isValid: true, coversWholeFile: true });
