@@ -309,7 +309,8 @@ describe('the file to be signed', () => {
         await server.database
           .select()
           .from(notifications)
-          .where(eq(notifications.documentId, document.documentId)),
+          .where(eq(notifications.documentId, document.documentId))
+          .orderBy(notifications.kind),
       ).toMatchObject([{ kind: 'draft_received' }, { kind: 'draft_registered' }]);
     },
   );
