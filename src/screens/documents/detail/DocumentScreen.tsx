@@ -35,10 +35,10 @@ function DocumentSections({ document }: { document: Schema<'DocumentDetail'> }) 
       <SummaryCard document={document} />
       <ForwardCards forwards={document.forwards} />
       <AttachmentsCard attachments={document.attachments} />
-      <MachineSummaryCard document={document} />
       <SignersCard signRequest={document.signRequest} />
-      <DocumentTextCard document={document} />
       <ApprovalStepsCard steps={document.approvalSteps} />
+      <MachineSummaryCard document={document} />
+      <DocumentTextCard document={document} />
       <Heading>{t('documents.timeline')}</Heading>
     </Column>
   );
