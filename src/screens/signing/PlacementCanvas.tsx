@@ -105,7 +105,7 @@ export function PlacementCanvas({
             style={[styles.handleTarget, handlePosition]}
           >
             <View style={[styles.handle, { backgroundColor: color }]}>
-              <Icon name="resize-bottom-right" size={16} color={colors.onPrimary} />
+              <Icon name="arrow-top-left-bottom-right" size={16} color={colors.onPrimary} />
             </View>
           </View>
         </GestureDetector>
