@@ -1,8 +1,9 @@
 import type { ServerOptions as TlsOptions } from 'node:https';
 import compress from '@fastify/compress';
-import helmet from '@fastify/helmet';
+
 import Fastify, { type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import type { AppContext, Dependencies } from './context.ts';
 import { registerChatEvents } from './modules/chat/socketHandlers.ts';
 import { registerAuthentication } from './plugins/authentication.ts';
@@ -50,7 +51,11 @@ export async function buildApp(
   const consumeRequest = createRateLimiter(dependencies.requestsPerMinute);
   app.decorate('context', context);
 
-  await app.register(helmet);
+  // @fastify/helmet would build this middleware again for every request.
+  const setSecurityHeaders = helmet();
+  app.addHook('onRequest', (request, reply, done) =>
+    setSecurityHeaders(request.raw, reply.raw, () => done()),
+  );
   await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
   app.addHook('onRequest', async (_request, reply) => {
     // Keeps responses out of the phone's HTTP cache, which signing out does not clear.
