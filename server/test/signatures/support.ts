@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import { PDFDocument } from '@cantoo/pdf-lib';
 import { ContentInfo, SignedData } from 'pkijs';
 import sharp from 'sharp';
 import { createSampleStrokes } from '../../dev/sample/signatureStrokes.ts';
@@ -115,4 +116,10 @@ export function verifySignatures(pdf) {
       };
     }),
   );
+}
+
+export async function buildPdf(editPdf, saveOptions = {}) {
+  const pdf = await PDFDocument.create();
+  editPdf(pdf.addPage([600, 800]), pdf);
+  return Buffer.from(await pdf.save(saveOptions));
 }
