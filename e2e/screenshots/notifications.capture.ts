@@ -1,10 +1,9 @@
 import { defineCapture } from './capture';
 
-defineCapture('notifications', async ({ openPhone, capture }) => {
+defineCapture('notifications', async ({ openPhone, capture, captureStates }) => {
   const phone = await openPhone('member');
   const { t } = phone;
-  await phone.press(t('notifications.title'));
-  await capture(phone, 'notifications');
+  await captureStates(phone, 'notifications', () => phone.press(t('notifications.title')));
   await phone.press(t('common.back'));
   await phone.openMenuItem(t('settings.title'));
   await phone.press(t('notifications.push.title'));

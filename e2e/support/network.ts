@@ -1,6 +1,7 @@
 /** Lets a test cut or stall one phone's link to the server. The app itself still loads, as on a phone. */
 export async function controlNetwork(context) {
   const openSockets = new Set();
+  const stalledRoutes = [];
   let mode = 'online';
 
   await context.routeWebSocket(/socket\.io/, socket => {
@@ -10,16 +11,23 @@ export async function controlNetwork(context) {
   });
 
   const handlers = {
+    online: route => route.continue(),
     offline: route => route.abort(),
-    stalled: () => {},
+    stalled: route => void stalledRoutes.push(route),
     failing: route => route.fulfill({ status: 500, json: { code: 'INTERNAL_ERROR', params: {} } }),
   };
+  const handleRoute = route => handlers[mode](route);
 
-  /** `newMode` is 'online', 'offline', 'stalled' (requests never end) or 'failing' (they answer 500). */
+  /**
+   * `newMode` is 'online', 'offline', 'failing' (requests answer 500) or 'stalled' (requests wait
+   * for the next mode).
+   */
   return async function setNetwork(newMode) {
+    const wasOnline = mode === 'online';
     mode = newMode;
-    await context.unrouteAll({ behavior: 'ignoreErrors' });
-    if (mode !== 'online') await context.route('**/api/**', handlers[mode]);
+    await Promise.allSettled(stalledRoutes.splice(0).map(handleRoute));
+    if (mode === 'online') await context.unrouteAll({ behavior: 'ignoreErrors' });
+    else if (wasOnline) await context.route('**/api/**', handleRoute);
     if (mode !== 'offline') return;
     await Promise.all([...openSockets].map(socket => socket.close()));
     openSockets.clear();
