@@ -10,6 +10,19 @@ import { sendMeetingReminders } from './modules/meetings/sendMeetingReminders.ts
 import { indexAttachment } from './modules/search/indexAttachment.ts';
 import { writeSummary } from './modules/summaries/writeSummary.ts';
 
+const STALLED_JOB_AGE_MS = 20 * 60 * 1000;
+
+/**
+ * Requeues jobs whose process died or could not record their outcome. graphile-worker alone
+ * would leave them locked for four hours.
+ */
+export async function unlockStalledJobs({ database, clock }: AppContext): Promise<void> {
+  const lockedBefore = new Date(clock.now().getTime() - STALLED_JOB_AGE_MS);
+  await database.execute(sql`
+    select graphile_worker.force_unlock_workers(array_agg(distinct locked_by))
+    from graphile_worker.jobs where locked_at < ${lockedBefore}`);
+}
+
 /** Background jobs. A job can run more than once, so each must be idempotent. */
 const jobs = {
   sendDueReminders,
@@ -19,6 +32,7 @@ const jobs = {
   sendMeetingReminders,
   indexAttachment,
   writeSummary,
+  unlockStalledJobs,
 } satisfies Record<string, (context: AppContext, payload: never) => Promise<void>>;
 
 type JobName = keyof typeof jobs;
@@ -30,6 +44,7 @@ const schedules: Partial<Record<JobName, string>> = {
   removeExpiredSignInRecords: '10 * * * *',
   removeExpiredIdempotencyKeys: '20 19 * * *',
   sendMeetingReminders: '* * * * *',
+  unlockStalledJobs: '*/5 * * * *',
 };
 
 /** Adds a job in the caller's transaction, so it runs only if that commits. */

@@ -53,6 +53,9 @@ await runCommand(async () => {
       port: config.METRICS_PORT,
     });
   }
+  // graphile-worker does not await the statement that records a job's outcome. If PostgreSQL is
+  // down at that moment, the rejection would end the process. `unlockStalledJobs` requeues the job.
+  process.on('unhandledRejection', error => app.log.error({ err: error }, 'unhandled rejection'));
   const jobRunner = await startJobRunner(app.context, database.$client);
   await app.listen({ host: config.HOST, port: config.PORT });
 

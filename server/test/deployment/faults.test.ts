@@ -4,7 +4,7 @@ import { rename, rm, writeFile } from 'node:fs/promises';
 import { setTimeout as delay } from 'node:timers/promises';
 import { promisify } from 'node:util';
 import pg from 'pg';
-import { expect, it, vi } from 'vitest';
+import { expect, it, onTestFinished, vi } from 'vitest';
 import { connectSocket } from '../support/client.ts';
 import { createEmail, createPdf, createTestDocument } from '../support/factories.ts';
 import { createDeployment, WAIT } from './support/deployment.ts';
@@ -13,6 +13,8 @@ const WRITER_COUNT = 4;
 const MAXIMUM_WRITES_PER_WRITER = 300;
 const MAXIMUM_ATTEMPT_COUNT = 300;
 const OUTAGE_MS = 1000;
+const TERMINATE_CONNECTIONS = `select pg_terminate_backend(pid) from pg_stat_activity
+  where datname = current_database() and usename = current_user and pid <> pg_backend_pid()`;
 
 const deployment = await createDeployment();
 const settings = { REQUESTS_PER_MINUTE: '100000' };
@@ -29,10 +31,7 @@ async function runQuery(text, values) {
 async function restartPostgres() {
   const command = process.env.POSTGRES_RESTART_COMMAND;
   if (command) await promisify(exec)(command);
-  else
-    await runQuery(
-      'select pg_terminate_backend(pid) from pg_stat_activity where datname = current_database() and pid <> pg_backend_pid()',
-    );
+  else await runQuery(TERMINATE_CONNECTIONS);
 }
 
 async function killAndRestartNode() {
@@ -144,6 +143,31 @@ it('resumes background jobs after PostgreSQL restarts', async () => {
       ),
     ).toEqual([]);
   }, WAIT);
+});
+
+it('keeps running when PostgreSQL goes down during a job', async () => {
+  const client = new pg.Client(deployment.env.DATABASE_URL);
+  await client.connect();
+  onTestFinished(() => client.end());
+  // The table lock holds the job until its connection is cut.
+  await client.query('begin; lock table idempotency_keys');
+  await runQuery(`select graphile_worker.add_job('removeExpiredIdempotencyKeys')`);
+  await vi.waitUntil(
+    async () =>
+      (
+        await runQuery('select 1 from pg_locks where not granted and relation = $1::regclass', [
+          'idempotency_keys',
+        ])
+      ).length,
+    WAIT,
+  );
+
+  await runQuery(`alter database "${client.database}" connection limit 0`);
+  await client.query(TERMINATE_CONNECTIONS);
+  await delay(OUTAGE_MS);
+  await client.query(`rollback; alter database "${client.database}" connection limit -1`);
+
+  expect(nodes.map(node => node.isRunning())).toEqual([true, true]);
 });
 
 it('signs a user in once SMTP recovers, however often they tried during the outage', async () => {
