@@ -85,18 +85,17 @@ async function drawEnglishLetter(page: PDFPage, title: string, y: number): Promi
   });
 }
 
-/** Uploads a generated letter, in Lao if `title` is Lao and otherwise in English. */
-export async function uploadSampleLetter(
-  context: MemberContext,
-  title: string,
-  pageCount = 1,
-): Promise<FileRow> {
-  const isLao = /\p{sc=Lao}/u.test(title);
+function isLaoText(text: string): boolean {
+  return /\p{sc=Lao}/u.test(text);
+}
+
+/** Returns a PDF letter, in Lao if `title` is Lao and otherwise in English. */
+export async function createSampleLetter(title: string, pageCount = 1): Promise<Uint8Array> {
   const pdf = await PDFDocument.create();
   for (let pageIndex = 0; pageIndex < pageCount; pageIndex += 1) {
     const page = pdf.addPage(PageSizes.A4);
     const y = await drawLaoText(page, LAO_HEADING, PAGE_HEIGHT - MARGIN, 12, 'centre');
-    if (isLao)
+    if (isLaoText(title))
       await drawLaoText(
         page,
         LAO_BODY,
@@ -106,6 +105,18 @@ export async function uploadSampleLetter(
       );
     else await drawEnglishLetter(page, title, y);
   }
-  const name = isLao ? title : title.toLowerCase().split(/\W+/).slice(0, 4).join('-');
-  return uploadFile(context, `${name}.pdf`, Readable.from([await pdf.save()]));
+  return pdf.save();
+}
+
+export async function uploadSampleLetter(
+  context: MemberContext,
+  title: string,
+  pageCount = 1,
+): Promise<FileRow> {
+  const name = isLaoText(title) ? title : title.toLowerCase().split(/\W+/).slice(0, 4).join('-');
+  return uploadFile(
+    context,
+    `${name}.pdf`,
+    Readable.from([await createSampleLetter(title, pageCount)]),
+  );
 }
