@@ -49,7 +49,7 @@ const schedules: Partial<Record<JobName, string>> = {
 
 /** Adds a job in the caller's transaction, so it runs only if that commits. */
 export async function enqueueJob<Name extends JobName>(
-  { database }: AppContext,
+  { database }: Pick<AppContext, 'database'>,
   name: Name,
   payload: Parameters<(typeof jobs)[Name]>[1],
 ): Promise<void> {
