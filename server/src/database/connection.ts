@@ -14,8 +14,8 @@ export function createDatabase(databaseUrl: string): PooledDatabase {
     connectionString: databaseUrl,
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    // JIT compilation takes longer than any query of this server.
-    options: '-c jit=off',
+    // JIT compilation and starting parallel workers each take longer than they save here.
+    options: '-c jit=off -c max_parallel_workers_per_gather=0',
   });
   // A lost connection emits 'error' on the pool or on its client, which would end the process.
   // The affected query rejects with the same error, and the pool replaces the connection.

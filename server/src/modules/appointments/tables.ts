@@ -25,6 +25,7 @@ export const actingAppointments = pgTable(
     revokedAt: instantColumn(),
   },
   table => [
+    index().on(table.orgId, table.endDate),
     index().on(table.deputyId, table.endDate),
     index().on(table.principalId, table.endDate),
     check('acting_appointments_date_order', sql`${table.endDate} >= ${table.startDate}`),

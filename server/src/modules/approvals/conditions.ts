@@ -1,20 +1,22 @@
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { MemberContext } from '../../context.ts';
-import { isAppointmentActive } from '../appointments/conditions.ts';
-import { actingAppointments } from '../appointments/tables.ts';
+import { selectPrincipalIds } from '../appointments/conditions.ts';
 import type { Reader } from '../documents/access.ts';
 import { approvals, type ApprovalRow } from './tables.ts';
 
-/** Only the step's own head is looked up, so acting is not transitive. */
-export function isDeputyForApproval(reader: Reader): SQL {
+function isDeputyForApproval(reader: Reader): SQL {
   return sql`(
     ${approvals.orgId} = ${reader.orgId}
     and ${approvals.submitterId} <> ${reader.userId}
-    and ${approvals.approverId} in (
-      select ${actingAppointments.principalId} from ${actingAppointments}
-      where ${actingAppointments.deputyId} = ${reader.userId} and ${isAppointmentActive(reader.orgId, reader.today)}
-    )
+    and ${approvals.approverId} = any(${selectPrincipalIds(reader)})
   )`;
+}
+
+/** Selects the documents whose pending step belongs to a head for whom `reader` acts today. */
+export function selectDelegatedApprovalDocumentIds(reader: Reader): SQL {
+  return sql`
+    select ${approvals.documentId} from ${approvals}
+    where ${approvals.decision} = 'pending' and ${isDeputyForApproval(reader)}`;
 }
 
 /** The step is assigned to `reader` or to a head for whom `reader` acts today. */

@@ -5,7 +5,7 @@ import { buildPage, decodeCursor, timeCursorSchema, type Page } from '../../pagi
 import { users } from '../accounts/tables.ts';
 import { isAppointmentActive } from '../appointments/conditions.ts';
 import { actingAppointments } from '../appointments/tables.ts';
-import { canReadDocument } from '../documents/access.ts';
+import { canStillReadDocument } from '../documents/access.ts';
 import { documentSummaryColumns } from '../documents/summaryColumns.ts';
 import { documents } from '../documents/tables.ts';
 import { canDecideApproval } from './conditions.ts';
@@ -45,7 +45,7 @@ function selectItems(context: MemberContext, condition: SQL | undefined) {
       principals,
       eq(principals.id, sql`coalesce(${approvals.actingForId}, ${actingAppointments.principalId})`),
     )
-    .where(and(condition, canReadDocument(context)));
+    .where(and(condition, canStillReadDocument(context)));
 }
 
 /** Waiting items come oldest first, and decided items newest first. */

@@ -60,6 +60,7 @@ export const approvals = pgTable(
       .on(table.orgId, table.approverId)
       .where(sql`${table.decision} = 'pending'`),
     index().on(table.approverId, table.decidedAt, table.id),
+    index().on(table.unitId),
     index('approvals_by_decision_time').on(table.orgId, table.decidedAt),
     check('approvals_not_by_submitter', sql`${table.approverId} <> ${table.submitterId}`),
   ],

@@ -1,9 +1,9 @@
 import { and, eq, inArray, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { AppContext, MemberContext } from '../../context.ts';
 import { requireFound } from '../../errors.ts';
-import { isDeputyForApproval } from '../approvals/conditions.ts';
-import { approvals } from '../approvals/tables.ts';
-import { isDeputyForForward } from '../forwarding/conditions.ts';
+import { isActingDeputy } from '../appointments/conditions.ts';
+import { selectDelegatedApprovalDocumentIds } from '../approvals/conditions.ts';
+import { selectDelegatedForwardDocumentIds } from '../forwarding/conditions.ts';
 import { isActiveMember } from '../organisations/members.ts';
 import { memberships } from '../organisations/tables.ts';
 import { documents, type DocumentRow } from './tables.ts';
@@ -19,30 +19,47 @@ export const readerPlaceholders: Reader = {
   today: sql.placeholder('today'),
 };
 
-/** The one access predicate. Every query that reveals anything about a document includes it. */
+/**
+ * The document waits for a member for whom `reader` acts today. `isActingDeputy` is implied by the
+ * second term. It spares `listReaderIds` the subqueries for each member who is no deputy.
+ */
+function isDelegatedTo(reader: Reader): SQL {
+  return sql`(
+    ${isActingDeputy(reader)}
+    and ${documents.id} = any(array(
+      ${selectDelegatedApprovalDocumentIds(reader)}
+      union all ${selectDelegatedForwardDocumentIds(reader)}
+    ))
+  )`;
+}
+
+/**
+ * The one access predicate. Every query that reveals anything about a document includes it.
+ * Each alternative of a plain member has an index, so that PostgreSQL can fetch their few documents
+ * without passing over the rest. It evaluates `array(select …)` once, unlike `in (select …)`.
+ */
 export function canReadDocument(reader: Reader): SQL {
   return sql`(
     ${documents.orgId} = ${reader.orgId}
     and ${documents.discardedAt} is null
     and (
       ${reader.role} = 'admin'
-      or ${documents.ownerId} = ${reader.userId}
-      or ${reader.userId} = any(${documents.readerIds})
       or (${reader.role} = 'secretariat' and ${documents.isVisibleToSecretariat})
-      or (
-        ${documents.registeredAt} is not null
-        and (${documents.isVisibleToAllUnits} or ${reader.unitId} = any(${documents.accessUnitIds}))
-      )
-      or (
-        ${documents.status} = 'in_review'
-        and ${documents.id} in (
-          select ${approvals.documentId} from ${approvals}
-          where ${approvals.decision} = 'pending' and ${isDeputyForApproval(reader)}
-        )
-      )
-      or ${isDeputyForForward(reader)}
+      or ${documents.ownerId} = ${reader.userId}
+      or ${documents.readerIds} @> array[${reader.userId}::uuid]
+      or (${documents.registeredAt} is not null and ${documents.isVisibleToAllUnits})
+      or (${documents.registeredAt} is not null and ${documents.accessUnitIds} @> array[${reader.unitId}::uuid])
+      or ${isDelegatedTo(reader)}
     )
   )`;
+}
+
+/**
+ * `canReadDocument` for a list of the reader's own items, nearly all of which pass. PostgreSQL
+ * expects the bare predicate to reject most rows, and would fetch every item to sort one page.
+ */
+export function canStillReadDocument(reader: Reader): SQL {
+  return sql`coalesce(${canReadDocument(reader)}, false)`;
 }
 
 function selectReadableDocument(context: MemberContext, documentId: string) {

@@ -107,6 +107,13 @@ export const documents = pgTable(
       table.id,
     ),
     index('documents_by_owner').on(table.ownerId, table.status),
+    index('documents_by_unit').on(table.unitId),
+    // Without `fastupdate: false`, each read would also scan the index's pending entries.
+    index('documents_by_reader').using('gin', table.readerIds).with({ fastupdate: false }),
+    index('documents_by_access_unit').using('gin', table.accessUnitIds).with({ fastupdate: false }),
+    index('documents_visible_to_all_units')
+      .on(table.orgId, table.direction)
+      .where(sql`${table.isVisibleToAllUnits}`),
     index('documents_to_register')
       .on(table.orgId)
       .where(sql`${table.sentToSecretariatAt} is not null`),

@@ -1,7 +1,6 @@
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { MemberContext } from '../../context.ts';
-import { isAppointmentActive } from '../appointments/conditions.ts';
-import { actingAppointments } from '../appointments/tables.ts';
+import { selectPrincipalIds } from '../appointments/conditions.ts';
 import type { Reader } from '../documents/access.ts';
 import { documents, type DocumentRow } from '../documents/tables.ts';
 import { forwardHandlers, forwards, type ForwardStatus } from './tables.ts';
@@ -16,20 +15,13 @@ export function isOpenForwardThroughUnit(orgId: string, unitId: string): SQL | u
   );
 }
 
-/** Selects the members for whom `reader` acts today. Acting is not transitive. */
-export function selectPrincipalIds(reader: Reader): SQL {
-  return sql`
-    select ${actingAppointments.principalId} from ${actingAppointments}
-    where ${actingAppointments.deputyId} = ${reader.userId} and ${isAppointmentActive(reader.orgId, reader.today)}`;
-}
-
 /** `reader`, or a member for whom `reader` acts today, holds the forward. */
 export function canHandleForward(reader: Reader): SQL {
   return sql`(
     ${forwards.orgId} = ${reader.orgId}
     and ${forwards.id} in (
       select ${forwardHandlers.forwardId} from ${forwardHandlers}
-      where ${forwardHandlers.userId} = any(array(${selectPrincipalIds(reader)}) || ${reader.userId}::uuid)
+      where ${forwardHandlers.userId} = any(${selectPrincipalIds(reader)} || ${reader.userId}::uuid)
     )
   )`;
 }
@@ -42,22 +34,12 @@ export function hasForwardTask(reader: Reader, status: ForwardStatus): SQL {
   )`;
 }
 
-/**
- * The document has a forward that waits for a member for whom `reader` acts today. The first term
- * is implied by the second. It spares `listReaderIds` one subquery per member who is no deputy.
- */
-export function isDeputyForForward(reader: Reader): SQL {
-  return sql`(
-    ${reader.userId} in (
-      select ${actingAppointments.deputyId} from ${actingAppointments}
-      where ${isAppointmentActive(reader.orgId, reader.today)}
-    )
-    and ${documents.id} in (
-      select ${forwards.documentId} from ${forwardHandlers}
-      join ${forwards} on ${forwards.id} = ${forwardHandlers.forwardId}
-      where ${forwardHandlers.userId} in (${selectPrincipalIds(reader)})
-    )
-  )`;
+/** Selects the documents with a forward that waits for a member for whom `reader` acts today. */
+export function selectDelegatedForwardDocumentIds(reader: Reader): SQL {
+  return sql`
+    select ${forwards.documentId} from ${forwardHandlers}
+    join ${forwards} on ${forwards.id} = ${forwardHandlers.forwardId}
+    where ${forwardHandlers.userId} = any(${selectPrincipalIds(reader)})`;
 }
 
 /** Whether the caller holds a forward of `document`, optionally one with `status`. */

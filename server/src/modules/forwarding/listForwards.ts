@@ -11,11 +11,12 @@ import {
 } from '../../pagination.ts';
 import type { Person } from '../../schemas.ts';
 import { users } from '../accounts/tables.ts';
-import { canReadDocument } from '../documents/access.ts';
+import { selectPrincipalIds } from '../appointments/conditions.ts';
+import { canStillReadDocument } from '../documents/access.ts';
 import { documentSummaryColumns } from '../documents/summaryColumns.ts';
 import { documents } from '../documents/tables.ts';
 import { units } from '../organisations/tables.ts';
-import { canHandleForward, isForwardOpen, selectPrincipalIds } from './conditions.ts';
+import { canHandleForward, isForwardOpen } from './conditions.ts';
 import type { ForwardItem } from './schemas.ts';
 import { forwardHandlers, forwards } from './tables.ts';
 
@@ -42,7 +43,7 @@ function selectForwards(context: MemberContext, condition: SQL | undefined) {
       >`(select coalesce(json_agg(${handler} order by ${users.displayName}), '[]') from ${handlerRows})`,
       canHandle: sql<boolean>`${canHandleForward(context)}`,
       actingFor: sql<Person | null>`case when not ${isOwnHandler} then (
-        select ${handler} from ${handlerRows} and ${users.id} in (${selectPrincipalIds(context)})
+        select ${handler} from ${handlerRows} and ${users.id} = any(${selectPrincipalIds(context)})
         order by ${users.id} limit 1
       ) end`,
       sentAt: forwards.sentAt,
@@ -52,7 +53,7 @@ function selectForwards(context: MemberContext, condition: SQL | undefined) {
     .innerJoin(senders, eq(senders.id, forwards.fromUserId))
     .leftJoin(recipients, eq(recipients.id, forwards.toUserId))
     .leftJoin(units, eq(units.id, forwards.toUnitId))
-    .where(and(condition, canReadDocument(context)));
+    .where(and(condition, canStillReadDocument(context)));
 }
 
 /** The caller has checked that the forward exists and that its document is readable. */

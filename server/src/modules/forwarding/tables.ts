@@ -81,6 +81,7 @@ export const forwards = pgTable(
   },
   table => [
     index().on(table.documentId),
+    index().on(table.toUnitId),
     index('forwards_open')
       .on(table.orgId)
       .where(sql`${table.status} in ('routing', 'delivered')`),

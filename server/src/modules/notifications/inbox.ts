@@ -11,7 +11,7 @@ import {
   type PageQuery,
 } from '../../pagination.ts';
 import { users } from '../accounts/tables.ts';
-import { canReadDocument } from '../documents/access.ts';
+import { canStillReadDocument } from '../documents/access.ts';
 import { documents } from '../documents/tables.ts';
 import type { Notification } from './schemas.ts';
 import { notifications } from './tables.ts';
@@ -27,7 +27,7 @@ function isOwnNotification({ userId, orgId }: MemberContext): SQL | undefined {
 function isVisible(context: MemberContext): SQL | undefined {
   return and(
     isOwnNotification(context),
-    or(isNull(notifications.documentId), canReadDocument(context)),
+    or(isNull(notifications.documentId), canStillReadDocument(context)),
   );
 }
 
