@@ -41,7 +41,7 @@ async function listDecisions(secretariat, documentId) {
     .filter(action => action === 'approved' || action === 'rejected');
 }
 
-test('each of 1,000 queued actions is applied once or truly refused, despite faults and restarts', async ({
+test('each of 1,000 queued actions is applied once or refused for a valid reason, despite faults and restarts', async ({
   server,
   connectApi,
 }) => {

@@ -5,7 +5,7 @@ import { createSession } from '../src/services/session/createSession';
 import { createFakeDevice } from './support/fakeDevice';
 import { createUser, installInMemoryApi, testConfig } from './support/inMemoryApi';
 
-const WAIT = { timeout: 20_000 };
+const FIND_OPTIONS = { timeout: 20_000 };
 
 async function renderUnlockedApp() {
   installInMemoryApi({
@@ -19,18 +19,18 @@ async function renderUnlockedApp() {
   session.close();
 
   render(<App device={device} config={testConfig} />);
-  const digit = await screen.findByRole('button', { name: '1' }, WAIT);
+  const digit = await screen.findByRole('button', { name: '1' }, FIND_OPTIONS);
   for (let count = 0; count < 6; count += 1) await userEvent.press(digit);
-  await screen.findByText('Search by name', {}, WAIT);
+  await screen.findByText('Search by name', {}, FIND_OPTIONS);
 }
 
-async function leaveAppFor(milliseconds) {
+async function simulateBackgroundPeriod(durationMs) {
   const listeners = AppState.addEventListener.mock.calls
     .filter(([name]) => name === 'change')
     .map(([, listener]) => listener);
   await act(async () => {
     listeners.forEach(listener => listener('background'));
-    jest.setSystemTime(Date.now() + milliseconds);
+    jest.setSystemTime(Date.now() + durationMs);
     listeners.forEach(listener => listener('active'));
   });
 }
@@ -45,23 +45,23 @@ it('offers email only when the server sends no SMS', async () => {
 
   render(<App device={createFakeDevice()} config={testConfig} />);
 
-  expect(await screen.findByLabelText('Email address', {}, WAIT)).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Email address', {}, FIND_OPTIONS)).toBeOnTheScreen();
   expect(screen.queryByRole('radio', { name: 'Phone' })).toBeNull();
 });
 
 it('locks after two minutes in the background', async () => {
   await renderUnlockedApp();
 
-  await leaveAppFor(120_000);
+  await simulateBackgroundPeriod(120_000);
 
   expect(screen.getByText('Enter your PIN')).toBeOnTheScreen();
   expect(screen.queryByText('Search by name')).toBeNull();
 });
 
-it('stays unlocked after a shorter absence', async () => {
+it('stays unlocked after less than two minutes in the background', async () => {
   await renderUnlockedApp();
 
-  await leaveAppFor(119_000);
+  await simulateBackgroundPeriod(119_000);
 
   expect(screen.queryByText('Enter your PIN')).toBeNull();
 });

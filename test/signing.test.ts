@@ -27,7 +27,7 @@ describe.each([0.34, 210 / 297, 297 / 210, 4])('on a page with aspect ratio %d',
     expect(Math.max(x + width, y + height)).toBeLessThanOrEqual(1);
   });
 
-  it('gives eight parallel signers separate default places', () => {
+  it('gives eight parallel signers separate default placements', () => {
     const placements = Array.from({ length: 8 }, (_, index) =>
       findDefaultPlacement(index, page, []),
     );
@@ -38,7 +38,7 @@ describe.each([0.34, 210 / 297, 297 / 210, 4])('on a page with aspect ratio %d',
   });
 });
 
-it('skips a default place that another signature occupies', () => {
+it('skips a default placement that another signature occupies', () => {
   const occupied = [findDefaultPlacement(0, portraitPage, [])];
 
   expect(overlapsAny(findDefaultPlacement(0, portraitPage, occupied), occupied)).toBe(false);

@@ -1,7 +1,8 @@
 import type { DeviceImages } from '../../src/device/ocrTypes';
 import { readBlob, writeBlob } from './blobStore';
 
-const JPEG_QUALITY = 0.9;
+const ROTATION_QUALITY = 0.9;
+const COMPRESSION_QUALITY = 0.8;
 
 /** The browser applies the EXIF orientation. */
 async function loadBitmap(key: string): Promise<ImageBitmap> {
@@ -18,13 +19,28 @@ function createWhiteCanvas(width: number, height: number): OffscreenCanvasRender
   return context;
 }
 
+async function drawScaledImage(
+  key: string,
+  maximumSide: number,
+): Promise<OffscreenCanvasRenderingContext2D> {
+  const bitmap = await loadBitmap(key);
+  const scale = Math.min(1, maximumSide / Math.max(bitmap.width, bitmap.height));
+  const [width, height] = [Math.round(bitmap.width * scale), Math.round(bitmap.height * scale)];
+  const context = createWhiteCanvas(width, height);
+  context.drawImage(bitmap, 0, 0, width, height);
+  return context;
+}
+
+async function saveJpeg(canvas: OffscreenCanvas, key: string, quality: number): Promise<number> {
+  const blob = await canvas.convertToBlob({ type: 'image/jpeg', quality });
+  await writeBlob(key, blob);
+  return blob.size;
+}
+
 export const images: DeviceImages = {
   async readPixels(key, maximumSide) {
-    const bitmap = await loadBitmap(key);
-    const scale = Math.min(1, maximumSide / Math.max(bitmap.width, bitmap.height));
-    const [width, height] = [Math.round(bitmap.width * scale), Math.round(bitmap.height * scale)];
-    const context = createWhiteCanvas(width, height);
-    context.drawImage(bitmap, 0, 0, width, height);
+    const context = await drawScaledImage(key, maximumSide);
+    const { width, height } = context.canvas;
     const { data } = context.getImageData(0, 0, width, height);
     return { data: new Uint8Array(data.buffer), width, height, format: 'RGBA' };
   },
@@ -34,8 +50,11 @@ export const images: DeviceImages = {
     const context = createWhiteCanvas(bitmap.height, bitmap.width);
     context.rotate(Math.PI / 2);
     context.drawImage(bitmap, 0, -bitmap.height);
-    const blob = await context.canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY });
-    await writeBlob(targetKey, blob);
-    return blob.size;
+    return saveJpeg(context.canvas, targetKey, ROTATION_QUALITY);
+  },
+
+  async compress(key, targetKey, maximumSide) {
+    const { canvas } = await drawScaledImage(key, maximumSide);
+    return saveJpeg(canvas, targetKey, COMPRESSION_QUALITY);
   },
 };

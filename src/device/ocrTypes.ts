@@ -12,6 +12,8 @@ export interface DeviceImages {
   readPixels(key: string, maximumSide: number): Promise<Pixels>;
   /** Writes the file `key`, turned 90° clockwise, as the JPEG `targetKey`. Resolves to its size in bytes. */
   rotate(key: string, targetKey: string): Promise<number>;
+  /** Writes the file `key` upright and on white, within `maximumSide`, as the JPEG `targetKey`. Resolves to its size in bytes. */
+  compress(key: string, targetKey: string, maximumSide: number): Promise<number>;
 }
 
 export interface Tensor {

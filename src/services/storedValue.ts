@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import type { KeyValueStorage } from '../device/types';
 
 export interface StoredValue<Value> {
@@ -13,13 +14,7 @@ export function createStoredValue<Value>(
   storage: KeyValueStorage,
   key: string,
 ): StoredValue<Value> {
-  let lastOperation: Promise<unknown> = Promise.resolve();
-
-  function runInOrder<Result>(operation: () => Promise<Result>): Promise<Result> {
-    const result = lastOperation.then(operation, operation);
-    lastOperation = result;
-    return result;
-  }
+  const runInOrder = pLimit(1);
 
   return {
     async read() {

@@ -2,7 +2,8 @@
 export function createFakeBlobUtil() {
   const contents = new Map();
   const fs = {
-    dirs: { DocumentDir: '/documents', CacheDir: '/cache' },
+    dirs: { DocumentDir: '/documents', CacheDir: '/cache', MainBundleDir: '/bundle' },
+    asset: path => `bundle-assets://${path}`,
     isDir: async () => true,
     mkdir: async () => {},
     exists: async path => contents.has(path),
@@ -19,20 +20,27 @@ export function createFakeBlobUtil() {
   const blobUtil = {
     contents,
     fs,
+    wrap: path => `ReactNativeBlobUtil-file://${path}`,
     ios: { excludeFromBackupKey: jest.fn() },
     /** The last request. `respond` and `fail` settle it, and `path` is its target file. */
     request: null,
     config: ({ path }) => ({
-      fetch() {
+      fetch(_method, _url, _headers, body) {
         const task = new Promise((resolve, reject) => {
           blobUtil.request = {
             path,
-            respond: status => resolve({ info: () => ({ status }) }),
+            body,
+            respond: (status, text) => resolve({ info: () => ({ status }), text: () => text }),
             fail: reject,
           };
         });
+        function subscribeToProgress(_options, listener) {
+          blobUtil.request.reportProgress = listener;
+          return task;
+        }
         return Object.assign(task, {
-          progress: () => task,
+          progress: subscribeToProgress,
+          uploadProgress: subscribeToProgress,
           cancel: () => blobUtil.request.fail(new Error('canceled')),
         });
       },

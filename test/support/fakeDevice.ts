@@ -37,7 +37,7 @@ export function createFakeDevice() {
     PdfView: () => null,
     DatePicker: () => null,
     getLocation: jest.fn(),
-    images: { readPixels: jest.fn(), rotate: jest.fn() },
+    images: { readPixels: jest.fn(), rotate: jest.fn(), compress: jest.fn() },
     loadModel: jest.fn(),
   } satisfies Device;
   return { ...device, storedFiles };

@@ -1,26 +1,36 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
-import { useState } from 'react';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { Platform } from 'react-native';
 import { Button } from '../../components/Button';
 import { Sheet } from '../../components/Sheet';
 import { colors } from '../../theme';
 import type { DatePickerProps } from '../types';
 
-/** Android shows its own dialog. iOS has only an inline view, which is put in a sheet. */
-export function NativeDatePicker({ mode, value, labels, onConfirm, onCancel }: DatePickerProps) {
+/** Opens the dialog once. The library's component would reopen it, at `value`, on every render. */
+function AndroidDatePicker({ mode, value, onConfirm, onCancel }: DatePickerProps) {
+  const confirmDate = useEffectEvent(onConfirm);
+  const cancelDialog = useEffectEvent(onCancel);
+  const [initialValue] = useState(value);
+
+  useEffect(() => {
+    DateTimePickerAndroid.open({
+      mode,
+      value: initialValue,
+      is24Hour: true,
+      onValueChange: (_event, date) => confirmDate(date),
+      onDismiss: () => cancelDialog(),
+      onError: () => cancelDialog(),
+    });
+    return () => void DateTimePickerAndroid.dismiss(mode);
+  }, [mode, initialValue]);
+
+  return null;
+}
+
+/** iOS has only an inline view, which is put in a sheet. */
+function IosDatePicker({ mode, value, labels, onConfirm, onCancel }: DatePickerProps) {
   const [selection, setSelection] = useState(value);
 
-  if (Platform.OS === 'android') {
-    return (
-      <DateTimePicker
-        mode={mode}
-        value={selection}
-        is24Hour
-        onValueChange={(_event, date) => onConfirm(date)}
-        onDismiss={onCancel}
-      />
-    );
-  }
   return (
     <Sheet title={labels.title} onClose={onCancel}>
       <DateTimePicker
@@ -34,5 +44,13 @@ export function NativeDatePicker({ mode, value, labels, onConfirm, onCancel }: D
       />
       <Button label={labels.confirm} onPress={() => onConfirm(selection)} />
     </Sheet>
+  );
+}
+
+export function NativeDatePicker(props: DatePickerProps) {
+  return Platform.OS === 'android' ? (
+    <AndroidDatePicker {...props} />
+  ) : (
+    <IosDatePicker {...props} />
   );
 }

@@ -6,10 +6,8 @@ import type { Device } from '../types';
 import { biometrics } from './biometrics';
 import { files } from './files';
 import { getLocation } from './location';
-import { images } from './images';
-import { loadModel } from './loadModel';
 import { NativeDatePicker } from './NativeDatePicker';
-import { NativePdfView } from './NativePdfView';
+import { images, loadModel, PdfView } from './onDemand';
 import { pickers } from './pickers';
 import { secureStorage } from './secureStorage';
 
@@ -30,7 +28,7 @@ export function createNativeDevice(): Device {
     getLocale: () => new Intl.DateTimeFormat().resolvedOptions().locale,
     openSystemSettings: () => Linking.openSettings(),
     subscribeToNetworkChange: listener => NetInfo.addEventListener(listener),
-    PdfView: NativePdfView,
+    PdfView,
     DatePicker: NativeDatePicker,
     getLocation,
     images,

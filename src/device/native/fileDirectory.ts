@@ -14,12 +14,19 @@ async function createDirectory(): Promise<void> {
 }
 
 export function ensureFileDirectory(): Promise<void> {
-  creation ??= createDirectory();
+  creation ??= createDirectory().catch(error => {
+    creation = undefined;
+    throw error;
+  });
   return creation;
 }
 
 export function getFilePath(key: string): string {
   return `${FILE_DIRECTORY}/${key}`;
+}
+
+export async function getFileSize(key: string): Promise<number> {
+  return Number((await fs.stat(getFilePath(key))).size);
 }
 
 export async function removePath(path: string): Promise<void> {
@@ -30,5 +37,5 @@ export async function removePath(path: string): Promise<void> {
 export async function importFile(uri: string, key: string): Promise<number> {
   await ensureFileDirectory();
   await fs.mv(decodeURIComponent(uri.replace(/^file:\/\//, '')), getFilePath(key));
-  return Number((await fs.stat(getFilePath(key))).size);
+  return getFileSize(key);
 }

@@ -17,16 +17,30 @@ const TRANSFER_TIMEOUT_MS = 60 * 60 * 1000;
 const MAXIMUM_NAME_LENGTH = 80;
 
 function cancelOnAbort(task: StatefulPromise<FetchBlobResponse>, signal: AbortSignal): void {
-  signal.addEventListener('abort', () => task.cancel());
+  if (signal.aborted) task.cancel();
+  else signal.addEventListener('abort', () => task.cancel());
+}
+
+/** `totalBytes` is -1 for a response of unknown length. */
+function getFraction(transferredBytes: number | string, totalBytes: number | string): number {
+  return Number(totalBytes) > 0 ? Number(transferredBytes) / Number(totalBytes) : 0;
+}
+
+function createExportName(name: string): string {
+  // A reference number such as 0073/ຫກ would otherwise name a directory.
+  const safeName = name.replaceAll('/', '-');
+  if (safeName.length <= MAXIMUM_NAME_LENGTH) return safeName;
+  const extension = name.match(/\.\w{1,8}$/)?.[0] ?? '';
+  // Half of a surrogate pair cannot be encoded in a URI.
+  const stem = safeName
+    .slice(0, MAXIMUM_NAME_LENGTH - extension.length)
+    .replace(/[\ud800-\udbff]$/, '');
+  return `${stem}${extension}`;
 }
 
 /** Copies a file under its display name, which the receiving app shows, and returns its URI. */
 async function createExportCopy({ key, name }: LocalFile): Promise<string> {
-  const extension = name.match(/\.\w{1,8}$/)?.[0] ?? '';
-  const exportName =
-    name.length > MAXIMUM_NAME_LENGTH
-      ? `${name.slice(0, MAXIMUM_NAME_LENGTH - extension.length)}${extension}`
-      : name;
+  const exportName = createExportName(name);
   await removePath(EXPORT_DIRECTORY);
   await fs.mkdir(EXPORT_DIRECTORY);
   await fs.cp(getFilePath(key), `${EXPORT_DIRECTORY}/${exportName}`);
@@ -41,7 +55,8 @@ export const files: DeviceFiles = {
   async list() {
     await ensureFileDirectory();
     const entries = await fs.lstat(FILE_DIRECTORY);
-    return entries.map(entry => ({
+    // Android lists null for a file that is deleted during the listing.
+    return entries.filter(Boolean).map(entry => ({
       key: entry.filename,
       sizeBytes: Number(entry.size),
       modifiedAt: Number(entry.lastModified),
@@ -57,7 +72,7 @@ export const files: DeviceFiles = {
   async upload(key, { url, headers, signal, onProgress }) {
     const task = ReactNativeBlobUtil.config({ timeout: TRANSFER_TIMEOUT_MS })
       .fetch('POST', url, headers, ReactNativeBlobUtil.wrap(getFilePath(key)))
-      .uploadProgress(PROGRESS_OPTIONS, (sent, total) => onProgress(Number(sent) / Number(total)));
+      .uploadProgress(PROGRESS_OPTIONS, (sent, total) => onProgress(getFraction(sent, total)));
     cancelOnAbort(task, signal);
     const response = await task;
     return { status: response.info().status, body: await response.text() };
@@ -68,9 +83,7 @@ export const files: DeviceFiles = {
     const partialPath = `${getFilePath(key)}.partial`;
     const task = ReactNativeBlobUtil.config({ path: partialPath, timeout: TRANSFER_TIMEOUT_MS })
       .fetch('GET', url, headers)
-      .progress(PROGRESS_OPTIONS, (received, total) =>
-        onProgress(Math.max(0, Number(received) / Number(total))),
-      );
+      .progress(PROGRESS_OPTIONS, (received, total) => onProgress(getFraction(received, total)));
     cancelOnAbort(task, signal);
     try {
       const { status } = (await task).info();
@@ -91,7 +104,7 @@ export const files: DeviceFiles = {
     try {
       const [result] = await saveDocuments({
         sourceUris: [await createExportCopy(file)],
-        fileName: file.name,
+        fileName: createExportName(file.name),
         mimeType: file.mime,
         copy: true,
       });

@@ -1,3 +1,4 @@
+import { InferenceSession, Tensor } from 'onnxruntime-react-native';
 import { Platform } from 'react-native';
 import ReactNativeBlobUtil from 'react-native-blob-util';
 import { createModelSession } from '../modelSession';
@@ -16,8 +17,6 @@ async function getModelPath(fileName: string): Promise<string> {
 }
 
 export const loadModel: LoadModel = async name => {
-  // The library installs its native bindings on import, which start-up must not wait for.
-  const { InferenceSession, Tensor } = await import('onnxruntime-react-native');
   const session = await InferenceSession.create(await getModelPath(`${name}.onnx`));
   return createModelSession(session, Tensor);
 };

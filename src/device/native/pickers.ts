@@ -5,24 +5,37 @@ import {
   pick,
   type DocumentPickerResponse,
 } from '@react-native-documents/picker';
+import moment from 'moment';
 import {
   launchCamera,
   launchImageLibrary,
   type ImagePickerResponse,
   type OptionsCommon,
 } from 'react-native-image-picker';
+import { limits } from '../../config/limits';
 import { AppError } from '../../errors';
 import type { Device, LocalFile } from '../types';
 import { importFile } from './fileDirectory';
 
-/** 2,400 pixels keep an A4 page legible at about 200 dots per inch. `compatible` converts HEIC to JPEG. */
+/** `compatible` converts HEIC to JPEG. */
 const PHOTO_OPTIONS: OptionsCommon = {
   mediaType: 'photo',
-  maxWidth: 2400,
-  maxHeight: 2400,
+  maxWidth: limits.photoSidePixels,
+  maxHeight: limits.photoSidePixels,
   quality: 0.8,
   assetRepresentationMode: 'compatible',
 };
+
+/**
+ * The library's names are temporary ones, such as `rn_image_picker_lib_temp_<uuid>.jpg`. It encodes
+ * other formats as JPEG, and may still report their original type or `image/jpg`.
+ */
+function describePhoto(type: string | undefined, index: number): Pick<LocalFile, 'name' | 'mime'> {
+  const stem = `IMG_${moment().format('YYYYMMDD_HHmmss')}${index > 0 ? `_${index + 1}` : ''}`;
+  if (type === 'image/png') return { name: `${stem}.png`, mime: type };
+  if (type === 'image/gif') return { name: `${stem}.gif`, mime: type };
+  return { name: `${stem}.jpg`, mime: 'image/jpeg' };
+}
 
 async function importPhotos(
   { errorCode, assets = [] }: ImagePickerResponse,
@@ -33,10 +46,10 @@ async function importPhotos(
   if (errorCode) throw new AppError('FILE_UNREADABLE');
 
   return Promise.all(
-    assets.map(async ({ uri, fileName = 'photo.jpg', type = 'image/jpeg' }) => {
+    assets.map(async ({ uri, type }, index) => {
       if (!uri) throw new AppError('FILE_UNREADABLE');
       const key = createKey();
-      return { key, name: fileName, mime: type, sizeBytes: await importFile(uri, key) };
+      return { key, ...describePhoto(type, index), sizeBytes: await importFile(uri, key) };
     }),
   );
 }

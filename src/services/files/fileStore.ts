@@ -12,6 +12,7 @@ import type {
 import { AppError, toErrorDetail } from '../../errors';
 import type { Schema } from '../../types/api';
 import { parseErrorResponse, type ApiClientOptions } from '../api/apiClient';
+import { compressImage } from './compressImage';
 
 export interface TransferControls {
   signal?: AbortSignal;
@@ -20,6 +21,7 @@ export interface TransferControls {
 
 /** The account's files on this phone: downloads, which form a bounded cache, and picked files. */
 export interface FileStore {
+  /** Images come back compressed, whatever the source. */
   pick(source: FileSource): Promise<LocalFile[]>;
   /** Returns a key for a file that the app itself produces. It is treated like a picked file. */
   createKey(): string;
@@ -55,6 +57,7 @@ export function createFileStore(
   const scopePrefix = `${createShortHash(scope)}-`;
   const downloadPrefix = `${scopePrefix}download-`;
   const createKey = (): string => `${scopePrefix}picked-${createUuid()}`;
+  const getDownloadKey = (path: string): string => `${downloadPrefix}${createShortHash(path)}`;
   const activeDownloads = new Map<string, Promise<unknown>>();
   const activeTransfers = new Set<AbortController>();
 
@@ -66,6 +69,7 @@ export function createFileStore(
     const controller = new AbortController();
     const abort = (): void => controller.abort();
     let stallTimer = setTimeout(abort, STALL_TIMEOUT_MS);
+    if (signal?.aborted) abort();
     signal?.addEventListener('abort', abort);
     activeTransfers.add(controller);
     try {
@@ -97,7 +101,7 @@ export function createFileStore(
     path: string,
     controls: TransferControls = {},
   ): Promise<{ key: string; uri: string }> {
-    const key = `${downloadPrefix}${createShortHash(path)}`;
+    const key = getDownloadKey(path);
     const transfer =
       activeDownloads.get(key) ??
       runTransfer(path, controls, options => device.files.download(key, options)).finally(() =>
@@ -119,7 +123,16 @@ export function createFileStore(
   return {
     createKey,
     downloadFresh,
-    pick: source => device.pickers[source](createKey),
+
+    async pick(source) {
+      const pickedFiles = await device.pickers[source](createKey);
+      // The camera and the photo library compress their own images.
+      if (source !== 'files') return pickedFiles;
+      // One at a time, because a decoded photo can take 200 MB.
+      const files: LocalFile[] = [];
+      for (const file of pickedFiles) files.push(await compressImage(device, file, createKey()));
+      return files;
+    },
 
     async upload(orgId, file, controls = {}) {
       if (file.sizeBytes > limits.fileMegabytes * 1024 * 1024)
@@ -132,7 +145,7 @@ export function createFileStore(
     },
 
     async download(path, controls) {
-      const key = `${downloadPrefix}${createShortHash(path)}`;
+      const key = getDownloadKey(path);
       const uri = await device.files.getUri(key);
       return uri ? { key, uri } : downloadFresh(path, controls);
     },

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import type { DeviceImages, LoadModel } from '../../device/ocrTypes';
 import {
   loadOcrModels,
@@ -18,7 +19,7 @@ export function createTextReader(device: {
   loadModel: LoadModel;
 }): TextReader {
   let models: OcrModels | undefined;
-  let previousReading: Promise<unknown> = Promise.resolve();
+  const runInOrder = pLimit(1);
 
   async function readPage(key: string, controls?: ReadingControls): Promise<string> {
     if (controls?.signal?.aborted) throw new Error(`Reading ${key} was aborted`);
@@ -26,11 +27,5 @@ export function createTextReader(device: {
     return recognisePage(models, await device.images.readPixels(key, MAXIMUM_PAGE_SIDE), controls);
   }
 
-  return {
-    readText(key, controls) {
-      const reading = previousReading.then(() => readPage(key, controls));
-      previousReading = reading.catch(() => {});
-      return reading;
-    },
-  };
+  return { readText: (key, controls) => runInOrder(() => readPage(key, controls)) };
 }

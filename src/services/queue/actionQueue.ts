@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { v4 as createUuid } from 'uuid';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { AppError, hasErrorCode, isRefusal, toErrorDetail, type ErrorDetail } from '../../errors';
@@ -55,20 +56,18 @@ export function createActionQueue({
   const backoffs = new Map<string, { failureCount: number; retryAt: number }>();
   const outcomeListeners = new Set<(item: QueueItem) => void>();
   const heldItemIds = new Set<string>();
-  let lastUpdate: Promise<unknown> = Promise.resolve();
+  const runInOrder = pLimit(1);
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   const busyLanes = new Set<Lane>();
   let isClosed = false;
 
   /** Stores the change before it shows. Updates run one at a time, so none overwrites another. */
   function updateItems(update: (items: QueueItem[]) => QueueItem[]): Promise<void> {
-    const result = lastUpdate.then(async () => {
+    return runInOrder(async () => {
       const items = update(store.getState().items);
       await storedItems.write(items);
       store.setState({ items });
     });
-    lastUpdate = result.catch(() => {});
-    return result;
   }
 
   /** The oldest waiting item of each subject. */

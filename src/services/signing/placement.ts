@@ -12,7 +12,7 @@ export interface PageFrame {
   aspectRatio: number;
 }
 
-export const MARK_ASPECT_RATIO = 2;
+const MARK_ASPECT_RATIO = 2;
 
 /** Widths as fractions of the page's shorter side. Below the minimum the QR code is hard to scan. */
 const MINIMUM_WIDTH = 0.26;

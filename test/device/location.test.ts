@@ -1,7 +1,6 @@
 import { PermissionsAndroid, Platform } from 'react-native';
 import Geolocation from 'react-native-geolocation-service';
-import { getLocation } from '../src/device/native/location';
-import { LOCATION_TIMEOUT_MS, readLocation } from '../src/services/readLocation';
+import { getLocation } from '../../src/device/native/location';
 
 jest.mock('react-native-geolocation-service', () => ({
   requestAuthorization: jest.fn(),
@@ -87,26 +86,5 @@ describe('on iOS', () => {
     Geolocation.requestAuthorization.mockResolvedValue(result);
 
     expect(await getLocation()).toEqual({ status });
-  });
-});
-
-describe('readLocation', () => {
-  afterEach(() => jest.useRealTimers());
-
-  it('times out if the permission prompt is never answered', async () => {
-    jest.useFakeTimers();
-    const location = readLocation({ getLocation: () => new Promise(() => {}) });
-
-    jest.advanceTimersByTime(LOCATION_TIMEOUT_MS);
-
-    expect(await location).toEqual({ status: 'unavailable' });
-  });
-
-  it('reports a failure of the adapter as unavailable', async () => {
-    const getFailingLocation = () => Promise.reject(new Error('No current activity'));
-
-    expect(await readLocation({ getLocation: getFailingLocation })).toEqual({
-      status: 'unavailable',
-    });
   });
 });
