@@ -32,6 +32,10 @@ input,
 textarea {
   outline: none;
 }
+/* A multiline field on a phone grows with its text. */
+textarea {
+  field-sizing: content;
+}
 /* react-native-web ignores thumbColor while a switch is on. */
 div:has(+ input[role='switch']) {
   background-color: white !important;
