@@ -1,7 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import { createDirectoryStorage } from '../src/adapters/fileStorage.ts';
 import { createExtractiveSummariser } from '../src/adapters/summariser.ts';
-import { createWorkerPool } from '../src/adapters/workerPool.ts';
+import { createWorkerPool, type WorkerPool } from '../src/adapters/workerPool.ts';
 import { buildApp, type AppOptions } from '../src/app.ts';
 import type { Dependencies } from '../src/context.ts';
 import { openMigratedDatabase } from '../src/database/migrate.ts';
@@ -25,11 +25,16 @@ export interface LocalServer {
   close(): Promise<void>;
 }
 
+/** A pool whose threads run the TypeScript source. */
+export function createSourceWorkerPool(): WorkerPool {
+  return createWorkerPool(new URL('./worker.js', import.meta.url));
+}
+
 /** The real app and database with stand-ins for outside services. Dev, tests and benchmarks use it. */
 export async function createLocalServer(options: LocalServerOptions): Promise<LocalServer> {
   const clock = createSettableClock();
   const senders = createFakeSenders(options.onCode);
-  const workerPool = createWorkerPool(new URL('./worker.js', import.meta.url));
+  const workerPool = options.overrides?.workerPool ?? createSourceWorkerPool();
   const dependencies: Dependencies = {
     database: await openMigratedDatabase(options.databaseUrl),
     clock,
@@ -53,7 +58,7 @@ export async function createLocalServer(options: LocalServerOptions): Promise<Lo
 
   async function close(): Promise<void> {
     await app.close();
-    await Promise.all([dependencies.workerPool.close(), dependencies.database.$client.end()]);
+    await Promise.all([workerPool.close(), dependencies.database.$client.end()]);
   }
   return { app, dependencies, clock, senders, close };
 }

@@ -7,6 +7,7 @@ import { removeOrphanedUploads } from '../src/modules/files/removeOrphanedUpload
 import { removeExpiredIdempotencyKeys } from '../src/modules/idempotency/runOnce.ts';
 import { idempotencyKeys } from '../src/modules/idempotency/tables.ts';
 import { createClient } from './support/client.ts';
+import { DAY_MS } from './support/durations.ts';
 import {
   createEmail,
   createTestDocument,
@@ -17,7 +18,6 @@ import { startTestServer } from './support/testServer.ts';
 
 const server = await startTestServer();
 const { secretariat } = await createTestOrganisation(server);
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 it('removes an upload that nothing has claimed for 31 days', async () => {
   const file = await uploadTestFile(secretariat);

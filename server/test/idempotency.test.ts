@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, it } from 'vitest';
 import {
+  countAuditEvents,
   createSubmittedDocument,
   createTestOrganisation,
   getPendingApprovalId,
-  listAuditActions,
   listDocumentIds,
 } from './support/factories.ts';
 import { startTestServer } from './support/testServer.ts';
@@ -26,9 +26,7 @@ it('replays the original success of an approval', async () => {
   const replay = await organisation.divisionHead.post(path, {}, headers);
 
   expect(replay).toMatchObject({ status: 200, body: original.body });
-  expect(
-    (await listAuditActions(organisation.member, id)).filter(action => action === 'approved'),
-  ).toHaveLength(1);
+  expect(await countAuditEvents(organisation.member, id, 'approved')).toBe(1);
 });
 
 it('creates one document for concurrent requests with one key', async () => {

@@ -32,7 +32,7 @@ export interface SampleMinistry {
   setClock(dayOffset: number, time: string): void;
 }
 
-export const SAMPLE_JOIN_CODE = 'CHAMPA27';
+const SAMPLE_JOIN_CODE = 'CHAMPA27';
 const MINISTRY_AGE_DAYS = 200;
 
 export async function seedMinistry(

@@ -1,6 +1,7 @@
 import { expect, it, vi } from 'vitest';
 import { createSession } from '../../src/modules/accounts/verifyCode.ts';
 import { connectSocket, createClient } from '../support/client.ts';
+import { DAY_MS, WAIT_OPTIONS } from '../support/durations.ts';
 import { createTestUser } from '../support/factories.ts';
 import { startTestServer } from '../support/testServer.ts';
 
@@ -39,7 +40,7 @@ it('disconnects the socket of a revoked device', async () => {
 
   await user.delete(`/me/sessions/${tablet.sessionId}`);
 
-  await vi.waitFor(() => expect(socket.connected).toBe(false), { timeout: 10_000 });
+  await vi.waitFor(() => expect(socket.connected).toBe(false), WAIT_OPTIONS);
 });
 
 it("does not revoke another user's device", async () => {
@@ -51,7 +52,7 @@ it("does not revoke another user's device", async () => {
 
 it('expires a session after 60 days without use', async () => {
   const user = await createTestUser(server);
-  server.clock.advance(61 * 24 * 60 * 60 * 1000);
+  server.clock.advance(61 * DAY_MS);
 
   expect((await user.get('/me')).status).toBe(401);
 });

@@ -3,12 +3,12 @@ import { describe, expect, it, vi } from 'vitest';
 import { parseRecipient } from '../../src/modules/accounts/recipient.ts';
 import { sessions, signInCodes } from '../../src/modules/accounts/tables.ts';
 import { createClient, requireSuccess } from '../support/client.ts';
+import { MINUTE_MS } from '../support/durations.ts';
 import { createEmail } from '../support/factories.ts';
 import { startTestServer } from '../support/testServer.ts';
 
 const server = await startTestServer();
 const client = createClient(server);
-const MINUTE_MS = 60_000;
 
 async function requestCode(recipient = { email: createEmail() }) {
   const { id } = await requireSuccess(client.post('/auth/request', recipient));

@@ -4,6 +4,7 @@ import { json } from 'node:stream/consumers';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { createLanguageModel } from '../../src/adapters/languageModel.ts';
 import { createModelTranslator } from '../../src/adapters/translator.ts';
+import { WAIT_OPTIONS } from '../support/durations.ts';
 
 const prompt = { instruction: 'Instruction', text: 'Private text', maximumTokenCount: 50 };
 
@@ -121,8 +122,7 @@ describe('createLanguageModel', () => {
 
   it('holds a request back until one of the concurrent ones ends', async () => {
     const { model, requests } = await startModelServer(() => {}, { concurrency: 2 });
-    const waitForRequests = count =>
-      vi.waitUntil(() => requests.length >= count, { timeout: 10_000 });
+    const waitForRequests = count => vi.waitUntil(() => requests.length >= count, WAIT_OPTIONS);
 
     const results = Promise.all([1, 2, 3].map(() => model.complete(prompt)));
     await waitForRequests(2);

@@ -7,12 +7,13 @@ import {
   sendCheckOut,
   setLocalTime,
 } from '../support/attendance.ts';
-import { connectSocket, requireSuccess } from '../support/client.ts';
+import { connectSocket, listItems, requireSuccess } from '../support/client.ts';
+import { MINUTE_MS } from '../support/durations.ts';
 import { startTestServer } from '../support/testServer.ts';
 
 const server = await startTestServer();
 const { admin: otherAdmin } = await createOrganisationOn(server, '2027-02-01');
-const DELAYED = { elapsedMs: 10 * 60_000 };
+const DELAYED = { elapsedMs: 10 * MINUTE_MS };
 
 let admin, member, director;
 beforeEach(async () => {
@@ -59,8 +60,7 @@ describe('review', () => {
   let record;
   const sendReview = (client, decision, comment = null) =>
     client.post(`/attendance/records/${record.id}/review`, { decision, comment });
-  const listFlagged = async client =>
-    (await requireSuccess(client.get('/attendance/flagged'))).items;
+  const listFlagged = client => listItems(client, '/attendance/flagged');
   beforeEach(async () => {
     record = await checkInAt(server, member, '2027-02-01T08:00', DELAYED);
   });

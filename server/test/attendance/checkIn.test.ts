@@ -12,10 +12,10 @@ import {
   setLocalTime,
 } from '../support/attendance.ts';
 import { requireSuccess } from '../support/client.ts';
+import { MINUTE_MS } from '../support/durations.ts';
 import { createTestMember } from '../support/factories.ts';
 import { startTestServer } from '../support/testServer.ts';
 
-const MINUTE_MS = 60_000;
 const server = await startTestServer();
 const { orgId, unitIds, admin } = await createOrganisationOn(server, '2027-01-29');
 await requireSuccess(changeSettings(admin, { geofence: GEOFENCE }));

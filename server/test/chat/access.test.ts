@@ -1,7 +1,5 @@
-import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { removeFromAllGroups } from '../../src/modules/chat/groups.ts';
-import { memberships } from '../../src/modules/organisations/tables.ts';
 import {
   connectChat,
   createTestGroup,
@@ -15,6 +13,7 @@ import {
   createRegisteredDocument,
   createTestMember,
   createTestOrganisation,
+  deactivateMember,
   uploadTestFile,
 } from '../support/factories.ts';
 import { fillPath, openApiRoutes } from '../support/openApiRoutes.ts';
@@ -27,13 +26,6 @@ const { orgId, unitIds, member, divisionHead, financeMember, admin } = organisat
 const document = await createRegisteredDocument(organisation, { title: 'Restricted title' });
 
 const createColleague = () => createTestMember(server, { orgId, unitId: unitIds.finance });
-
-function deactivateMembership({ userId }) {
-  return server.database
-    .update(memberships)
-    .set({ status: 'removed' })
-    .where(eq(memberships.userId, userId));
-}
 
 /** A group of `member` and `others`, with one message that holds text, a file and a document. */
 async function createGroupWithMessage(others) {
@@ -82,7 +74,7 @@ describe.each([
     ]);
   });
 
-  it('receives no event and no count', async () => {
+  it('receives no event', async () => {
     const { socket, getEvents } = await connectChat(server, outsider);
     const eventNames = new Set();
     socket.onAny(name => eventNames.add(name));
@@ -92,6 +84,11 @@ describe.each([
 
     await getEvents('marker');
     expect([...eventNames]).toEqual(['marker']);
+  });
+
+  it('has no unread count from it', async () => {
+    await createGroupWithMessage([divisionHead]);
+
     expect((await outsider.get('/home')).body.unreadMessageCount).toBe(0);
   });
 });
@@ -102,7 +99,7 @@ describe.each([
     (user, group) =>
       requireSuccess(member.delete(`/conversations/${group.id}/members/${user.userId}`)),
   ],
-  ['the organisation', deactivateMembership],
+  ['the organisation', user => deactivateMember(server, user)],
 ])('a connected member who is removed from %s', (_name, removeUser) => {
   async function connectAndRemove() {
     const user = await createColleague();
@@ -137,7 +134,7 @@ describe('after a member leaves the organisation', () => {
   it('removeFromAllGroups hands their group to another member', async () => {
     const user = await createColleague();
     const { id } = await createTestGroup(user, [member]);
-    await deactivateMembership(user);
+    await deactivateMember(server, user);
 
     await removeFromAllGroups(server.context, orgId, user.userId);
 
@@ -153,7 +150,7 @@ describe('after a member leaves the organisation', () => {
     const chat = await connectChat(server, member, orgId, id);
     await chat.send({ text: 'Earlier' });
 
-    await deactivateMembership(user);
+    await deactivateMember(server, user);
 
     expect(await chat.send()).toMatchObject({ status: 409, code: 'RECIPIENT_LEFT' });
     expect((await getTestConversation(member, id)).canSend).toBe(false);

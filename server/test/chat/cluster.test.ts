@@ -1,23 +1,11 @@
-import { expect, it, onTestFinished, vi } from 'vitest';
-import { createLocalServer } from '../../dev/localServer.ts';
+import { expect, it, vi } from 'vitest';
 import { connectChat, createTestGroup } from '../support/chat.ts';
+import { WAIT_OPTIONS } from '../support/durations.ts';
 import { createTestOrganisation } from '../support/factories.ts';
-import { startTestServer } from '../support/testServer.ts';
+import { startSecondServer, startTestServer } from '../support/testServer.ts';
 
 const server = await startTestServer();
 const { orgId, member, director } = await createTestOrganisation(server);
-const WAIT_OPTIONS = { timeout: 10_000 };
-
-async function startSecondServer() {
-  const { databaseUrl, storageDirectory } = server;
-  const { app, close } = await createLocalServer({
-    databaseUrl,
-    storageDirectory,
-    logLevel: 'silent',
-  });
-  onTestFinished(close);
-  return { context: app.context, url: await app.listen({ host: '127.0.0.1', port: 0 }) };
-}
 
 it.each([
   ['a short message', 'ສະບາຍດີ'],
@@ -25,7 +13,7 @@ it.each([
 ])('delivers %s once to a member on another server', async (_name, text) => {
   const group = await createTestGroup(member, [director]);
   const sender = await connectChat(server, member, orgId, group.id);
-  const recipient = await connectChat(await startSecondServer(), director, orgId, group.id);
+  const recipient = await connectChat(await startSecondServer(server), director, orgId, group.id);
   // The second server subscribes to PostgreSQL's notifications in the background.
   await vi.waitUntil(async () => {
     await sender.reportTyping();

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { limits } from '../../src/limits.ts';
-import { memberships } from '../../src/modules/organisations/tables.ts';
 import { users } from '../../src/modules/accounts/tables.ts';
+import { memberships } from '../../src/modules/organisations/tables.ts';
 import {
   connectChat,
   createTestGroup,
@@ -10,7 +10,7 @@ import {
   listMessageTexts,
   openTestConversation,
 } from '../support/chat.ts';
-import { requireSuccess } from '../support/client.ts';
+import { listItems, requireSuccess } from '../support/client.ts';
 import { createTestMember, createTestOrganisation } from '../support/factories.ts';
 import { startTestServer } from '../support/testServer.ts';
 
@@ -26,7 +26,7 @@ async function sendText(user, conversation, text = 'Test message') {
 }
 
 async function listTitles(user, query = '') {
-  return (await requireSuccess(user.get(`/conversations?${query}`))).items.map(item => item.title);
+  return (await listItems(user, `/conversations?${query}`)).map(item => item.title);
 }
 
 describe('one-to-one conversations', () => {
@@ -98,15 +98,19 @@ describe('the list', () => {
 describe('groups', () => {
   it('renames a group for every member', async () => {
     const { id } = await createTestGroup(member, [director]);
+
+    await requireSuccess(director.put(`/conversations/${id}/name`, { name: 'Renamed' }));
+
+    expect((await getTestConversation(member, id)).title).toBe('Renamed');
+  });
+
+  it('tells connected members about a change', async () => {
+    const { id } = await createTestGroup(member, [director]);
     const owner = await connectChat(server, member, orgId, id);
 
     await requireSuccess(director.put(`/conversations/${id}/name`, { name: 'Renamed' }));
 
-    expect(await owner.getEvents('conversation:changed')).toContainEqual({
-      orgId,
-      conversationId: id,
-    });
-    expect((await getTestConversation(member, id)).title).toBe('Renamed');
+    expect(await owner.getEvents('conversation:changed')).toEqual([{ orgId, conversationId: id }]);
   });
 
   it('shows an added member only later messages', async () => {

@@ -7,6 +7,7 @@ import {
   listMessageTexts,
 } from '../support/chat.ts';
 import { requireSuccess } from '../support/client.ts';
+import { WAIT_OPTIONS } from '../support/durations.ts';
 import { createTestOrganisation } from '../support/factories.ts';
 import { startTestServer } from '../support/testServer.ts';
 
@@ -82,7 +83,7 @@ describe('sending', () => {
 
     const listPushes = () =>
       server.senders.sentPushes.filter(push => push.data.conversationId === group.id);
-    await vi.waitUntil(() => listPushes().length === 2, { timeout: 10_000 });
+    await vi.waitUntil(() => listPushes().length === 2, WAIT_OPTIONS);
     expect(listPushes()).toEqual(
       expect.arrayContaining(
         [director, minister].map(({ userId }) => ({

@@ -1,5 +1,6 @@
 import { beforeEach, expect, it, vi } from 'vitest';
 import { connectChat, createTestGroup } from '../support/chat.ts';
+import { WAIT_OPTIONS } from '../support/durations.ts';
 import { createTestOrganisation } from '../support/factories.ts';
 import { startTestServer } from '../support/testServer.ts';
 
@@ -50,7 +51,7 @@ it('delivers messages while a translation is pending', async () => {
   let finishTranslation;
   translate.mockImplementationOnce(() => new Promise(resolve => (finishTranslation = resolve)));
   const response = requestTranslation(director, 'en');
-  await vi.waitUntil(() => finishTranslation, { timeout: 10_000 });
+  await vi.waitUntil(() => finishTranslation, WAIT_OPTIONS);
 
   expect(await sender.send({ text: 'Next' })).toMatchObject({ text: 'Next' });
 

@@ -1,12 +1,13 @@
-import { eq, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { memberships } from '../../src/modules/organisations/tables.ts';
 import { connectSocket } from '../support/client.ts';
 import {
   createRegisteredDocument,
   createSubmittedDocument,
   createTestDocument,
+  createTestMember,
   createTestOrganisation,
+  deactivateMember,
   decideDocument,
   listDocumentIds,
   uploadTestFile,
@@ -68,6 +69,19 @@ describe('readers', () => {
     });
 
     expect(await listReaderNames(id)).toEqual(['admin', 'director']);
+  });
+
+  it('shows the secretariat a document that one of them registered for another unit', async () => {
+    const { orgId, unitIds } = organisation;
+    const clerk = await createTestMember(server, {
+      orgId,
+      unitId: unitIds.finance,
+      role: 'secretariat',
+    });
+
+    const { id } = await createTestDocument(clerk);
+
+    expect(await listReaderNames(id)).toEqual(['admin', 'secretariat', 'financeMember']);
   });
 
   it('shows a document for all units to everyone', async () => {
@@ -150,16 +164,9 @@ it('sends a status change to a connected reader', async () => {
 });
 
 describe('a removed member', () => {
-  function removeMember({ userId }) {
-    return server.database
-      .update(memberships)
-      .set({ status: 'removed' })
-      .where(eq(memberships.userId, userId));
-  }
-
   it('receives nothing on a socket that is still open', async () => {
     const { getEvents } = await connectSocket(server, organisation.member);
-    await removeMember(organisation.member);
+    await deactivateMember(server, organisation.member);
 
     await createTestDocument(organisation.secretariat, { isVisibleToAllUnits: true });
 
@@ -169,7 +176,7 @@ describe('a removed member', () => {
   it('is refused a file URL that worked before', async () => {
     const file = await uploadTestFile(organisation.member);
     const { id } = await createRegisteredDocument(organisation, { fileIds: [file.id] });
-    await removeMember(organisation.member);
+    await deactivateMember(server, organisation.member);
 
     expect((await organisation.member.get(`/documents/${id}/files/${file.id}`)).status).toBe(404);
   });

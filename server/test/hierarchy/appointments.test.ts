@@ -1,14 +1,15 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { requireSuccess } from '../support/client.ts';
+import { connectSocket, listItems, requireSuccess } from '../support/client.ts';
 import {
+  countAuditEvents,
   createSubmittedDocument,
   createTestOrganisation,
   decideDocument,
   getDocument,
   getPendingApprovalId,
-  listAuditActions,
 } from '../support/factories.ts';
-import { appointDeputy, countNotifications, listItems } from '../support/hierarchy.ts';
+import { appointDeputy, setHead } from '../support/hierarchy.ts';
+import { countNotifications } from '../support/notifications.ts';
 import { startTestServer } from '../support/testServer.ts';
 
 const server = await startTestServer();
@@ -83,6 +84,24 @@ describe('during an appointment', () => {
     expect(await listItems(principal, '/approvals')).toHaveLength(1);
   });
 
+  it.each([
+    ['the principal decides it', () => decideDocument(principal, documentId)],
+    [
+      'it is withdrawn',
+      () => requireSuccess(organisation.member.post(`/documents/${documentId}/withdraw`)),
+    ],
+    [
+      'it moves to a new head',
+      () => setHead(organisation, organisation.unitIds.division, organisation.secretariat),
+    ],
+  ])('tells the deputy to reload an item when %s', async (_name, removeItem) => {
+    const { getEvents } = await connectSocket(server, deputy);
+
+    await removeItem();
+
+    expect(await getEvents('membership:changed')).toEqual([{ orgId: organisation.orgId }]);
+  });
+
   it('lets a deputy keep reading what they decided', async () => {
     await decideDocument(deputy, documentId);
 
@@ -95,9 +114,7 @@ describe('during an appointment', () => {
     const responses = await Promise.all([principal.post(approvalPath), deputy.post(approvalPath)]);
 
     expect(responses.map(response => response.status).sort()).toEqual([200, 409]);
-    expect(
-      (await listAuditActions(principal, documentId)).filter(action => action === 'approved'),
-    ).toHaveLength(1);
+    expect(await countAuditEvents(principal, documentId, 'approved')).toBe(1);
   });
 
   it('refuses an appointment that shares its last day', async () => {

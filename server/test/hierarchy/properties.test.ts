@@ -1,14 +1,18 @@
+import { eq } from 'drizzle-orm';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { requireSuccess } from '../support/client.ts';
+import { approvals } from '../../src/modules/approvals/tables.ts';
+import { listItems, requireSuccess } from '../support/client.ts';
+import { DAY_MS } from '../support/durations.ts';
 import { createTestDocument, createTestOrganisation, getDocument } from '../support/factories.ts';
-import { appointDeputy, changeUnit, listItems, removeMember } from '../support/hierarchy.ts';
+import { appointDeputy, changeUnit, removeMember } from '../support/hierarchy.ts';
 import { startTestServer } from '../support/testServer.ts';
 
 const server = await startTestServer();
 
 const STAFF_NAMES = ['minister', 'director', 'divisionHead', 'member', 'financeMember'];
-const DAY_MS = 24 * 60 * 60 * 1000;
+/** Each test builds `numRuns` organisations. */
+const TEST_OPTIONS = { timeout: 180_000 };
 const RUN_OPTIONS = { seed: 20270111, numRuns: 12, endOnFailure: true };
 
 const person = fc.constantFrom(...STAFF_NAMES);
@@ -134,21 +138,26 @@ function assertInvariant(checkInvariant) {
   return fc.assert(property, RUN_OPTIONS);
 }
 
-/** Walks up from the pending step's unit, independently of the server's chain. */
+/** Walks up from the unit at which the pending step opened, independently of the server's chain. */
 async function findExpectedApproverId({ admin, submitter }, approvalSteps) {
+  const { approvalId } = approvalSteps.find(step => step.decision === 'pending');
+  const [approval] = await server.database
+    .select()
+    .from(approvals)
+    .where(eq(approvals.id, approvalId));
   const units = await requireSuccess(admin.get('/units'));
   const approvedSteps = approvalSteps.filter(step => step.decision === 'approved');
   const excludedIds = [
     submitter.userId,
     ...approvedSteps.map(step => (step.actingFor ?? step.approver).id),
   ];
-  let unit = units.find(({ name }) => name === approvalSteps[approvedSteps.length].unitName);
+  let unit = units.find(({ id }) => id === approval.unitId);
   while (unit && (!unit.head || excludedIds.includes(unit.head.id)))
     unit = units.find(({ id }) => id === unit.parentUnitId);
   return unit?.head.id;
 }
 
-it('always has a next approver, or a visible reason why not', () =>
+it('always has a next approver, or a visible reason why not', TEST_OPTIONS, () =>
   assertInvariant(async (scenario, { status, approvalSteps }) => {
     if (status !== 'in_review') return;
     const { organisation, admin, documentId } = scenario;
@@ -165,15 +174,18 @@ it('always has a next approver, or a visible reason why not', () =>
         { id: documentId },
       ]);
     }
-  }));
+  }),
+);
 
-it('never lets the submitter approve', () =>
+it('never lets the submitter approve', TEST_OPTIONS, () =>
   assertInvariant(async scenario => {
     expect((await attemptApproval(scenario, scenario.submitter))?.status).not.toBe(200);
-  }));
+  }),
+);
 
-it('never approves a step or a document automatically', () =>
+it('never approves a step or a document automatically', TEST_OPTIONS, () =>
   assertInvariant(async ({ approvalCount, hasApprovedLastStep }, { status, approvalSteps }) => {
     expect(approvalSteps.filter(step => step.decision === 'approved')).toHaveLength(approvalCount);
     expect(status).toBe(hasApprovedLastStep ? 'approved' : 'in_review');
-  }));
+  }),
+);

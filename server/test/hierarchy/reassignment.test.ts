@@ -1,21 +1,15 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { requireSuccess } from '../support/client.ts';
+import { listItems, requireSuccess } from '../support/client.ts';
 import {
   createSubmittedDocument,
   createTestOrganisation,
   decideDocument,
   getDocument,
   getPendingApprovalId,
-} from '../support/factories.ts';
-import {
-  changeUnit,
-  countNotifications,
-  countTasks,
   getPendingStep,
-  listItems,
-  removeMember,
-  setHead,
-} from '../support/hierarchy.ts';
+} from '../support/factories.ts';
+import { changeUnit, countTasks, removeMember, setHead } from '../support/hierarchy.ts';
+import { countNotifications } from '../support/notifications.ts';
 import { startTestServer } from '../support/testServer.ts';
 
 const server = await startTestServer();
@@ -98,6 +92,32 @@ describe('a pending step', () => {
     ]);
 
     expect(await getApproverName()).toBe('Finance member');
+  });
+});
+
+describe('a step that has passed upward', () => {
+  beforeEach(() => setHead(organisation, unitIds.division, null));
+
+  it.each([
+    ['pending', () => {}],
+    ['approved', () => decideDocument(organisation.director, documentId)],
+    ['rejected', () => decideDocument(organisation.director, documentId, 'reject')],
+    ['withdrawn', () => requireSuccess(member.post(`/documents/${documentId}/withdraw`))],
+  ])("names its approver's unit when %s", async (decision, changeStep) => {
+    await changeStep();
+
+    const [step] = (await getDocument(member, documentId)).approvalSteps;
+    expect(step).toMatchObject({
+      decision,
+      unitName: 'Department',
+      approver: { displayName: 'Director' },
+    });
+  });
+
+  it("is followed by the unit above its approver's", async () => {
+    await decideDocument(organisation.director, documentId);
+
+    expect(await getApproverName()).toBe('Minister');
   });
 });
 

@@ -32,8 +32,8 @@ describe('numbering', () => {
 });
 
 describe('the register book', () => {
-  async function exportJanuary() {
-    const { bytes } = await secretariat.get(
+  async function exportJanuary(client = secretariat) {
+    const { bytes } = await client.get(
       '/register-book?direction=internal&startDate=2027-01-01&endDate=2027-01-31',
     );
     const [{ sheet, data }] = await readExcelFile(bytes);
@@ -71,11 +71,23 @@ describe('the register book', () => {
     ]);
   });
 
-  it('omits drafts, other directions and unreadable documents', async () => {
+  it('omits drafts and other directions', async () => {
     await createTestDocument(secretariat, { isDraft: true });
     await createTestDocument(secretariat, { direction: 'outgoing' });
+
+    expect((await exportJanuary()).titles).toEqual([]);
+  });
+
+  it('omits from the secretariat a restricted document that an admin registered', async () => {
     await createTestDocument(admin);
 
     expect((await exportJanuary()).titles).toEqual([]);
+  });
+
+  it('is complete for an admin', async () => {
+    await createTestDocument(secretariat, { title: 'First' });
+    await createTestDocument(admin, { title: 'Second' });
+
+    expect((await exportJanuary(admin)).titles).toEqual(['First', 'Second']);
   });
 });

@@ -1,9 +1,11 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { createTestMeeting, getMeeting, MORNING } from '../meetings/factories.ts';
-import { createSigningDocument } from '../signatures/support.ts';
+import { createTestMeeting, getMeeting, MORNING } from '../meetings/support.ts';
+import { addSignature, createSigningDocument } from '../signatures/support.ts';
 import { createTestGroup } from '../support/chat.ts';
 import { requireSuccess } from '../support/client.ts';
 import { createTestOrganisation, getDocument } from '../support/factories.ts';
+import { removeMember } from '../support/hierarchy.ts';
+import { listNotifiedIds } from '../support/notifications.ts';
 import { startTestServer } from '../support/testServer.ts';
 
 const server = await startTestServer();
@@ -16,9 +18,7 @@ beforeEach(async () => {
 });
 
 function removeDirector() {
-  return requireSuccess(
-    organisation.admin.post(`/members/${director.userId}/remove`, { successorId: member.userId }),
-  );
+  return requireSuccess(removeMember(organisation, director, member));
 }
 
 describe('removing a member', () => {
@@ -28,6 +28,23 @@ describe('removing a member', () => {
     await removeDirector();
 
     expect((await getDocument(member, documentId)).status).toBe('registered');
+  });
+
+  it('tells the owner that the sign request was cancelled', async () => {
+    const document = await createSigningDocument(organisation, [director]);
+
+    await removeDirector();
+
+    expect(await listNotifiedIds(server, document, 'signing_cancelled')).toEqual([member.userId]);
+  });
+
+  it('keeps a sign request that they have signed', async () => {
+    const document = await createSigningDocument(organisation, [director, organisation.minister]);
+    await addSignature(director, document);
+
+    await removeDirector();
+
+    expect((await getDocument(member, document.documentId)).status).toBe('signing');
   });
 
   it('gives the meetings that they organise to their successor', async () => {

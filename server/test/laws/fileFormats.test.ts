@@ -1,12 +1,12 @@
 import { readFileSync } from 'node:fs';
-import { PDFDocument } from '@cantoo/pdf-lib';
-import { strToU8, zipSync } from 'fflate';
 import { describe, expect, it } from 'vitest';
+import { createDocx } from '../../dev/sample/docx.ts';
 import { getSampleLawPath } from '../../dev/sample/seedLaws.ts';
 import { mimeTypes } from '../../src/modules/files/mimeTypes.ts';
 import { parseLaw } from '../../src/modules/laws/import/parseLaw.ts';
 import { parseLawDate } from '../../src/modules/laws/import/parseLawDate.ts';
 import { writeWorkbook } from '../../src/spreadsheet.ts';
+import { createTextPdf } from '../support/factories.ts';
 import { leaveText, parkingText } from './support.ts';
 
 const parseFile = (name, content, mime = mimeTypes.unknown) =>
@@ -24,21 +24,6 @@ const parkingArticles = [
 const parkingCsv =
   'Article no,Title,Text\n1,Parking,Bicycles are parked behind the canteen.\n2,Visitors,Visitors wear a badge.\n';
 
-function createDocx(text) {
-  const paragraphs = text
-    .split('\n')
-    .map(line => `<w:p><w:r><w:t>${line}</w:t></w:r></w:p>`)
-    .join('');
-  const xml = `<w:document xmlns:w="http://schemas.openxmlformats.org/wordprocessingml/2006/main"><w:body>${paragraphs}</w:body></w:document>`;
-  return zipSync({ 'word/document.xml': strToU8(xml) });
-}
-
-async function createTextPdf(text) {
-  const pdf = await PDFDocument.create();
-  pdf.addPage().drawText(text, { x: 50, y: 700, size: 12 });
-  return pdf.save();
-}
-
 describe('running text', () => {
   it.each([
     ['a byte-order mark', text => `\ufeff${text}`],
@@ -52,20 +37,20 @@ describe('running text', () => {
   });
 
   it('reads a DOCX file', async () => {
-    expect(await parseFile('law.docx', createDocx(leaveText), mimeTypes.docx)).toEqual(
+    expect(await parseFile('law.docx', createDocx(leaveText.split('\n')), mimeTypes.docx)).toEqual(
       await parseFile('law.txt', leaveText),
     );
   });
 
   it('reads a PDF with text', async () => {
     expect(
-      (await parseFile('law.pdf', await createTextPdf(parkingText), mimeTypes.pdf)).articles,
+      (await parseFile('law.pdf', await createTextPdf([parkingText]), mimeTypes.pdf)).articles,
     ).toEqual(parkingArticles);
   });
 
   it('says that a PDF without text is a scan', async () => {
     await expect(
-      parseFile('law.pdf', await createTextPdf(''), mimeTypes.pdf),
+      parseFile('law.pdf', await createTextPdf(['']), mimeTypes.pdf),
     ).rejects.toMatchObject({ code: 'LAW_FILE_IS_SCAN' });
   });
 });

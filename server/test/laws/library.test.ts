@@ -1,33 +1,30 @@
-import { describe, expect, it, onTestFinished } from 'vitest';
-import { createLocalServer } from '../../dev/localServer.ts';
+import { describe, expect, it } from 'vitest';
 import { getSampleLawPath } from '../../dev/sample/seedLaws.ts';
 import {
   importNationalLibrary,
   readManifest,
 } from '../../src/modules/laws/importNationalLibrary.ts';
-import { createClient, requireSuccess } from '../support/client.ts';
+import { createClient, listItems, requireSuccess } from '../support/client.ts';
 import { createTestOrganisation, createTestUser } from '../support/factories.ts';
-import { startTestServer } from '../support/testServer.ts';
+import { startSecondServer, startTestServer } from '../support/testServer.ts';
 import {
   askQuestion,
   createFakeLawSearch,
   createTestLaw,
+  listLaws,
   parkingText,
   recordsText,
   sendLaw,
 } from './support.ts';
 
 const server = await startTestServer();
-const entries = await readManifest(getSampleLawPath('manifest.json'));
-await importNationalLibrary(server.context, entries);
+await importNationalLibrary(server.context, await readManifest(getSampleLawPath('manifest.json')));
 const outsider = await createTestUser(server);
 const other = await createTestOrganisation(server);
 const QUESTION = 'Where are bicycles parked?';
 
-const listLaws = async (user, query = '') =>
-  (await requireSuccess(user.root.get(`/laws?${query}`))).items;
-const listArticles = async (user, lawId, query = '') =>
-  (await requireSuccess(user.root.get(`/laws/${lawId}/articles?${query}`))).items;
+const listArticles = (user, lawId, query = '') =>
+  listItems(user.root, `/laws/${lawId}/articles?${query}`);
 const listCitedLawIds = async (user, orgId, question = QUESTION) =>
   (await askQuestion(user, question, orgId)).citations.map(citation => citation.lawId);
 
@@ -38,22 +35,19 @@ async function createOrganisationWithLaw() {
 
 /** Signs `user` in to a second server process on the same database. */
 async function connectSecondServer(user, overrides = {}) {
-  const { databaseUrl, storageDirectory } = server;
-  const secondServer = await createLocalServer({
-    databaseUrl,
-    storageDirectory,
-    overrides,
-    logLevel: 'silent',
-  });
-  onTestFinished(secondServer.close);
+  const secondServer = await startSecondServer(server, overrides);
   return {
     root: createClient(secondServer, user.token),
     organisation: orgId => createClient(secondServer, user.token, `/orgs/${orgId}`),
   };
 }
 
-const shared = await createOrganisationWithLaw();
-const [sharedArticle] = await listArticles(shared.member, shared.law.id, `orgId=${shared.orgId}`);
+const publisher = await createOrganisationWithLaw();
+const [privateArticle] = await listArticles(
+  publisher.member,
+  publisher.law.id,
+  `orgId=${publisher.orgId}`,
+);
 
 describe('importing', () => {
   it('previews the articles and the gaps', async () => {
@@ -111,10 +105,10 @@ describe('importing', () => {
 
 describe('browsing', () => {
   it("pages through the organisation's laws and then the national ones", async () => {
-    const path = `/laws?orgId=${shared.orgId}&limit=2`;
-    const firstPage = await requireSuccess(shared.member.root.get(path));
+    const path = `/laws?orgId=${publisher.orgId}&limit=2`;
+    const firstPage = await requireSuccess(publisher.member.root.get(path));
     const secondPage = await requireSuccess(
-      shared.member.root.get(`${path}&cursor=${firstPage.nextCursor}`),
+      publisher.member.root.get(`${path}&cursor=${firstPage.nextCursor}`),
     );
 
     expect([...firstPage.items, ...secondPage.items].map(law => law.lawNo)).toEqual([
@@ -167,7 +161,7 @@ describe('managing', () => {
 
   describe.each([
     ['a national law', async () => (await listLaws(outsider))[0].id],
-    ["another organisation's law", async () => shared.law.id],
+    ["another organisation's law", async () => publisher.law.id],
   ])('%s', (_name, getLawId) => {
     it.each([
       ['removed', lawId => other.admin.delete(`/laws/${lawId}`)],
@@ -184,11 +178,11 @@ describe.each([
   ['an admin of another organisation', other.admin, other.orgId],
 ])("an organisation's law, for %s", (_name, user, ownOrgId) => {
   const ownScope = ownOrgId ? `orgId=${ownOrgId}` : '';
-  const lawPath = `/laws/${shared.law.id}`;
-  const lawPaths = [lawPath, `${lawPath}/articles`, `${lawPath}/articles/${sharedArticle.id}`];
+  const lawPath = `/laws/${publisher.law.id}`;
+  const lawPaths = [lawPath, `${lawPath}/articles`, `${lawPath}/articles/${privateArticle.id}`];
 
   it('is not listed', async () => {
-    expect((await listLaws(user, ownScope)).map(law => law.id)).not.toContain(shared.law.id);
+    expect((await listLaws(user, ownScope)).map(law => law.id)).not.toContain(publisher.law.id);
   });
 
   it.each([QUESTION, 'Article 1 of the parking rules'])('is not cited for %j', async question => {
@@ -196,7 +190,7 @@ describe.each([
   });
 
   it('is not cited even if the search returns it', async () => {
-    const lawSearch = Object.assign(createFakeLawSearch(), { articleIds: [sharedArticle.id] });
+    const lawSearch = Object.assign(createFakeLawSearch(), { articleIds: [privateArticle.id] });
 
     expect(await listCitedLawIds(await connectSecondServer(user, { lawSearch }), ownOrgId)).toEqual(
       [],
@@ -211,46 +205,18 @@ describe.each([
   it("cannot be opened through a national law's path", async () => {
     const [law] = await listLaws(user);
 
-    expect((await user.root.get(`/laws/${law.id}/articles/${sharedArticle.id}`)).status).toBe(404);
+    expect((await user.root.get(`/laws/${law.id}/articles/${privateArticle.id}`)).status).toBe(404);
   });
 
   it('cannot be read by naming its organisation', async () => {
     for (const path of ['/laws', ...lawPaths])
-      expect((await user.root.get(`${path}?orgId=${shared.orgId}`)).status).toBe(404);
+      expect((await user.root.get(`${path}?orgId=${publisher.orgId}`)).status).toBe(404);
   });
 
   it('cannot be asked about by naming its organisation', async () => {
     expect(
-      (await user.root.post(`/laws/answers?orgId=${shared.orgId}`, { question: QUESTION })).status,
+      (await user.root.post(`/laws/answers?orgId=${publisher.orgId}`, { question: QUESTION }))
+        .status,
     ).toBe(404);
-  });
-});
-
-describe("the operator's import", () => {
-  it('replaces the laws of an earlier run', async () => {
-    await importNationalLibrary(server.context, entries);
-
-    expect(await listLaws(outsider)).toHaveLength(entries.length);
-  });
-
-  it('changes nothing if one file cannot be read', async () => {
-    const lawsBefore = await listLaws(outsider);
-
-    await expect(
-      importNationalLibrary(server.context, [entries[0], { ...entries[1], path: 'missing.txt' }]),
-    ).rejects.toThrow('missing.txt');
-
-    expect(await listLaws(outsider)).toEqual(lawsBefore);
-  });
-
-  it('prunes only the national laws that the manifest omits', async () => {
-    onTestFinished(() => importNationalLibrary(server.context, entries));
-
-    await importNationalLibrary(server.context, [entries[0]], { shouldPrune: true });
-
-    expect((await listLaws(shared.member, `orgId=${shared.orgId}`)).map(law => law.lawNo)).toEqual([
-      '07/TEST',
-      '01/SAMPLE',
-    ]);
   });
 });

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { getSampleLawPath } from '../../dev/sample/seedLaws.ts';
-import { requireSuccess } from '../support/client.ts';
+import { listItems, requireSuccess } from '../support/client.ts';
 
 export const recordsText = readFileSync(getSampleLawPath('records.en.txt'), 'utf8');
 export const leaveText = readFileSync(getSampleLawPath('leave.lo.txt'), 'utf8');
@@ -36,4 +36,8 @@ export function createFakeLawSearch() {
     findArticleIds: async () => fake.articleIds,
   };
   return fake;
+}
+
+export function listLaws(user, query = '') {
+  return listItems(user.root, `/laws?${query}`);
 }

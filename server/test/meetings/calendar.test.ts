@@ -7,7 +7,7 @@ import {
   createTestOrganisation,
 } from '../support/factories.ts';
 import { startTestServer } from '../support/testServer.ts';
-import { createTestMeeting, getCalendar, MORNING, respondToMeeting } from './factories.ts';
+import { createTestMeeting, getCalendar, MORNING, respondToMeeting } from './support.ts';
 
 const server = await startTestServer();
 

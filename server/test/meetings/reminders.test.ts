@@ -11,7 +11,7 @@ import {
   MEETING_DATE,
   MORNING,
   respondToMeeting,
-} from './factories.ts';
+} from './support.ts';
 
 const server = await startTestServer();
 server.clock.set(MORNING);

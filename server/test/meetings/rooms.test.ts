@@ -10,7 +10,7 @@ import {
   getMeeting,
   MEETING_DATE,
   MORNING,
-} from './factories.ts';
+} from './support.ts';
 
 const server = await startTestServer();
 server.clock.set(MORNING);

@@ -1,6 +1,7 @@
-import { beforeEach, describe, expect, it, vi } from 'vitest';
+import { beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { sendDueReminders } from '../../src/modules/notifications/sendDueReminders.ts';
-import { connectSocket, requireSuccess } from '../support/client.ts';
+import { connectSocket, listItems, requireSuccess } from '../support/client.ts';
+import { WAIT_OPTIONS } from '../support/durations.ts';
 import {
   createApprovedDocument,
   createSubmittedDocument,
@@ -8,6 +9,7 @@ import {
   createTestOrganisation,
   decideDocument,
 } from '../support/factories.ts';
+import { countNotifications } from '../support/notifications.ts';
 import { startTestServer } from '../support/testServer.ts';
 
 const server = await startTestServer();
@@ -19,13 +21,8 @@ beforeEach(async () => {
   ({ divisionHead } = organisation);
 });
 
-async function listNotifications(client) {
-  return (await requireSuccess(client.get('/notifications'))).items;
-}
-
-async function countKind(client, kind) {
-  return (await listNotifications(client)).filter(notification => notification.kind === kind)
-    .length;
+function listNotifications(client) {
+  return listItems(client, '/notifications');
 }
 
 async function getUnreadCount(client) {
@@ -59,8 +56,8 @@ describe('the list', () => {
 
     await divisionHead.post(`/documents/${id}/comments`, { comment: 'Why?' });
 
-    expect(await countKind(organisation.member, 'document_commented')).toBe(1);
-    expect(await countKind(divisionHead, 'document_commented')).toBe(0);
+    expect(await countNotifications(server, organisation.member, 'document_commented')).toBe(1);
+    expect(await countNotifications(server, divisionHead, 'document_commented')).toBe(0);
   });
 
   it('hides a notification whose document is no longer readable', async () => {
@@ -98,21 +95,18 @@ describe('push', () => {
 
     const push = await vi.waitUntil(
       () => server.senders.sentPushes.find(({ userId }) => userId === divisionHead.userId),
-      { timeout: 10_000 },
+      WAIT_OPTIONS,
     );
 
     expect(JSON.stringify(push)).not.toContain('Secret plan');
   });
 
   it('does not fail the action when the sender fails', async () => {
-    const send = vi
-      .spyOn(server.senders.pushSender, 'send')
-      .mockRejectedValue(new Error('ntfy unavailable'));
+    const send = vi.spyOn(server.senders.pushSender, 'send');
+    onTestFinished(() => send.mockRestore());
+    send.mockRejectedValue(new Error('ntfy unavailable'));
 
-    const document = await createSubmittedDocument(organisation);
-    send.mockRestore();
-
-    expect(document.status).toBe('in_review');
+    expect((await createSubmittedDocument(organisation)).status).toBe('in_review');
   });
 });
 
@@ -128,7 +122,9 @@ describe('due reminders', () => {
 
     const names = ['member', 'divisionHead', 'director', 'minister', 'financeMember'];
     expect(
-      await Promise.all(names.map(name => countKind(organisation[name], 'document_due'))),
+      await Promise.all(
+        names.map(name => countNotifications(server, organisation[name], 'document_due')),
+      ),
     ).toEqual([1, 0, 1, 0, 0]);
   });
 
@@ -139,7 +135,7 @@ describe('due reminders', () => {
     server.clock.set('2027-01-21T02:00:00Z');
     await sendDueReminders(server.context);
 
-    expect(await countKind(divisionHead, 'document_overdue')).toBe(2);
+    expect(await countNotifications(server, divisionHead, 'document_overdue')).toBe(2);
   });
 
   it("wait for the morning in the organisation's time zone", async () => {
@@ -148,7 +144,7 @@ describe('due reminders', () => {
 
     await sendDueReminders(server.context);
 
-    expect(await countKind(divisionHead, 'document_due')).toBe(0);
+    expect(await countNotifications(server, divisionHead, 'document_due')).toBe(0);
   });
 
   it('skip a completed document', async () => {
@@ -156,6 +152,6 @@ describe('due reminders', () => {
 
     await sendDueReminders(server.context);
 
-    expect(await countKind(organisation.member, 'document_overdue')).toBe(0);
+    expect(await countNotifications(server, organisation.member, 'document_overdue')).toBe(0);
   });
 });

@@ -3,13 +3,12 @@ import { expect, it } from 'vitest';
 import { createSearchKey } from '../../src/text/searchKey.ts';
 import { requireSuccess } from '../support/client.ts';
 import { setOcrText } from '../support/documentText.ts';
+import { DAY_MS } from '../support/durations.ts';
 import { createTestDocument, createTestOrganisation } from '../support/factories.ts';
 import { startTestServer } from '../support/testServer.ts';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const server = await startTestServer();
-const organisation = await createTestOrganisation(server);
-const { secretariat, member } = organisation;
+const { secretariat, member } = await createTestOrganisation(server);
 
 const character = fc.constantFrom(...'ກນຫໜຳໍ້ຼເແາ aÉ%_预');
 const documentArbitrary = fc.record({
@@ -28,7 +27,7 @@ for (const { ageDays, ocrText, ...fields } of fc.sample(documentArbitrary, {
 })) {
   server.clock.set(new Date(now - 4000 * DAY_MS));
   const { id } = await createTestDocument(secretariat, { ...fields, title: 'x', isDraft: true });
-  await setOcrText(server, organisation, id, ocrText);
+  await setOcrText(secretariat, id, ocrText);
   server.clock.set(new Date(now - ageDays * DAY_MS));
   const { refNo } = await requireSuccess(secretariat.post(`/documents/${id}/register`));
   textsById.set(id, [refNo, ocrText]);

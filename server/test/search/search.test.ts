@@ -1,15 +1,11 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createDocx } from '../../dev/sample/docx.ts';
 import { requireSuccess } from '../support/client.ts';
-import {
-  createDocumentWithFile,
-  createTextPdf,
-  editTestDocument,
-  setOcrText,
-} from '../support/documentText.ts';
+import { createDocumentWithFile, editTestDocument, setOcrText } from '../support/documentText.ts';
 import {
   createTestDocument,
   createTestOrganisation,
+  createTextPdf,
   listDocumentIds,
 } from '../support/factories.ts';
 import { startTestServer } from '../support/testServer.ts';
@@ -34,9 +30,7 @@ async function getFirstMatch(search) {
 }
 
 async function createScannedDocument(ocrText, fields = {}) {
-  const { id } = await createTestDocument(secretariat, fields);
-  await setOcrText(server, organisation, id, ocrText);
-  return id;
+  return (await createTestDocument(secretariat, { ...fields, ocrText })).id;
 }
 
 describe('spelling', () => {
@@ -142,7 +136,7 @@ describe('fields', () => {
 describe('OCR text', () => {
   it('follows corrected text', async () => {
     const id = await createScannedDocument('Bridge');
-    await setOcrText(server, organisation, id, 'Ferry');
+    await setOcrText(secretariat, id, 'Ferry');
 
     expect([await searchIds('bridge'), await searchIds('ferry')]).toEqual([[], [id]]);
   });

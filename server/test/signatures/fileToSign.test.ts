@@ -1,19 +1,18 @@
 import { PDFDocument, PDFName } from '@cantoo/pdf-lib';
-import { eq } from 'drizzle-orm';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
-import { notifications } from '../../src/modules/notifications/tables.ts';
 import {
   createPdf,
   createRegisteredDocument,
   createTestOrganisation,
   uploadTestFile,
 } from '../support/factories.ts';
+import { listNotifiedIds } from '../support/notifications.ts';
 import { startTestServer } from '../support/testServer.ts';
 import {
   addSignature,
   buildPdf,
-  createDocumentWithFile,
+  createDocumentToSign,
   downloadCurrentFile,
   getCurrentFile,
   openSignRequest,
@@ -26,16 +25,10 @@ const { member: owner, director } = organisation;
 
 describe('the file to be signed', () => {
   it('can be photos, which become one PDF in the chosen order', async () => {
-    const uploadPhoto = async (width, height) =>
-      (
-        await uploadTestFile(
-          owner,
-          'page.png',
-          await sharp({ create: { width, height, channels: 3, background: 'white' } })
-            .png()
-            .toBuffer(),
-        )
-      ).id;
+    async function uploadPhoto(width, height) {
+      const photo = sharp({ create: { width, height, channels: 3, background: 'white' } });
+      return (await uploadTestFile(owner, 'page.png', await photo.png().toBuffer())).id;
+    }
     const [portraitId, landscapeId] = [await uploadPhoto(300, 400), await uploadPhoto(400, 300)];
     const { id: documentId } = await createRegisteredDocument(organisation, {
       fileIds: [portraitId, landscapeId],
@@ -95,19 +88,13 @@ describe('the file to be signed', () => {
   ])(
     'is refused before anyone is notified if it %s',
     async (_name, expectedCode, name, createBytes) => {
-      const document = await createDocumentWithFile(organisation, {
+      const document = await createDocumentToSign(organisation, {
         name,
         bytes: await createBytes(),
       });
 
       expect((await postSignRequest(owner, document, [director])).body.code).toBe(expectedCode);
-      expect(
-        await server.database
-          .select()
-          .from(notifications)
-          .where(eq(notifications.documentId, document.documentId))
-          .orderBy(notifications.kind),
-      ).toMatchObject([{ kind: 'draft_received' }, { kind: 'draft_registered' }]);
+      expect(await listNotifiedIds(server, document, 'signature_requested')).toEqual([]);
     },
   );
 

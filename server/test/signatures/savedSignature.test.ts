@@ -9,12 +9,17 @@ const organisation = await createTestOrganisation(server);
 const { director, minister, admin } = organisation;
 
 describe('the saved signature', () => {
-  it('is kept on request and readable by its owner only', async () => {
+  it('is kept when a signer asks for that', async () => {
     const document = await createSigningDocument(organisation, [director]);
 
     await requireSuccess(postSignature(director, document, { savesDrawing: true }));
 
     expect((await director.root.get('/me/signature')).body).toEqual({ strokes });
+  });
+
+  it('is not shown to another user', async () => {
+    await requireSuccess(minister.root.put('/me/signature', { strokes }));
+
     expect((await admin.root.get('/me/signature')).body).toEqual({ strokes: null });
   });
 

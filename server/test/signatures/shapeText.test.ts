@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { shapeText } from '../../src/workers/signing/shapeText.ts';
+import { shapeDigits, shapeText } from '../../src/workers/signing/shapeText.ts';
 
 const MISSING_GLYPH_ID = 0;
 
@@ -40,4 +40,12 @@ describe.each(['ນາງ ນ້ຳທິບ', 'ຜູ້ຊີ້ນຳ', 'ส�
 
 it('omits a character that no font holds', () => {
   expect(shapeText('Noy🦋').width).toBe(shapeText('Noy').width);
+});
+
+it('places every pair of digits and separators as the full font layout does', () => {
+  const characters = [...'0123456789/: '];
+  const text = characters.flatMap(first => characters.map(second => first + second)).join('');
+  const listPositions = ({ glyphs }) => glyphs.map(({ glyph, x, y }) => [glyph.id, x, y]);
+
+  expect(listPositions(shapeDigits(text))).toEqual(listPositions(shapeText(text)));
 });

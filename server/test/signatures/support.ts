@@ -4,7 +4,12 @@ import { ContentInfo, SignedData } from 'pkijs';
 import sharp from 'sharp';
 import { createSampleStrokes } from '../../dev/sample/signatureStrokes.ts';
 import { requireSuccess } from '../support/client.ts';
-import { createRegisteredDocument, getDocument, uploadTestFile } from '../support/factories.ts';
+import {
+  createApprovedDocument,
+  createRegisteredDocument,
+  getDocument,
+  uploadTestFile,
+} from '../support/factories.ts';
 
 export const strokes = createSampleStrokes();
 
@@ -14,7 +19,7 @@ export function createPlacement(slotIndex = 0) {
 }
 
 /** A registered document of `member` with one attachment. */
-export async function createDocumentWithFile(
+export async function createDocumentToSign(
   organisation,
   { name = undefined, bytes = undefined, ...fields } = {},
 ) {
@@ -46,10 +51,21 @@ export async function createSigningDocument(
 ) {
   return openSignRequest(
     organisation.member,
-    await createDocumentWithFile(organisation, fields),
+    await createDocumentToSign(organisation, fields),
     signers,
     { mode },
   );
+}
+
+/** An approved document of `member` that waits for `signers`. */
+export async function createApprovedSigningDocument(organisation, signers) {
+  const { id: fileId } = await uploadTestFile(organisation.member);
+  const { id: documentId } = await createApprovedDocument(organisation, { fileIds: [fileId] });
+  return openSignRequest(organisation.member, { documentId, fileId }, signers);
+}
+
+export function postCommand(client, { documentId }, command) {
+  return client.post(`/documents/${documentId}/${command}`);
 }
 
 export function postSignature(signer, { signRequestId }, fields = {}, headers = {}) {

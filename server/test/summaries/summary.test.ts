@@ -3,15 +3,12 @@ import { createDocx } from '../../dev/sample/docx.ts';
 import { SUMMARY_TIMEOUT_MS } from '../../src/modules/summaries/requestSummary.ts';
 import { FLOWING_PAGE_LENGTH } from '../../src/modules/summaries/summarySource.ts';
 import { requireSuccess } from '../support/client.ts';
+import { createDocumentWithFile, editTestDocument, setOcrText } from '../support/documentText.ts';
 import {
-  createDocumentWithFile,
-  createTextPdf,
-  editTestDocument,
-  setOcrText,
-} from '../support/documentText.ts';
-import {
+  createPdf,
   createTestDocument,
   createTestOrganisation,
+  createTextPdf,
   uploadTestFile,
 } from '../support/factories.ts';
 import { createFakeSummariser } from '../support/fakeSummariser.ts';
@@ -29,10 +26,6 @@ beforeEach(async () => {
 
 async function createLetter(bytes = createDocx(['Repair the bridge.'])) {
   return (await createDocumentWithFile(secretariat, bytes)).id;
-}
-
-function createNumberedPdf(pageCount) {
-  return createTextPdf(Array.from({ length: pageCount }, (_, index) => `Page ${index + 1}.`));
 }
 
 function getSummary(documentId) {
@@ -67,7 +60,7 @@ it('returns the points and names the method', async () => {
 
 it('reads the OCR text and then the files', async () => {
   const id = await createLetter();
-  await setOcrText(server, organisation, id, 'ສ້ອມແປງຂົວ');
+  await setOcrText(secretariat, id, 'ສ້ອມແປງຂົວ');
 
   await summariseDocument(id);
 
@@ -77,14 +70,14 @@ it('reads the OCR text and then the files', async () => {
 });
 
 it('reads only the first 30 pages and says so', async () => {
-  const summary = await summariseDocument(await createLetter(await createNumberedPdf(31)));
+  const summary = await summariseDocument(await createLetter(await createPdf(31)));
 
   expect(summary.pageLimit).toBe(30);
-  expect(summariser.inputs[0].text).toMatch(/Page 30\.\n$/);
+  expect(summariser.inputs[0].text).toMatch(/Page 30\n$/);
 });
 
 it('reports no cap for exactly 30 pages', async () => {
-  expect(await summariseDocument(await createLetter(await createNumberedPdf(30)))).toMatchObject({
+  expect(await summariseDocument(await createLetter(await createPdf(30)))).toMatchObject({
     pageLimit: null,
   });
 });
@@ -128,7 +121,7 @@ it('drops the summary when the OCR text changes', async () => {
   const id = await createLetter();
   await summariseDocument(id);
 
-  await setOcrText(server, organisation, id, 'Ferry');
+  await setOcrText(secretariat, id, 'Ferry');
 
   expect(await getSummary(id)).toEqual({ status: 'none' });
 });
@@ -136,7 +129,7 @@ it('drops the summary when the OCR text changes', async () => {
 it('does not summarise text that changed after the request', async () => {
   const id = await createLetter();
   await requestSummary(id);
-  await setOcrText(server, organisation, id, 'Ferry');
+  await setOcrText(secretariat, id, 'Ferry');
 
   await server.runPendingJobs();
 

@@ -1,5 +1,6 @@
 import { io } from 'socket.io-client';
 import { onTestFinished, vi } from 'vitest';
+import { WAIT_OPTIONS } from './durations.ts';
 
 /** Adds the HTTP verbs to `send`. Each call resolves to `{ status, body, headers, bytes }`. */
 export function createVerbs(send) {
@@ -43,6 +44,11 @@ export async function requireSuccess(responsePromise) {
   return body;
 }
 
+/** Returns the first page of a list. */
+export async function listItems(client, path) {
+  return (await requireSuccess(client.get(path))).items;
+}
+
 /** Connects a socket for the current test and records its events. */
 export async function connectSocket(server, { token, userId }) {
   const socket = io(server.url, {
@@ -60,7 +66,7 @@ export async function connectSocket(server, { token, userId }) {
   async function getEvents(name) {
     const marker = crypto.randomUUID();
     server.context.realtime.emitToUsers([userId], 'marker', marker);
-    await vi.waitUntil(() => events.some(event => event.payload === marker), { timeout: 10_000 });
+    await vi.waitUntil(() => events.some(event => event.payload === marker), WAIT_OPTIONS);
     return events.filter(event => event.name === name).map(event => event.payload);
   }
   return { socket, events, getEvents };

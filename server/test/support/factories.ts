@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { PDFDocument } from '@cantoo/pdf-lib';
+import { eq } from 'drizzle-orm';
 import { insertMember, insertUnit, insertUser } from '../../dev/members.ts';
 import { createSession } from '../../src/modules/accounts/verifyCode.ts';
 import { createOrganisation } from '../../src/modules/organisations/createOrganisation.ts';
-import { createClient, requireSuccess } from './client.ts';
+import { memberships } from '../../src/modules/organisations/tables.ts';
+import { createClient, listItems, requireSuccess } from './client.ts';
 
 export function createEmail() {
   return `${randomUUID()}@example.la`;
@@ -82,11 +84,23 @@ export async function createTestOrganisation(server, name = `Ministry ${randomUU
   };
 }
 
-export async function createPdf(pageCount = 1) {
+/** Marks a membership as removed, without the handover that the admin's route performs. */
+export function deactivateMember({ database, clock }, { userId }) {
+  return database
+    .update(memberships)
+    .set({ status: 'removed', removedAt: clock.now() })
+    .where(eq(memberships.userId, userId));
+}
+
+/** One page for each of `pageTexts`, which must be Latin. */
+export async function createTextPdf(pageTexts) {
   const pdf = await PDFDocument.create();
-  for (let pageIndex = 0; pageIndex < pageCount; pageIndex += 1)
-    pdf.addPage().drawText(`Page ${pageIndex + 1}`, { x: 50, y: 700 });
+  for (const text of pageTexts) pdf.addPage().drawText(text, { x: 50, y: 700 });
   return Buffer.from(await pdf.save());
+}
+
+export function createPdf(pageCount = 1) {
+  return createTextPdf(Array.from({ length: pageCount }, (_, index) => `Page ${index + 1}`));
 }
 
 export async function uploadTestFile(client, name = 'letter.pdf', bytes = undefined) {
@@ -104,9 +118,7 @@ export function getDocument(client, documentId) {
 }
 
 export async function listDocumentIds(client, query = '') {
-  return (await requireSuccess(client.get(`/documents?${query}`))).items.map(
-    document => document.id,
-  );
+  return (await listItems(client, `/documents?${query}`)).map(document => document.id);
 }
 
 /** A registered document owned by the organisation's `member`. */
@@ -121,9 +133,13 @@ export async function createSubmittedDocument(organisation, fields = {}) {
   return requireSuccess(organisation.member.post(`/documents/${id}/submit`));
 }
 
-export async function getPendingApprovalId(client, documentId) {
+export async function getPendingStep(client, documentId) {
   const { approvalSteps } = await getDocument(client, documentId);
-  return approvalSteps.find(step => step.decision === 'pending').approvalId;
+  return approvalSteps.find(step => step.decision === 'pending');
+}
+
+export async function getPendingApprovalId(client, documentId) {
+  return (await getPendingStep(client, documentId)).approvalId;
 }
 
 export async function decideDocument(
@@ -148,6 +164,10 @@ export async function createApprovedDocument(organisation, fields = {}) {
 
 /** Returns the document's audit actions, oldest first. */
 export async function listAuditActions(client, documentId) {
-  const { items } = await requireSuccess(client.get(`/documents/${documentId}/timeline?limit=100`));
-  return items.map(event => event.action).reverse();
+  const events = await listItems(client, `/documents/${documentId}/timeline?limit=100`);
+  return events.map(event => event.action).reverse();
+}
+
+export async function countAuditEvents(client, documentId, action) {
+  return (await listAuditActions(client, documentId)).filter(other => other === action).length;
 }

@@ -1,7 +1,4 @@
-import { and, eq } from 'drizzle-orm';
-import { notifications } from '../../src/modules/notifications/tables.ts';
 import { requireSuccess } from './client.ts';
-import { getDocument } from './factories.ts';
 
 /** Changes some fields of a unit and keeps the rest. */
 export async function changeUnit({ admin }, unitId, changes) {
@@ -33,24 +30,7 @@ export function appointDeputy(principal, deputy, startDate = '2000-01-01', endDa
   });
 }
 
-export async function getPendingStep(client, documentId) {
-  return (await getDocument(client, documentId)).approvalSteps.find(
-    step => step.decision === 'pending',
-  );
-}
-
-export async function listItems(client, path) {
-  return (await requireSuccess(client.get(path))).items;
-}
-
 export async function countTasks(client, kind) {
   return (await requireSuccess(client.get('/home'))).taskGroups.find(group => group.kind === kind)
     .count;
-}
-
-export function countNotifications({ database }, { userId }, kind) {
-  return database.$count(
-    notifications,
-    and(eq(notifications.userId, userId), eq(notifications.kind, kind)),
-  );
 }

@@ -1,8 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { and, eq } from 'drizzle-orm';
-import { memberships } from '../../src/modules/organisations/tables.ts';
-import { notifications } from '../../src/modules/notifications/tables.ts';
 import { requireSuccess } from '../support/client.ts';
+import { listStoredNotifications } from '../support/notifications.ts';
 
 /** 08:00 on `MEETING_DATE` in Vientiane (UTC+7). */
 export const MORNING = '2027-01-20T01:00:00Z';
@@ -56,17 +54,7 @@ export function getCalendar(client, startDate = '2027-01-01', dayCount = 31) {
   return requireSuccess(client.get(`/calendar?startDate=${startDate}&dayCount=${dayCount}`));
 }
 
-export async function listNotificationKinds({ database }, { userId }, meeting) {
-  const rows = await database
-    .select()
-    .from(notifications)
-    .where(and(eq(notifications.userId, userId), eq(notifications.subjectId, meeting.id)));
-  return rows.map(row => row.kind).sort();
-}
-
-export function deactivateMember({ database }, { userId }) {
-  return database
-    .update(memberships)
-    .set({ status: 'removed' })
-    .where(eq(memberships.userId, userId));
+export async function listNotificationKinds(server, { userId }, meeting) {
+  const rows = await listStoredNotifications(server, { userId, subjectId: meeting.id });
+  return rows.map(row => row.kind);
 }
