@@ -6,10 +6,7 @@ import type { DocumentRow } from '../documents/tables.ts';
 import { listSignRequests } from './signRequestQueries.ts';
 import { signRequests } from './tables.ts';
 
-export async function listCurrentFileIds(
-  context: AppContext,
-  document: DocumentRow,
-): Promise<string[]> {
+async function listCurrentFileIds(context: AppContext, document: DocumentRow): Promise<string[]> {
   const attachments = await listAttachments(context, document);
   return attachments.filter(file => !file.isSuperseded).map(file => file.id);
 }

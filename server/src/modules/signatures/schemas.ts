@@ -17,7 +17,7 @@ function getExtent(values: number[]): number {
   return Math.max(...values) - Math.min(...values);
 }
 
-export const strokesSchema = z
+const strokesSchema = z
   .array(z.array(z.object({ x: coordinateSchema, y: coordinateSchema })).min(1))
   .min(1)
   .refine(strokes => strokes.flat().length <= MAXIMUM_POINT_COUNT, { abort: true })
@@ -31,7 +31,7 @@ export const strokesSchema = z
     description: `Pen strokes of at most ${MAXIMUM_POINT_COUNT} points in all.`,
   });
 
-export const placementSchema = z
+const placementSchema = z
   .object({
     pageNumber: pageNumberSchema,
     x: z.number().min(0),

@@ -6,7 +6,7 @@ import {
   formatTransform,
   interpolatePoint,
 } from './pathOperators.ts';
-import { drawGlyph, shapeText, UNITS_PER_EM } from './shapeText.ts';
+import { drawGlyph, shapeDigits, shapeText, UNITS_PER_EM, type ShapedText } from './shapeText.ts';
 import type { Mark, Point, Strokes } from './types.ts';
 
 /** The mark's own units, with y upward. The app's `SignatureMark` previews the same layout. */
@@ -56,10 +56,12 @@ function drawStrokes(strokes: Strokes): string {
   return `q ${formatTransform(origin, scale, -scale)} ${style} ${strokes.map(drawStroke).join('\n')} Q`;
 }
 
-/** Centres `text` under the drawing, and shrinks it if it is wider. */
-function drawTextLine(text: string, line: { baseline: number; fontSize: number }): string {
+/** Centres the text under the drawing, and shrinks it if it is wider. */
+function drawTextLine(
+  { glyphs, width }: ShapedText,
+  line: { baseline: number; fontSize: number },
+): string {
   const { x, width: maximumWidth } = markLayout.drawing;
-  const { glyphs, width } = shapeText(text);
   const scale = Math.min(line.fontSize / UNITS_PER_EM, maximumWidth / width);
   const origin = { x: x + (maximumWidth - width * scale) / 2, y: line.baseline };
   return `q 0 g ${formatTransform(origin, scale)} ${glyphs.map(drawGlyph).join('\n')} Q`;
@@ -96,8 +98,8 @@ export function drawMark(mark: Mark, width: number, height: number): string {
   return [
     formatTransform(origin, scale),
     drawStrokes(mark.strokes),
-    drawTextLine(mark.signerName, markLayout.name),
-    drawTextLine(mark.dateText, markLayout.date),
+    drawTextLine(shapeText(mark.signerName), markLayout.name),
+    drawTextLine(shapeDigits(mark.dateText), markLayout.date),
     drawQrCode(mark.verificationUrl),
   ].join('\n');
 }

@@ -1,17 +1,20 @@
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { create as createFont, type Font, type Glyph } from 'fontkit';
+import { LRUCache } from 'lru-cache';
 import { formatPoint, formatQuadraticCurve } from './pathOperators.ts';
 import type { Point } from './types.ts';
 
+const LATIN_FONT_PATH = '@expo-google-fonts/noto-sans/400Regular/NotoSans_400Regular.ttf';
 /** TrueType fonts in order of preference. Each has `UNITS_PER_EM` and is read on first use. */
 const FONT_PATHS = [
-  '@expo-google-fonts/noto-sans/400Regular/NotoSans_400Regular.ttf',
+  LATIN_FONT_PATH,
   '@expo-google-fonts/noto-sans-lao/400Regular/NotoSansLao_400Regular.ttf',
   '@expo-google-fonts/noto-sans-thai/400Regular/NotoSansThai_400Regular.ttf',
   '@expo-google-fonts/noto-sans-sc/400Regular/NotoSansSC_400Regular.ttf',
 ];
 export const UNITS_PER_EM = 1000;
+const CACHED_TEXT_COUNT = 1000;
 
 const require = createRequire(import.meta.url);
 const fonts = new Map<string, Font>();
@@ -20,6 +23,12 @@ const graphemeSegmenter = new Intl.Segmenter(undefined, { granularity: 'grapheme
 
 export interface PositionedGlyph extends Point {
   glyph: Glyph;
+}
+
+/** One line from the origin, in font units with y upward. */
+export interface ShapedText {
+  glyphs: PositionedGlyph[];
+  width: number;
 }
 
 function getFont(path: string): Font {
@@ -55,8 +64,7 @@ function splitIntoRuns(text: string): { font: Font; text: string }[] {
   return runs;
 }
 
-/** Lays out one line from the origin, in font units with y upward. */
-export function shapeText(text: string): { glyphs: PositionedGlyph[]; width: number } {
+function applyFontLayout(text: string): ShapedText {
   const glyphs: PositionedGlyph[] = [];
   let width = 0;
   for (const run of splitIntoRuns(decomposeVowelAm(text.normalize('NFC')))) {
@@ -66,6 +74,27 @@ export function shapeText(text: string): { glyphs: PositionedGlyph[]; width: num
       if (glyph) glyphs.push({ glyph, x: width + xOffset, y: yOffset });
       width += xAdvance;
     }
+  }
+  return { glyphs, width };
+}
+
+const shapedTexts = new LRUCache<string, ShapedText>({
+  max: CACHED_TEXT_COUNT,
+  memoMethod: applyFontLayout,
+});
+
+/** The result is cached, because a signer's name recurs in each of their marks. */
+export function shapeText(text: string): ShapedText {
+  return shapedTexts.memo(text);
+}
+
+/** Like `shapeText`, for digits and their separators, which have no ligatures or kerning. */
+export function shapeDigits(text: string): ShapedText {
+  const glyphs: PositionedGlyph[] = [];
+  let width = 0;
+  for (const glyph of getFont(LATIN_FONT_PATH).glyphsForString(text)) {
+    glyphs.push({ glyph, x: width, y: 0 });
+    width += glyph.advanceWidth;
   }
   return { glyphs, width };
 }

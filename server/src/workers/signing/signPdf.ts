@@ -2,6 +2,7 @@ import { createHash, randomUUID } from 'node:crypto';
 import { deflateSync } from 'node:zlib';
 import {
   PDFArray,
+  PDFBool,
   PDFHexString,
   PDFName,
   PDFString,
@@ -42,6 +43,18 @@ function appendToArray(dictionary: PDFDict, key: string, reference: PDFRef): voi
   dictionary.set(PDFName.of(key), dictionary.context.obj([...items, reference]));
 }
 
+/**
+ * Older versions of Poppler blank a signature's appearance in a form that sets `NeedAppearances`.
+ * The flag has to stay, because field values depend on it, so a stamp repeats the mark. A
+ * certification signature (`Perms`) can forbid stamps.
+ */
+function needsStamp({ catalog }: PDFDocument): boolean {
+  return (
+    catalog.AcroForm()?.lookup(PDFName.of('NeedAppearances')) === PDFBool.True &&
+    !catalog.has(PDFName.of('Perms'))
+  );
+}
+
 /** The mark is the widget's appearance. `addAnnot` is avoided because it rewrites page content. */
 function addSignatureField(
   pdf: PDFDocument,
@@ -59,19 +72,26 @@ function addSignatureField(
     Matrix: matrix,
     Resources: {},
   });
+  const annotation = {
+    Type: 'Annot',
+    F: ANNOTATION_FLAGS_PRINT_AND_LOCKED,
+    P: page.ref,
+    Rect: rectangle,
+    AP: { N: context.register(appearance) },
+  };
   const widget = context.register(
     context.obj({
-      Type: 'Annot',
+      ...annotation,
       Subtype: 'Widget',
       FT: 'Sig',
       T: PDFString.of(`Signature-${randomUUID()}`),
-      F: ANNOTATION_FLAGS_PRINT_AND_LOCKED,
-      P: page.ref,
-      Rect: rectangle,
-      AP: { N: context.register(appearance) },
       V: context.register(signature),
     }),
   );
+  if (needsStamp(pdf)) {
+    const stamp = context.register(context.obj({ ...annotation, Subtype: 'Stamp' }));
+    appendToArray(page.node, 'Annots', stamp);
+  }
   appendToArray(page.node, 'Annots', widget);
 
   const form = catalog.AcroForm() ?? catalog.getOrCreateAcroForm().dict;

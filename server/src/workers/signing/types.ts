@@ -18,6 +18,7 @@ export interface Placement {
 export interface Mark {
   strokes: Strokes;
   signerName: string;
+  /** ASCII digits and separators only. */
   dateText: string;
   verificationUrl: string;
 }
