@@ -6,8 +6,11 @@ import { getUser } from '../accounts/profile.ts';
 import { runWithExclusiveHierarchyLock } from '../administration/hierarchyLock.ts';
 import { notifyUsers } from '../notifications/notifyUsers.ts';
 import { loadMemberContext } from '../organisations/memberContext.ts';
-import { assertMembersExist, publishMembershipChange } from '../organisations/members.ts';
-import { selectActiveMemberIds } from '../organisations/selectActiveMemberIds.ts';
+import {
+  assertMembersExist,
+  filterActiveMemberIds,
+  publishMembershipChange,
+} from '../organisations/members.ts';
 import type { NewAppointment } from './schemas.ts';
 import { actingAppointments } from './tables.ts';
 
@@ -24,7 +27,7 @@ async function publishAppointmentChange(
   kind: 'appointment_created' | 'appointment_revoked',
 ): Promise<void> {
   const { orgId } = context;
-  const memberIds = await selectActiveMemberIds(context, [principalId, deputyId]);
+  const memberIds = await filterActiveMemberIds(context, [principalId, deputyId]);
   const params = {
     principal: (await getUser({ ...context, userId: principalId })).displayName,
     deputy: (await getUser({ ...context, userId: deputyId })).displayName,

@@ -6,7 +6,7 @@ import { runWithSharedHierarchyLock } from '../administration/hierarchyLock.ts';
 import { canReadDocument, grantReadAccess } from '../documents/access.ts';
 import { changeDocument, notifyReaders } from '../documents/changeDocument.ts';
 import { documents, type DocumentRow } from '../documents/tables.ts';
-import { buildRemainingChain } from './buildApprovalChain.ts';
+import { closeApprovalStep } from './closeApprovalStep.ts';
 import { canDecideApproval } from './conditions.ts';
 import { openApprovalStep } from './openApprovalStep.ts';
 import { approvals, type ApprovalRow } from './tables.ts';
@@ -54,14 +54,16 @@ export function decideApproval(
   { decision, comment }: Decision,
 ): Promise<DocumentRow> {
   return runWithSharedHierarchyLock(context, async context => {
-    const { database, clock, userId } = context;
+    const { clock, userId } = context;
     const { approval, document } = await lockDecidableStep(context, approvalId);
     const now = clock.now();
     const actingForId = approval.approverId === userId ? null : approval.approverId;
-    await database
-      .update(approvals)
-      .set({ decision, comment, approverId: userId, actingForId, decidedAt: now })
-      .where(eq(approvals.id, approvalId));
+    const remainingChain = await closeApprovalStep(context, approval, {
+      decision,
+      comment,
+      approverId: userId,
+      actingForId,
+    });
     await grantReadAccess(context, document.id, [userId]);
 
     const event = { action: decision, comment, actingForId };
@@ -71,7 +73,6 @@ export function decideApproval(
       return changeDocument(context, document, event, { status: 'rejected', rejectedAt: now });
     }
 
-    const remainingChain = await buildRemainingChain(context, approval);
     if (remainingChain.length > 0) {
       await openApprovalStep(
         context,

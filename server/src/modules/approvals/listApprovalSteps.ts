@@ -44,13 +44,17 @@ export async function listApprovalSteps(
     .where(and(eq(approvals.documentId, document.id), eq(approvals.round, document.approvalRound)))
     .orderBy(approvals.stepIndex);
 
-  const steps = rows.map(({ approval, ...step }) => ({
+  const pendingApproval = rows.find(row => row.approval.decision === 'pending')?.approval;
+  const [pendingStep, ...upcomingSteps] = pendingApproval
+    ? await buildRemainingChain(context, pendingApproval)
+    : [];
+  const steps = rows.map(({ approval, unitName, ...step }) => ({
     ...step,
+    // A pending step that has passed upward shows the unit of the head who holds it.
+    unitName: approval === pendingApproval && pendingStep ? pendingStep.unitName : unitName,
     approvalId: approval.id,
     decision: approval.decision,
     decidedAt: approval.decidedAt,
   }));
-  const pendingApproval = rows.find(row => row.approval.decision === 'pending')?.approval;
-  const remainingChain = pendingApproval ? await buildRemainingChain(context, pendingApproval) : [];
-  return [...steps, ...remainingChain.slice(1).map(convertToUpcomingStep)];
+  return [...steps, ...upcomingSteps.map(convertToUpcomingStep)];
 }

@@ -1,7 +1,5 @@
-import { and, eq } from 'drizzle-orm';
 import type { MemberContext } from '../../context.ts';
-import { isAppointmentActive } from '../appointments/conditions.ts';
-import { actingAppointments } from '../appointments/tables.ts';
+import { listDeputyIds } from '../appointments/deputies.ts';
 import { grantReadAccess } from '../documents/access.ts';
 import { notifyUsers } from '../notifications/notifyUsers.ts';
 import type { ChainStep } from './buildApprovalChain.ts';
@@ -15,14 +13,9 @@ export async function requestDecision(
   { documentId, submitterId }: StepPosition,
   headId: string,
 ): Promise<void> {
-  const { database, orgId, today } = context;
   await grantReadAccess(context, documentId, [headId]);
-  const deputies = await database
-    .select({ id: actingAppointments.deputyId })
-    .from(actingAppointments)
-    .where(and(eq(actingAppointments.principalId, headId), isAppointmentActive(orgId, today)));
-  await notifyUsers(context, [headId, ...deputies.map(deputy => deputy.id)], {
-    orgId,
+  await notifyUsers(context, [headId, ...(await listDeputyIds(context, [headId]))], {
+    orgId: context.orgId,
     kind: 'approval_requested',
     documentId,
     actorId: submitterId,

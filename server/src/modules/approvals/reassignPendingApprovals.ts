@@ -2,12 +2,12 @@ import { and, eq, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { MemberContext } from '../../context.ts';
 import { indexUnits, listUnitPath } from '../administration/unitTree.ts';
+import { publishTaskRemoval } from '../appointments/deputies.ts';
 import { lockReadableDocument } from '../documents/access.ts';
 import { changeDocument } from '../documents/changeDocument.ts';
 import type { DocumentRow } from '../documents/tables.ts';
 import { notifyUsers } from '../notifications/notifyUsers.ts';
-import { listUserIdsWithRole } from '../organisations/members.ts';
-import { selectActiveMemberIds } from '../organisations/selectActiveMemberIds.ts';
+import { filterActiveMemberIds, listUserIdsWithRole } from '../organisations/members.ts';
 import { listUnits } from '../organisations/units.ts';
 import { selectChainSteps, type ChainStep } from './buildApprovalChain.ts';
 import { requestDecision } from './openApprovalStep.ts';
@@ -39,7 +39,7 @@ function listPendingSteps({ database, orgId }: MemberContext) {
 /** The notification has no actor, so it also reaches the admin who made the change. */
 async function reportStrandedStep(context: MemberContext, document: DocumentRow): Promise<void> {
   const { orgId } = context;
-  const submitterIds = await selectActiveMemberIds(context, [
+  const submitterIds = await filterActiveMemberIds(context, [
     document.submitterId ?? document.ownerId,
   ]);
   const adminIds = await listUserIdsWithRole(context, orgId, 'admin');
@@ -70,6 +70,7 @@ async function reassignStep(
     .returning({ id: approvals.id });
   if (updatedRows.length === 0 || approverId === approval.approverId) return;
 
+  await publishTaskRemoval(context, [approval.approverId]);
   if (!head) return reportStrandedStep(context, document);
   await requestDecision(context, approval, head.id);
   await changeDocument(context, document, {

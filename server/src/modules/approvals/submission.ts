@@ -1,5 +1,4 @@
-import { and, eq } from 'drizzle-orm';
-import type { AppContext, MemberContext } from '../../context.ts';
+import type { MemberContext } from '../../context.ts';
 import { runInTransaction } from '../../database/transaction.ts';
 import { runWithSharedHierarchyLock } from '../administration/hierarchyLock.ts';
 import { grantReadAccess } from '../documents/access.ts';
@@ -7,8 +6,8 @@ import { lockDocumentForAction } from '../documents/actions.ts';
 import { changeDocument } from '../documents/changeDocument.ts';
 import type { DocumentRow } from '../documents/tables.ts';
 import { buildSubmissionChain } from './buildApprovalChain.ts';
+import { withdrawPendingApproval } from './closeApprovalStep.ts';
 import { openApprovalStep } from './openApprovalStep.ts';
-import { approvals } from './tables.ts';
 
 export function submitForApproval(
   context: MemberContext,
@@ -38,17 +37,6 @@ export function submitForApproval(
       },
     );
   });
-}
-
-/** The caller holds the document's lock. */
-export async function withdrawPendingApproval(
-  { database, clock }: AppContext,
-  documentId: string,
-): Promise<void> {
-  await database
-    .update(approvals)
-    .set({ decision: 'withdrawn', decidedAt: clock.now() })
-    .where(and(eq(approvals.documentId, documentId), eq(approvals.decision, 'pending')));
 }
 
 export function withdrawSubmission(

@@ -39,6 +39,7 @@ export const approvals = pgTable(
     stepIndex: integer().notNull(),
     /** The length of the chain when this step was assigned. */
     stepCount: integer().notNull(),
+    /** While pending, the unit at which the step opened. Afterwards, that of the head who held it. */
     unitId: uuid()
       .notNull()
       .references(() => units.id),

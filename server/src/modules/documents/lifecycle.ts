@@ -1,6 +1,6 @@
 import type { MemberContext } from '../../context.ts';
 import { runInTransaction } from '../../database/transaction.ts';
-import { withdrawPendingApproval } from '../approvals/submission.ts';
+import { withdrawPendingApproval } from '../approvals/closeApprovalStep.ts';
 import { cancelOpenForwards } from '../forwarding/handlers.ts';
 import { voidSignatures } from '../signatures/fileVersions.ts';
 import { closeOpenSignRequest } from '../signatures/manageSignRequest.ts';

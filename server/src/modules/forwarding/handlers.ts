@@ -1,12 +1,14 @@
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { MemberContext } from '../../context.ts';
 import { afterCommit } from '../../database/transaction.ts';
-import { isAppointmentActive } from '../appointments/conditions.ts';
-import { actingAppointments } from '../appointments/tables.ts';
+import { listDeputyIds, publishTaskRemoval } from '../appointments/deputies.ts';
 import { grantReadAccess, lockReadableDocument } from '../documents/access.ts';
 import { notifyUsers } from '../notifications/notifyUsers.ts';
-import { isActiveMember, listUserIdsWithRole } from '../organisations/members.ts';
-import { selectActiveMemberIds } from '../organisations/selectActiveMemberIds.ts';
+import {
+  filterActiveMemberIds,
+  isActiveMember,
+  listUserIdsWithRole,
+} from '../organisations/members.ts';
 import { memberships, units } from '../organisations/tables.ts';
 import { isForwardOpen } from './conditions.ts';
 import { forwardHandlers, forwards, type ForwardRow } from './tables.ts';
@@ -68,37 +70,17 @@ export async function listHandlerIds(
   return resolveHandlerIds(position, await loadStaff(context, [position]));
 }
 
-async function listDeputyIds(
-  { database, orgId, today }: MemberContext,
-  principalIds: string[],
-): Promise<string[]> {
-  const rows = await database
-    .select({ deputyId: actingAppointments.deputyId })
-    .from(actingAppointments)
-    .where(
-      and(inArray(actingAppointments.principalId, principalIds), isAppointmentActive(orgId, today)),
-    );
-  return rows.map(row => row.deputyId);
-}
-
-/**
- * Removes the handlers of the forwards `forwardIds` and returns them. Their deputies lose read
- * access and so miss `document:status`: `membership:changed` makes them reload instead.
- */
+/** Removes the handlers of the forwards `forwardIds` and returns them. */
 export async function releaseHandlers(
   context: MemberContext,
   forwardIds: string[],
 ): Promise<string[]> {
-  const { database, orgId } = context;
-  const rows = await database
+  const rows = await context.database
     .delete(forwardHandlers)
     .where(inArray(forwardHandlers.forwardId, forwardIds))
     .returning();
   const handlerIds = rows.map(row => row.userId);
-  const deputyIds = await listDeputyIds(context, handlerIds);
-  afterCommit(context, ({ realtime }) =>
-    realtime.emitToUsers(deputyIds, 'membership:changed', { orgId }),
-  );
+  await publishTaskRemoval(context, handlerIds);
   return handlerIds;
 }
 
@@ -135,7 +117,7 @@ async function reassignForward(
   const previousIds = await releaseHandlers(context, [forward.id]);
   await assignHandlers(context, forward, handlerIds, previousIds);
   afterCommit(context, async context => {
-    const userIds = await selectActiveMemberIds({ ...context, orgId }, [
+    const userIds = await filterActiveMemberIds({ ...context, orgId }, [
       ...previousIds,
       ...handlerIds,
     ]);

@@ -20,17 +20,26 @@ export async function listUserIdsWithRole(
   return rows.map(row => row.userId);
 }
 
+/** Returns those of `userIds` who are active members of the organisation. */
+export async function filterActiveMemberIds(
+  { database, orgId }: Pick<MemberContext, 'database' | 'orgId'>,
+  userIds: string[],
+): Promise<string[]> {
+  const rows = await database
+    .select({ userId: memberships.userId })
+    .from(memberships)
+    .where(and(isActiveMember(orgId), inArray(memberships.userId, userIds)));
+  return rows.map(row => row.userId);
+}
+
 /** Throws MEMBER_UNKNOWN, naming `field`, unless every user is an active member. */
 export async function assertMembersExist(
-  { database, orgId }: MemberContext,
+  context: MemberContext,
   userIds: string[],
   field: string,
 ): Promise<void> {
-  const memberCount = await database.$count(
-    memberships,
-    and(isActiveMember(orgId), inArray(memberships.userId, userIds)),
-  );
-  if (memberCount !== new Set(userIds).size) throw new AppError('MEMBER_UNKNOWN', { field });
+  const memberIds = await filterActiveMemberIds(context, userIds);
+  if (memberIds.length !== new Set(userIds).size) throw new AppError('MEMBER_UNKNOWN', { field });
 }
 
 /** Tells the user and the organisation's admins to reload memberships. */
