@@ -12,6 +12,12 @@ export const fileRoutes: FastifyPluginAsyncZod = async app => {
   app.removeAllContentTypeParsers();
   app.addContentTypeParser('*', (_request, payload, done) => done(null, payload));
 
+  // Closing waits for open connections only, and an upload continues after its client disconnects.
+  const runningUploads = new Set<Promise<unknown>>();
+  app.addHook('onClose', async () => {
+    await Promise.allSettled(runningUploads);
+  });
+
   app.post(
     '/orgs/:orgId/files',
     {
@@ -30,7 +36,9 @@ export const fileRoutes: FastifyPluginAsyncZod = async app => {
     async request => {
       if (!(request.body instanceof Readable)) throw new AppError('FILE_EMPTY');
       assertFileSize(Number(request.headers['content-length'] ?? 0));
-      return uploadFile(getMemberContext(request), request.query.name, request.body);
+      const upload = uploadFile(getMemberContext(request), request.query.name, request.body);
+      runningUploads.add(upload);
+      return upload.finally(() => runningUploads.delete(upload));
     },
   );
 };

@@ -16,11 +16,10 @@ export const storedFileSchema = z
 export const linkedFileSchema = storedFileSchema
   .extend({ fileUrl: z.string().describe('Page images are at `{fileUrl}/pages/{pageNumber}`.') })
   .meta({ id: 'LinkedFile' });
-export type LinkedFile = z.infer<typeof linkedFileSchema>;
 
 export const pageNumberSchema = z.coerce.number().int().min(1).max(limits.pdfPageCount);
 
-export const pageSizeSchema = z.enum(['thumbnail', 'reading', 'full']).meta({ id: 'PageSize' });
+const pageSizeSchema = z.enum(['thumbnail', 'reading', 'full']).meta({ id: 'PageSize' });
 export type PageSize = z.infer<typeof pageSizeSchema>;
 export const pageImageQuerySchema = z.object({ size: pageSizeSchema.default('reading') });
 

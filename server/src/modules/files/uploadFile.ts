@@ -36,7 +36,11 @@ export async function uploadFile(
     await writeFile(path, limitSize(content));
     const properties = await context.workerPool.run('inspectUpload', { path, name });
     const safeName = name.replace(/[\\/\p{Cc}]/gu, '_');
-    return await storeFile(context, { ...properties, name: safeName }, createReadStream(path));
+    const stream = createReadStream(path);
+    // A storage that fails before it reads the stream would leave the file descriptor open.
+    return await storeFile(context, { ...properties, name: safeName }, stream).finally(() =>
+      stream.destroy(),
+    );
   } finally {
     await rm(directory, { recursive: true, force: true });
   }
