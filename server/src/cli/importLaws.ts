@@ -1,12 +1,8 @@
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
-import { createWorkerPool } from '../adapters/workerPool.ts';
-import { systemClock } from '../clock.ts';
-import { databaseConfigSchema, parseConfig } from '../config.ts';
-import { openMigratedDatabase } from '../database/migrate.ts';
 import { importNationalLibrary, readManifest } from '../modules/laws/importNationalLibrary.ts';
-import { createLawSearch } from '../modules/laws/search/lawSearch.ts';
 import { runCommand } from '../runCommand.ts';
+import { runWithLibraryContext } from './runWithLibraryContext.ts';
 
 const USAGE = 'Usage: import:laws -- <manifest.json> [--prune]';
 
@@ -20,16 +16,9 @@ await runCommand(async () => {
   // npm runs a script in the package's directory. INIT_CWD is where the operator ran npm.
   const entries = await readManifest(resolve(process.env.INIT_CWD ?? '.', manifestPath));
 
-  const database = await openMigratedDatabase(
-    parseConfig(databaseConfigSchema, process.env).DATABASE_URL,
+  const importedLaws = await runWithLibraryContext(context =>
+    importNationalLibrary(context, entries, { shouldPrune: values.prune }),
   );
-  const workerPool = createWorkerPool(new URL('../workers/main.js', import.meta.url));
-  const importedLaws = await importNationalLibrary(
-    { database, workerPool, clock: systemClock, lawSearch: createLawSearch() },
-    entries,
-    { shouldPrune: values.prune },
-  );
-  await Promise.all([workerPool.close(), database.$client.end()]);
 
   console.table(
     importedLaws.map(({ entry, law, gaps }) => ({

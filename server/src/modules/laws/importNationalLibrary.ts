@@ -7,7 +7,7 @@ import { acquireTransactionLock } from '../../database/queries.ts';
 import { mimeTypes } from '../files/mimeTypes.ts';
 import { findGaps } from './import/articleNumbers.ts';
 import { parseLawDate } from './import/parseLawDate.ts';
-import { insertLaw, type LibraryContext } from './manageLaws.ts';
+import { createLawKey, insertLaw, type LibraryContext } from './manageLaws.ts';
 import { lawFieldsSchema, type Law, type LawPreview } from './schemas.ts';
 import { laws } from './tables.ts';
 
@@ -73,12 +73,11 @@ export function importNationalLibrary(
     const importedLaws: ImportedLaw[] = [];
     for (const entry of entries) {
       const { lawTitle, lawNo, effectiveDate, isSuperseded } = entry;
-      if (importedLaws.some(({ law }) => law.lawTitle === lawTitle && law.lawNo === lawNo))
+      const lawKey = createLawKey(entry);
+      if (importedLaws.some(({ law }) => createLawKey(law) === lawKey))
         throw new Error(`The manifest lists lawTitle "${lawTitle}" with lawNo "${lawNo}" twice`);
       const articles = await readArticles(context, entry.path);
-      await database
-        .delete(laws)
-        .where(and(isNull(laws.orgId), eq(laws.lawTitle, lawTitle), eq(laws.lawNo, lawNo)));
+      await database.delete(laws).where(and(isNull(laws.orgId), eq(laws.searchKey, lawKey)));
       const law = await insertLaw(
         { ...context, database },
         { lawTitle, lawNo, effectiveDate, isSuperseded, orgId: null },

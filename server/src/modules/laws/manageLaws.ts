@@ -14,6 +14,11 @@ import { lawArticles, laws, type ArticleContent } from './tables.ts';
 
 export type LibraryContext = Pick<AppContext, 'database' | 'clock' | 'workerPool' | 'lawSearch'>;
 
+/** Equal for every spelling of one title and number. */
+export function createLawKey({ lawTitle, lawNo }: Pick<LawFields, 'lawTitle' | 'lawNo'>): string {
+  return createSearchKey(`${lawTitle} ${lawNo}`);
+}
+
 /** Stores a law with its articles and its search index. `context.database` must be a transaction. */
 export async function insertLaw(
   context: LibraryContext,
@@ -21,7 +26,7 @@ export async function insertLaw(
   articles: ArticleContent[],
 ): Promise<Law> {
   const { database, clock, lawSearch } = context;
-  const searchKey = createSearchKey(`${fields.lawTitle} ${fields.lawNo}`);
+  const searchKey = createLawKey(fields);
   const law = getOnlyRow(
     await database
       .insert(laws)

@@ -8,6 +8,8 @@ import { insertPassages } from './insertPassages.ts';
 import { createFieldsPassage, splitIntoPassages, type Passage } from './passages.ts';
 import { searchFiles, searchPassages } from './tables.ts';
 
+type IndexContext = Pick<AppContext, 'database'>;
+
 function isPassageOf(document: DocumentRow, source: 'fields' | 'ocr') {
   return and(
     eq(searchPassages.documentId, document.id),
@@ -17,7 +19,7 @@ function isPassageOf(document: DocumentRow, source: 'fields' | 'ocr') {
 }
 
 async function replacePassages(
-  { database }: AppContext,
+  { database }: IndexContext,
   document: DocumentRow,
   source: 'fields' | 'ocr',
   passages: Passage[],
@@ -27,7 +29,7 @@ async function replacePassages(
 }
 
 /** Removes the text of files that are no longer current, and queues the extraction of new ones. */
-async function synchroniseFiles(context: AppContext, documentId: string): Promise<void> {
+async function synchroniseFiles(context: IndexContext, documentId: string): Promise<void> {
   const { database } = context;
   const currentFiles = await database
     .select({ documentId: attachments.documentId, fileId: attachments.fileId })
@@ -61,7 +63,7 @@ async function synchroniseFiles(context: AppContext, documentId: string): Promis
  * locked and changed it. `previous` is the row before the change.
  */
 export async function indexDocument(
-  context: AppContext,
+  context: IndexContext,
   document: DocumentRow,
   previous?: DocumentRow,
 ): Promise<void> {
