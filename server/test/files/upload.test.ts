@@ -3,7 +3,7 @@ import { PDFDocument } from '@cantoo/pdf-lib';
 import contentDisposition from 'content-disposition';
 import { zipSync } from 'fflate';
 import sharp from 'sharp';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { limits } from '../../src/limits.ts';
 import {
   createPdf,
@@ -193,4 +193,14 @@ describe('refusals', () => {
       (await secretariat.upload('large.bin', Buffer.alloc(limits.fileBytes))).body.sizeBytes,
     ).toBe(limits.fileBytes);
   });
+});
+
+it('closes the spooled file if storage fails before reading it', async () => {
+  const write = vi.spyOn(server.dependencies.fileStorage, 'write');
+  write.mockRejectedValueOnce(new Error('ENOSPC'));
+
+  await secretariat.upload('note.txt', 'Text');
+
+  const [, content] = write.mock.lastCall;
+  expect(content.destroyed).toBe(true);
 });
