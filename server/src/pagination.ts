@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { AppError } from './errors.ts';
 import { limits } from './limits.ts';
+import { cleanText } from './text/cleanText.ts';
 
 export const pageQuerySchema = z.object({
   cursor: z.base64url().max(4000).optional(),
@@ -19,6 +20,7 @@ export function createPageSchema<Item extends z.ZodType>(itemSchema: Item) {
 
 /** The sort key of a list that is ordered by a timestamp, with the id as tie-breaker. */
 export const timeCursorSchema = z.tuple([z.iso.datetime().regex(/^[12]/), z.uuid()]);
+export const nameCursorSchema = z.tuple([z.string().overwrite(cleanText), z.uuid()]);
 
 /** Returns the sort key of the previous page's last row, or undefined on the first page. */
 export function decodeCursor<Key>(

@@ -1,4 +1,5 @@
-import { sql } from 'drizzle-orm';
+import { DrizzleQueryError, sql } from 'drizzle-orm';
+import pg from 'pg';
 import type { Database } from './connection.ts';
 
 /** Returns the row of a statement that always yields exactly one, such as INSERT … RETURNING. */
@@ -29,4 +30,10 @@ export function getPreparedQuery<Prepared>(
 /** Serialises transactions that pass the same `key`, across server processes. */
 export async function acquireTransactionLock(database: Database, key: string): Promise<void> {
   await database.execute(sql`select pg_advisory_xact_lock(hashtextextended(${key}, 0))`);
+}
+
+/** Returns PostgreSQL's error behind a failed query, or undefined for any other error. */
+export function getDatabaseError(error: unknown): pg.DatabaseError | undefined {
+  const cause = error instanceof DrizzleQueryError ? error.cause : undefined;
+  return cause instanceof pg.DatabaseError ? cause : undefined;
 }

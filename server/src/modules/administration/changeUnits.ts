@@ -1,7 +1,6 @@
 import { and, arrayContains, eq } from 'drizzle-orm';
-import pg from 'pg';
 import type { MemberContext } from '../../context.ts';
-import { getOnlyRow } from '../../database/queries.ts';
+import { getDatabaseError, getOnlyRow } from '../../database/queries.ts';
 import { AppError, requireFound } from '../../errors.ts';
 import { limits } from '../../limits.ts';
 import { createSearchKey } from '../../text/searchKey.ts';
@@ -98,11 +97,7 @@ export function updateUnit(
 }
 
 function isForeignKeyViolation(error: unknown): boolean {
-  return (
-    error instanceof Error &&
-    error.cause instanceof pg.DatabaseError &&
-    error.cause.code === FOREIGN_KEY_VIOLATION
-  );
+  return getDatabaseError(error)?.code === FOREIGN_KEY_VIOLATION;
 }
 
 /** Deletes a unit that no record refers to, together with its own routing rule. */

@@ -1,8 +1,6 @@
 import { and, count, eq, like, sql, type SQL } from 'drizzle-orm';
-import { z } from 'zod';
 import type { MemberContext } from '../../context.ts';
-import { buildPage, decodeCursor, type Page } from '../../pagination.ts';
-import { cleanText } from '../../text/cleanText.ts';
+import { buildPage, decodeCursor, nameCursorSchema, type Page } from '../../pagination.ts';
 import { createContainsPattern } from '../../text/searchKey.ts';
 import { users } from '../accounts/tables.ts';
 import { isActiveMember } from '../organisations/members.ts';
@@ -13,8 +11,6 @@ import type { RosterEntry, RosterQuery, RosterSummary } from './schemas.ts';
 import { attendanceRecords } from './tables.ts';
 import { getTodaySchedule } from './workCalendar.ts';
 
-const rosterCursorSchema = z.tuple([z.string().overwrite(cleanText), z.uuid()]);
-
 function isMemberRecordOfToday({ orgId, today }: MemberContext): SQL | undefined {
   return and(isRecordOnDates(orgId, [today]), eq(attendanceRecords.userId, memberships.userId));
 }
@@ -24,7 +20,7 @@ export async function listRoster(
   context: MemberContext,
   { cursor, limit, search, status }: RosterQuery,
 ): Promise<Page<RosterEntry>> {
-  const after = decodeCursor(cursor, rosterCursorSchema);
+  const after = decodeCursor(cursor, nameCursorSchema);
   const rows = await context.database
     .select({
       id: users.id,

@@ -1,8 +1,7 @@
 import { and, eq, sql } from 'drizzle-orm';
-import pg from 'pg';
 import type { AppContext, UserContext } from '../../context.ts';
 import type { Database } from '../../database/connection.ts';
-import { getPreparedQuery } from '../../database/queries.ts';
+import { getDatabaseError, getPreparedQuery } from '../../database/queries.ts';
 import { runInTransaction } from '../../database/transaction.ts';
 import { AppError } from '../../errors.ts';
 import { users } from '../accounts/tables.ts';
@@ -124,8 +123,7 @@ function publishMessage(
 }
 
 function isDuplicateId(error: unknown): boolean {
-  const cause = error instanceof Error && error.cause;
-  return cause instanceof pg.DatabaseError && cause.constraint === 'messages_pkey';
+  return getDatabaseError(error)?.constraint === 'messages_pkey';
 }
 
 async function findSentMessage(

@@ -1,8 +1,7 @@
-import { and, DrizzleQueryError, eq, isNull, ne, sql, type SQL } from 'drizzle-orm';
-import pg from 'pg';
+import { and, eq, isNull, ne, sql, type SQL } from 'drizzle-orm';
 import type { MemberContext } from '../../context.ts';
 import type { Database } from '../../database/connection.ts';
-import { acquireTransactionLock, getOnlyRow } from '../../database/queries.ts';
+import { acquireTransactionLock, getDatabaseError, getOnlyRow } from '../../database/queries.ts';
 import { AppError } from '../../errors.ts';
 import { formatLocalTime, type Interval } from './intervals.ts';
 import { meetings, rooms, type MeetingRow } from './tables.ts';
@@ -34,11 +33,7 @@ export function isActiveRoom(orgId: string): SQL | undefined {
 }
 
 function isOverlapViolation(error: unknown): boolean {
-  return (
-    error instanceof DrizzleQueryError &&
-    error.cause instanceof pg.DatabaseError &&
-    error.cause.constraint === OVERLAP_CONSTRAINT
-  );
+  return getDatabaseError(error)?.constraint === OVERLAP_CONSTRAINT;
 }
 
 /**

@@ -1,9 +1,7 @@
 import { and, eq, like, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
-import { z } from 'zod';
 import type { MemberContext } from '../../context.ts';
-import { buildPage, decodeCursor, type Page } from '../../pagination.ts';
-import { cleanText } from '../../text/cleanText.ts';
+import { buildPage, decodeCursor, nameCursorSchema, type Page } from '../../pagination.ts';
 import { createContainsPattern } from '../../text/searchKey.ts';
 import { users } from '../accounts/tables.ts';
 import { isAppointmentActive } from '../appointments/conditions.ts';
@@ -13,7 +11,6 @@ import type { Member, MemberQuery } from './schemas.ts';
 import { memberships, units } from './tables.ts';
 
 const deputies = alias(users, 'deputies');
-const nameCursorSchema = z.tuple([z.string().overwrite(cleanText), z.uuid()]);
 
 /** The organisation's directory, ordered by name. */
 export async function listMembers(

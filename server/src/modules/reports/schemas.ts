@@ -9,7 +9,6 @@ export const scopeQuerySchema = z.object({
 });
 
 export const reportQuerySchema = scopeQuerySchema.extend({ month: monthSchema });
-export type ReportQuery = z.infer<typeof reportQuerySchema>;
 
 export const exportQuerySchema = reportQuerySchema.extend({ language: languageSchema });
 export type ExportQuery = z.infer<typeof exportQuerySchema>;
