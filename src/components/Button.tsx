@@ -1,7 +1,9 @@
+import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { colors, MINIMUM_TARGET_SIZE, radii, shadows, spacing, tones } from '../theme';
 import { Badge } from './Chip';
 import { Icon, type IconName } from './Icon';
+import { Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -45,7 +47,7 @@ export interface ButtonProps {
   variant?: ButtonVariant;
   disabled?: boolean;
   isLoading?: boolean;
-  /** Shares the width of a row equally with its siblings. */
+  /** Shares the spare width of a `ButtonRow` with its siblings. */
   fill?: boolean;
 }
 
@@ -73,15 +75,26 @@ export function Button({
         { backgroundColor: background, borderColor: border },
       ]}
     >
-      {isLoading ? (
-        <ActivityIndicator aria-hidden color={color} />
-      ) : (
-        icon && <Icon name={icon} size={20} color={color} />
-      )}
-      <Text variant="label" color={color} align="center" style={styles.label}>
-        {label}
-      </Text>
+      <Row justify="center" style={fill && styles.fillContent}>
+        {isLoading ? (
+          <ActivityIndicator aria-hidden color={color} />
+        ) : (
+          icon && <Icon name={icon} size={20} color={color} />
+        )}
+        <Text variant="label" color={color} align="center" style={styles.label}>
+          {label}
+        </Text>
+      </Row>
     </Touchable>
+  );
+}
+
+/** Buttons side by side. A button whose label does not fit on one line moves to the next row. */
+export function ButtonRow({ children }: { children: ReactNode }) {
+  return (
+    <Row wrap align="stretch">
+      {children}
+    </Row>
   );
 }
 
@@ -129,16 +142,15 @@ export function FloatingButton(props: Pick<ButtonProps, 'label' | 'icon' | 'onPr
 const styles = StyleSheet.create({
   button: {
     minHeight: 48,
-    flexDirection: 'row',
-    alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,
     borderRadius: radii.control,
     borderWidth: 1,
   },
-  fill: { flex: 1, paddingHorizontal: spacing.sm },
+  fill: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
+  // Buttons with short labels start from the same width, so they end up equally wide.
+  fillContent: { minWidth: 96 },
   label: { flexShrink: 1 },
   iconButton: {
     width: MINIMUM_TARGET_SIZE,

@@ -49,7 +49,8 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     paddingHorizontal: 10,
     paddingVertical: 2,
-    borderRadius: radii.chip,
+    // A pill on one line, and a rounded box when the label wraps.
+    borderRadius: radii.card,
   },
   label: { flexShrink: 1 },
   badge: {

@@ -1,4 +1,5 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
 import { colors, MINIMUM_TARGET_SIZE, radii, spacing, tones } from '../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -9,95 +10,113 @@ export interface ChoicesProps<Value> {
   onChange(value: Value): void;
 }
 
+interface OptionsProps<Value> extends ChoicesProps<Value> {
+  role: 'tab' | 'radio';
+  style: ViewStyle;
+  selectedStyle?: ViewStyle;
+  renderLabel(label: string, isSelected: boolean): ReactNode;
+}
+
+function Options<Value>({
+  options,
+  value,
+  onChange,
+  role,
+  style,
+  selectedStyle,
+  renderLabel,
+}: OptionsProps<Value>) {
+  return options.map(option => {
+    const isSelected = option.value === value;
+    return (
+      <Touchable
+        key={option.label}
+        role={role}
+        aria-selected={role === 'tab' ? isSelected : undefined}
+        aria-checked={role === 'radio' ? isSelected : undefined}
+        onPress={() => onChange(option.value)}
+        style={[style, isSelected && selectedStyle]}
+      >
+        {renderLabel(option.label, isSelected)}
+      </Touchable>
+    );
+  });
+}
+
 /** The tabs at the lower edge of a header. */
-export function UnderlineTabs<Value>({ options, value, onChange }: ChoicesProps<Value>) {
+export function UnderlineTabs<Value>(props: ChoicesProps<Value>) {
   return (
     <View role="tablist" style={styles.tabs}>
-      {options.map(option => {
-        const isSelected = option.value === value;
-        return (
-          <Touchable
-            key={option.label}
-            role="tab"
-            aria-selected={isSelected}
-            onPress={() => onChange(option.value)}
-            style={[styles.tab, isSelected && styles.selectedTab]}
+      <Options
+        {...props}
+        role="tab"
+        style={styles.tab}
+        selectedStyle={styles.selectedTab}
+        renderLabel={(label, isSelected) => (
+          <Text
+            variant="label"
+            align="center"
+            color={isSelected ? colors.primary : colors.textSecondary}
           >
-            <Text
-              variant="label"
-              align="center"
-              color={isSelected ? colors.primary : colors.textSecondary}
-            >
-              {option.label}
-            </Text>
-          </Touchable>
-        );
-      })}
+            {label}
+          </Text>
+        )}
+      />
     </View>
   );
 }
 
 /** One of a few values in a form. */
-export function SegmentedControl<Value>({ options, value, onChange }: ChoicesProps<Value>) {
+export function SegmentedControl<Value>(props: ChoicesProps<Value>) {
   return (
     <View role="radiogroup" style={styles.segments}>
-      {options.map(option => {
-        const isSelected = option.value === value;
-        return (
-          <Touchable
-            key={option.label}
-            role="radio"
-            aria-checked={isSelected}
-            onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selectedSegment]}
+      <Options
+        {...props}
+        role="radio"
+        style={styles.segment}
+        selectedStyle={styles.selectedSegment}
+        renderLabel={(label, isSelected) => (
+          <Text
+            variant="small"
+            weight="medium"
+            align="center"
+            color={isSelected ? colors.primary : tones.neutral.text}
           >
-            <Text
-              variant="small"
-              weight="medium"
-              align="center"
-              color={isSelected ? colors.primary : tones.neutral.text}
-            >
-              {option.label}
-            </Text>
-          </Touchable>
-        );
-      })}
+            {label}
+          </Text>
+        )}
+      />
     </View>
   );
 }
 
 /** A row of filters that scrolls sideways to the screen's edges. */
-export function FilterPills<Value>({ options, value, onChange }: ChoicesProps<Value>) {
+export function FilterPills<Value>(props: ChoicesProps<Value>) {
   return (
     <ScrollView
       horizontal
       role="radiogroup"
       showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
       style={styles.pillScroller}
       contentContainerStyle={styles.pills}
     >
-      {options.map(option => {
-        const isSelected = option.value === value;
-        return (
-          <Touchable
-            key={option.label}
-            role="radio"
-            aria-checked={isSelected}
-            onPress={() => onChange(option.value)}
-            style={styles.pillTarget}
-          >
-            <View style={[styles.pill, isSelected && styles.selectedPill]}>
-              <Text
-                variant="small"
-                weight="medium"
-                color={isSelected ? colors.onPrimary : tones.neutral.text}
-              >
-                {option.label}
-              </Text>
-            </View>
-          </Touchable>
-        );
-      })}
+      <Options
+        {...props}
+        role="radio"
+        style={styles.pillTarget}
+        renderLabel={(label, isSelected) => (
+          <View style={[styles.pill, isSelected && styles.selectedPill]}>
+            <Text
+              variant="small"
+              weight="medium"
+              color={isSelected ? colors.onPrimary : tones.neutral.text}
+            >
+              {label}
+            </Text>
+          </View>
+        )}
+      />
     </ScrollView>
   );
 }
@@ -116,6 +135,7 @@ const styles = StyleSheet.create({
   segment: {
     flex: 1,
     minHeight: 48,
+    paddingHorizontal: spacing.xs,
     justifyContent: 'center',
     borderRadius: radii.control,
     borderWidth: 4,

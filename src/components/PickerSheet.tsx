@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../theme';
 import { Button } from './Button';
 import { QueryList } from './QueryView';
-import { Sheet } from './Sheet';
+import { Sheet, SheetFooter } from './Sheet';
 import { NoResultsState } from './States';
 import { SearchField } from './TextField';
 
@@ -35,9 +35,9 @@ export function PickerSheet<Item extends { id: string }>({
       </View>
       <QueryList emptyState={<NoResultsState />} contentContainerStyle={styles.list} {...list} />
       {isMultiple && (
-        <View style={styles.footer}>
+        <SheetFooter>
           <Button label={t('common.done')} onPress={onClose} />
-        </View>
+        </SheetFooter>
       )}
     </Sheet>
   );
@@ -53,5 +53,4 @@ export function toggleItem<Item extends { id: string }>(items: Item[], item: Ite
 const styles = StyleSheet.create({
   search: { paddingHorizontal: spacing.lg },
   list: { gap: 0 },
-  footer: { padding: spacing.lg, paddingTop: spacing.sm },
 });

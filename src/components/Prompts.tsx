@@ -6,6 +6,7 @@ import { colors } from '../theme';
 import { Button, type ButtonProps } from './Button';
 import { ErrorNotice } from './Notice';
 import { OnlineButton } from './OnlineButton';
+import { SheetFooter } from './Sheet';
 import { Text } from './Text';
 import { TextField } from './TextField';
 import { showToast } from './Toast';
@@ -48,10 +49,10 @@ function ConfirmButton({
   }
 
   return (
-    <>
+    <SheetFooter>
       <ErrorNotice error={error} />
       <ActionButton {...button} isLoading={isPending} onPress={confirm} />
-    </>
+    </SheetFooter>
   );
 }
 

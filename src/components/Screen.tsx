@@ -62,7 +62,13 @@ export function Screen({
             }
           />
           <Column fill align="center">
-            <Text role="heading" variant="title" color={colors.primary} numberOfLines={1}>
+            <Text
+              role="heading"
+              variant="title"
+              color={colors.primary}
+              align="center"
+              numberOfLines={subtitle ? 1 : 2}
+            >
               {title}
             </Text>
             {typeof subtitle === 'string' ? (

@@ -3,6 +3,7 @@ import type { DraftForm } from '../hooks/useDraftForm';
 import { useIsOnline } from '../hooks/useServices';
 import { Button, type ButtonProps } from './Button';
 import { FormStatus } from './FormStatus';
+import { SheetFooter } from './Sheet';
 
 interface SubmitButtonProps<Values extends FieldValues> extends Pick<
   ButtonProps,
@@ -12,7 +13,7 @@ interface SubmitButtonProps<Values extends FieldValues> extends Pick<
   onSubmit(values: Values): Promise<void>;
 }
 
-/** The status and the one button of a form that needs a connection. */
+/** The status and the one button of a form that needs a connection. A sheet pins them. */
 export function SubmitButton<Values extends FieldValues>({
   draftForm,
   onSubmit,
@@ -22,7 +23,7 @@ export function SubmitButton<Values extends FieldValues>({
   const isOnline = useIsOnline();
   const { isSubmitting } = useFormState({ control: draftForm.form.control });
   return (
-    <>
+    <SheetFooter>
       <FormStatus draftForm={draftForm} />
       <Button
         {...button}
@@ -30,6 +31,6 @@ export function SubmitButton<Values extends FieldValues>({
         isLoading={isSubmitting}
         onPress={() => draftForm.submit(onSubmit)}
       />
-    </>
+    </SheetFooter>
   );
 }
