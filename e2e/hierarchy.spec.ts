@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { expect, test } from './support/fixtures';
-import { getLocalDate, openAdministration, pickDate, pickOption } from './support/hierarchy';
+import { getLocalDate, pickDate, pickOption } from './support/hierarchy';
 
 const SAMPLE_TITLE = 'Training plan for district staff';
 
@@ -66,7 +66,7 @@ test('the forward sheet shows the new route if the rule changed after it opened'
 
 test('an admin removes a member and hands over their documents', async ({ openPhone }) => {
   const [admin, member] = await Promise.all([openPhone('admin'), openPhone('member')]);
-  await openAdministration(admin, 'members.title');
+  await admin.openAdministrationItem('Members');
   await admin.press('Noy T.');
 
   await admin.press('Remove member');

@@ -15,14 +15,26 @@ const variants = [
 ];
 
 const ANIMATION_MS = 450;
+const RETRY_CLICK_TIMEOUT_MS = 5000;
+
+/** 120 characters, with stacked marks and few spaces to break at. */
+export const LONG_LAO_TITLE =
+  'ແຈ້ງການກ່ຽວກັບການກະກຽມກອງປະຊຸມສະຫຼຸບການຈັດຕັ້ງປະຕິບັດແຜນພັດທະນາເສດຖະກິດ-ສັງຄົມ ແລະ ແຜນງົບປະມານແຫ່ງລັດປະຈຳປີ ຂອງຜູ້ຊີ້ນຳທ';
 
 const getLoadingIndicator = phone => phone.getByRole('progressbar', phone.t('common.loading'));
 
 /** Chromium applies `text-size-adjust` under `isMobile` only. As on a phone, icons keep their size. */
-function scaleText(page, percent) {
-  const content = `html { text-size-adjust: ${percent}% !important }
+async function scaleText(page, percent) {
+  const css = `html { text-size-adjust: ${percent}% !important }
     [style*="MaterialDesignIcons"] { text-size-adjust: 100% }`;
-  return page.addStyleTag({ content });
+  const script = `{
+    const styleSheet = new CSSStyleSheet();
+    styleSheet.replaceSync(${JSON.stringify(css)});
+    document.adoptedStyleSheets.push(styleSheet);
+  }`;
+  // The init script applies the scale again after a reload.
+  await page.addInitScript(script);
+  await page.evaluate(script);
 }
 
 async function findSeriousViolations(page) {
@@ -71,8 +83,12 @@ function createCaptureFunctions({ name, hasNetworkStates, runsAxe }) {
       await expect(retryButtons.first()).toBeVisible();
       await capture(phone, screen, 'error');
       await phone.setNetwork('online');
-      await retryButtons.first().click();
-      await expect(retryButtons).toHaveCount(0);
+      // Each failed query has its own button, which a background refetch can remove at any time.
+      await expect(async () => {
+        if ((await retryButtons.count()) > 0)
+          await retryButtons.first().click({ timeout: RETRY_CLICK_TIMEOUT_MS });
+        expect(await retryButtons.count()).toBe(0);
+      }).toPass();
     } else {
       await openScreen();
     }

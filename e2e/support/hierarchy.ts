@@ -19,8 +19,3 @@ export async function pickOption(phone, label, name) {
   await phone.choose(name);
   await expect(phone.getByRole('button', `${label}:`).first()).toContainText(name);
 }
-
-export async function openAdministration(phone, entryKey) {
-  await phone.openMenuItem(phone.t('admin.title'));
-  await phone.press(phone.t(entryKey));
-}

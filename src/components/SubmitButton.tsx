@@ -7,7 +7,7 @@ import { SheetFooter } from './Sheet';
 
 interface SubmitButtonProps<Values extends FieldValues> extends Pick<
   ButtonProps,
-  'label' | 'icon' | 'disabled'
+  'label' | 'icon' | 'variant' | 'disabled'
 > {
   draftForm: DraftForm<Values>;
   onSubmit(values: Values): Promise<void>;

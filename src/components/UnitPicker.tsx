@@ -1,8 +1,8 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useUnits } from '../hooks/useOrganisations';
-import { flattenUnitTree, type UnitNode } from '../services/unitTree';
+import { useUnitTree } from '../hooks/useOrganisations';
+import type { UnitNode } from '../services/unitTree';
 import { spacing } from '../theme';
 import { SelectField, type FieldProps } from './Field';
 import { OptionRow } from './ListRow';
@@ -32,17 +32,13 @@ export function getUnitIndent({ depth }: UnitNode): number {
 export function UnitPicker({ selectedIds, onSelect, header, ...props }: UnitPickerProps) {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
-  const query = useUnits();
-  const nodes = useMemo(
-    () => query.data && flattenUnitTree(query.data, search),
-    [query.data, search],
-  );
+  const query = useUnitTree(search);
 
   return (
     <PickerSheet
       {...props}
       search={{ value: search, onChange: setSearch, placeholder: t('common.searchUnits') }}
-      query={{ data: nodes, error: query.error, refetch: query.refetch }}
+      query={query}
       ListHeaderComponent={header}
       renderItem={unit => (
         <View style={{ paddingLeft: getUnitIndent(unit) }}>

@@ -8,3 +8,11 @@ export function useErrorText(): (error: unknown) => string | undefined {
   const { t } = useTranslation();
   return useCallback(error => (error ? translateError(t, toErrorDetail(error)) : undefined), [t]);
 }
+
+/** Splits the error of a form with one field into that field's sentence and any other failure. */
+export function useFieldError(error: unknown): { fieldText?: string; otherError?: unknown } {
+  const getErrorText = useErrorText();
+  return 'field' in toErrorDetail(error).params
+    ? { fieldText: getErrorText(error) }
+    : { otherError: error };
+}

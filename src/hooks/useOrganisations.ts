@@ -1,5 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { useMemo } from 'react';
 import { invalidateAreas } from '../services/cache/invalidation';
+import { flattenUnitTree } from '../services/unitTree';
 import type { RequestBody } from '../types/api';
 import { accountKeys } from './useAccount';
 import { useApiMutation, useApiQuery, usePagedQuery } from './useApi';
@@ -63,6 +65,13 @@ export function useUnits() {
   return useApiQuery([orgId, 'units'], api =>
     api.GET('/orgs/{orgId}/units', { params: { path: { orgId } } }),
   );
+}
+
+/** The query of `useUnits`, with the units in tree order or, given `search`, only the matches. */
+export function useUnitTree(search: string) {
+  const { data: units, error, refetch, dataUpdatedAt } = useUnits();
+  const data = useMemo(() => units && flattenUnitTree(units, search), [units, search]);
+  return { data, error, refetch, dataUpdatedAt };
 }
 
 export function useMembers(filters: { search: string; unitId?: string }) {

@@ -1,15 +1,18 @@
 import { useDrawerStatus, type DrawerContentComponentProps } from '@react-navigation/drawer';
+import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Avatar } from '../components/Avatar';
+import { Badge } from '../components/Chip';
 import { Icon, type IconName } from '../components/Icon';
 import { Column, Row } from '../components/Stack';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { useAccount } from '../hooks/useAccount';
 import { useOptionalMembership } from '../hooks/useMembership';
+import { useQueueItems } from '../hooks/useQueue';
 import { joinCaption } from '../i18n/formats';
 import { SignOutSheet } from '../screens/settings/SignOutSheet';
 import { colors, radii, spacing, tones } from '../theme';
@@ -30,9 +33,10 @@ interface MenuRowProps {
   label: string;
   onPress(): void;
   variant?: keyof typeof rowAppearances;
+  badgeCount?: number;
 }
 
-function MenuRow({ icon, label, onPress, variant = 'normal' }: MenuRowProps) {
+function MenuRow({ icon, label, onPress, variant = 'normal', badgeCount = 0 }: MenuRowProps) {
   const { background, tile, foreground } = rowAppearances[variant];
   return (
     <Touchable onPress={onPress} style={[styles.row, { backgroundColor: background }]}>
@@ -42,6 +46,7 @@ function MenuRow({ icon, label, onPress, variant = 'normal' }: MenuRowProps) {
       <Text variant="label" color={foreground} style={styles.label}>
         {label}
       </Text>
+      <Badge count={badgeCount} />
     </Touchable>
   );
 }
@@ -60,13 +65,17 @@ function SectionTitle({ title }: { title: string }) {
   );
 }
 
-export function SideMenu({ navigation }: DrawerContentComponentProps) {
+export function SideMenu({ navigation, state }: DrawerContentComponentProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const membership = useOptionalMembership();
   const displayName = useAccount().data?.user.displayName ?? '';
   const isOpen = useDrawerStatus() === 'open';
   const [isSigningOut, setIsSigningOut] = useState(false);
+  const queueLength = useQueueItems().length;
+  const isHomeFocused = state.routes.every(
+    route => (getFocusedRouteNameFromRoute(route) ?? 'Home') === 'Home',
+  );
 
   function openRoute(route: string, params?: object): void {
     navigation.closeDrawer();
@@ -77,7 +86,13 @@ export function SideMenu({ navigation }: DrawerContentComponentProps) {
     items
       .filter(item => item.isVisible(membership))
       .map(({ route, icon, label }) => (
-        <MenuRow key={route} icon={icon} label={t(label)} onPress={() => openRoute(route)} />
+        <MenuRow
+          key={route}
+          icon={icon}
+          label={t(label)}
+          badgeCount={route === 'Outbox' ? queueLength : 0}
+          onPress={() => openRoute(route)}
+        />
       ));
 
   return (
@@ -104,7 +119,7 @@ export function SideMenu({ navigation }: DrawerContentComponentProps) {
         <SectionTitle title={t('menu.work')} />
         {membership ? (
           <MenuRow
-            variant="active"
+            variant={isHomeFocused ? 'active' : 'normal'}
             icon="home-variant"
             label={t('tabs.Home')}
             onPress={() => openRoute('Start', { screen: 'Home' })}

@@ -35,7 +35,6 @@ export type RootStackParams = {
   EditDocument: { documentId: string; scan?: ScanResult };
   DocumentTasks: { kind: Schema<'DocumentTaskKind'> };
   FileViewer: { file: Schema<'LinkedFile'> };
-  JoinRequests: undefined;
 
   Meeting: { meetingId: string };
   NewMeeting: { date?: string };
@@ -49,15 +48,14 @@ export type RootStackParams = {
   WorkSchedule: undefined;
   Holidays: undefined;
 
-  // Laws
   LawAssistant: undefined;
   LawLibrary: undefined;
   Law: { lawId: string };
   LawArticle: { lawId: string; articleId: string };
   ImportLaw: undefined;
 
-  // Hierarchy
   Administration: undefined;
+  JoinRequests: undefined;
   Members: undefined;
   Units: undefined;
   RoutingRules: undefined;
@@ -77,7 +75,6 @@ export type RootStackParams = {
   Conversation: { conversationId: string };
   ConversationDetails: { conversationId: string };
 
-  // OCR
   /** The result goes to the form at `formRouteKey` or, without one, to a new document. */
   Scan: { formRouteKey?: string };
   DocumentText: { documentId: string; file?: Schema<'LinkedFile'> };

@@ -1,29 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListCard } from '../../components/Card';
-import { Chip } from '../../components/Chip';
+import { Badge } from '../../components/Chip';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { QueryBody } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { Row } from '../../components/Stack';
+import { Caption, Heading } from '../../components/Text';
 import { useAdministrationOverview } from '../../hooks/useAdministration';
 import { useMembership } from '../../hooks/useMembership';
-import type { RootScreenProps } from '../../navigation/routes';
 import { tones } from '../../theme';
-import { administrationEntries } from './administrationEntries';
-import { JoinCodeCard } from './JoinCodeCard';
+import type { Schema } from '../../types/api';
+import { administrationSections, type AdministrationEntry } from './administrationEntries';
+import { JoinCodeCard } from './JoinCode';
 import { SetupChecklist } from './SetupChecklist';
 
-function CountChevron({ count = 0 }: { count?: number }) {
+interface EntryRowProps {
+  entry: AdministrationEntry;
+  overview: Schema<'AdministrationOverview'>;
+}
+
+function EntryRow({ entry, overview }: EntryRowProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { route, label, caption, icon, tone, getCount, getPendingCount } = entry;
   return (
-    <Row gap="xs">
-      {count > 0 && <Chip label={String(count)} />}
-      <Icon name="chevron-right" color={tones.neutral.accent} />
-    </Row>
+    <ListRow
+      icon={icon}
+      tone={tone}
+      title={t(label)}
+      caption={t(caption)}
+      trailing={
+        <Row gap="xs">
+          {getCount && <Caption weight="medium">{getCount(overview)}</Caption>}
+          {getPendingCount && <Badge count={getPendingCount(overview)} />}
+          <Icon name="chevron-right" color={tones.neutral.accent} />
+        </Row>
+      }
+      onPress={() => navigation.navigate(route)}
+    />
   );
 }
 
-export function AdministrationScreen({ navigation }: RootScreenProps<'Administration'>) {
+export function AdministrationScreen() {
   const { t } = useTranslation();
   const { orgName } = useMembership();
   const query = useAdministrationOverview();
@@ -33,19 +54,16 @@ export function AdministrationScreen({ navigation }: RootScreenProps<'Administra
         {overview => (
           <>
             <SetupChecklist overview={overview} />
-            <ListCard>
-              {administrationEntries.map(({ route, label, caption, icon, tone, getCount }) => (
-                <ListRow
-                  key={route}
-                  icon={icon}
-                  tone={tone}
-                  title={t(label)}
-                  caption={t(caption)}
-                  trailing={<CountChevron count={getCount?.(overview)} />}
-                  onPress={() => navigation.navigate(route)}
-                />
-              ))}
-            </ListCard>
+            {administrationSections.map(({ title, entries }) => (
+              <Fragment key={title}>
+                <Heading>{t(title)}</Heading>
+                <ListCard>
+                  {entries.map(entry => (
+                    <EntryRow key={entry.route} entry={entry} overview={overview} />
+                  ))}
+                </ListCard>
+              </Fragment>
+            ))}
             <JoinCodeCard joinCode={overview.joinCode} />
           </>
         )}

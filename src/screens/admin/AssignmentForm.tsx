@@ -1,65 +1,97 @@
-import { useState } from 'react';
+import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ButtonProps } from '../../components/Button';
 import { Field } from '../../components/Field';
 import { OptionRow } from '../../components/ListRow';
-import { ConfirmPrompt } from '../../components/Prompts';
-import { TextField } from '../../components/TextField';
+import { RestoredDraftNotice } from '../../components/RestoredDraftNotice';
+import { SubmitButton } from '../../components/SubmitButton';
+import { FormTextField } from '../../components/TextField';
+import { showToast } from '../../components/Toast';
 import { UnitField, type UnitChoice } from '../../components/UnitPicker';
+import { useDraftForm } from '../../hooks/useDraftForm';
 import type { Assignment } from '../../hooks/useOrganisations';
 import type { Schema } from '../../types/api';
 
 const ROLES: Schema<'Role'>[] = ['member', 'approver', 'secretariat', 'admin'];
 
+interface AssignmentValues {
+  unit: UnitChoice | null;
+  role: Schema<'Role'>;
+  position: string;
+}
+
 interface AssignmentFormProps {
-  initialValues?: { unit: UnitChoice; role: Schema<'Role'>; position: string | null };
+  draftName: string;
+  /** The member whose assignment is edited. Undefined for an applicant. */
+  member?: Schema<'MemberDetail'>;
   button: Pick<ButtonProps, 'label' | 'icon' | 'variant'>;
   doneText: string;
   onSubmit(assignment: Assignment): Promise<unknown>;
   onDone(): void;
 }
 
-/** A member's unit, role and position title. */
-export function AssignmentForm({ initialValues, onSubmit, ...prompt }: AssignmentFormProps) {
+/** A member's unit, position title and role. */
+export function AssignmentForm({
+  draftName,
+  member,
+  button,
+  doneText,
+  onSubmit,
+  onDone,
+}: AssignmentFormProps) {
   const { t } = useTranslation();
-  const [unit, setUnit] = useState(initialValues?.unit ?? null);
-  const [role, setRole] = useState(initialValues?.role ?? 'member');
-  const [position, setPosition] = useState(initialValues?.position ?? '');
-  const [isSubmitted, setIsSubmitted] = useState(false);
+  const draftForm = useDraftForm<AssignmentValues>(draftName, {
+    unit: member?.unit ?? null,
+    role: member?.role ?? 'member',
+    position: member?.position ?? '',
+  });
+  const { control } = draftForm.form;
 
-  function validate(): boolean {
-    setIsSubmitted(true);
-    return unit !== null;
+  async function submitAssignment({ unit, ...fields }: AssignmentValues): Promise<void> {
+    if (!unit) return;
+    await onSubmit({ ...fields, unitId: unit.id });
+    onDone();
+    showToast(doneText);
   }
 
   return (
     <>
-      <UnitField
-        label={t('joinRequests.unit')}
-        value={unit}
-        onChange={setUnit}
-        error={isSubmitted && !unit ? t('errors.FIELD_REQUIRED') : undefined}
+      <RestoredDraftNotice {...draftForm} />
+      <Controller
+        control={control}
+        name="unit"
+        rules={{ required: t('errors.FIELD_REQUIRED') }}
+        render={({ field, fieldState }) => (
+          <UnitField
+            label={t('joinRequests.unit')}
+            value={field.value}
+            error={fieldState.error?.message}
+            onChange={field.onChange}
+          />
+        )}
       />
-      <Field label={t('joinRequests.role')}>
-        <View role="radiogroup">
-          {ROLES.map(option => (
-            <OptionRow
-              key={option}
-              title={t(`roles.${option}`)}
-              caption={t(`roles.descriptions.${option}`)}
-              isSelected={option === role}
-              onPress={() => setRole(option)}
-            />
-          ))}
-        </View>
-      </Field>
-      <TextField label={t('joinRequests.position')} value={position} onChangeText={setPosition} />
-      <ConfirmPrompt
-        {...prompt}
-        validate={validate}
-        onConfirm={async () => unit && onSubmit({ unitId: unit.id, role, position })}
+      <Controller
+        control={control}
+        name="role"
+        render={({ field, fieldState }) => (
+          <Field label={t('joinRequests.role')} error={fieldState.error?.message}>
+            <View role="radiogroup">
+              {ROLES.map(role => (
+                <OptionRow
+                  key={role}
+                  title={t(`roles.${role}`)}
+                  caption={t(`roles.descriptions.${role}`)}
+                  isSelected={role === field.value}
+                  onPress={() => field.onChange(role)}
+                />
+              ))}
+            </View>
+          </Field>
+        )}
       />
+      <FormTextField control={control} name="position" label={t('joinRequests.position')} />
+      <SubmitButton {...button} draftForm={draftForm} onSubmit={submitAssignment} />
     </>
   );
 }

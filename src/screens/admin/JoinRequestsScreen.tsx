@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../components/Avatar';
-import { Button } from '../../components/Button';
+import { Button, ButtonRow } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { ConfirmPrompt } from '../../components/Prompts';
 import { QueryList } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { Sheet } from '../../components/Sheet';
-import { Row } from '../../components/Stack';
+
 import { useFormats } from '../../hooks/useFormats';
 import { useDecideJoinRequest, useJoinRequests } from '../../hooks/useOrganisations';
 import { joinCaption } from '../../i18n/formats';
@@ -34,6 +34,7 @@ function ReviewSheet({
     <Sheet title={request.displayName} onClose={onClose}>
       {isApproval ? (
         <AssignmentForm
+          draftName={`joinRequest:${request.id}`}
           button={{ label: t('documents.actions.approve'), icon: 'check', variant: 'success' }}
           doneText={t('joinRequests.approved')}
           onSubmit={decide.mutateAsync}
@@ -70,7 +71,7 @@ export function JoinRequestsScreen() {
               title={request.displayName}
               caption={joinCaption(request.contact, formatDay(request.requestedAt))}
             />
-            <Row>
+            <ButtonRow>
               <Button
                 fill
                 label={t('joinRequests.decline')}
@@ -85,7 +86,7 @@ export function JoinRequestsScreen() {
                 variant="success"
                 onPress={() => setReview({ request, isApproval: true })}
               />
-            </Row>
+            </ButtonRow>
           </Card>
         )}
       />

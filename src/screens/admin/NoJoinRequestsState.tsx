@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/States';
 import { useAdministrationOverview } from '../../hooks/useAdministration';
-import { JoinCodeCard } from './JoinCodeCard';
+import { JoinCodeCard } from './JoinCode';
 
 /** Offers the join code, because sharing it is what brings requests. */
 export function NoJoinRequestsState() {

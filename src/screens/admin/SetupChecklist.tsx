@@ -12,7 +12,7 @@ import { useMembership } from '../../hooks/useMembership';
 import { tones } from '../../theme';
 import type { Schema } from '../../types/api';
 import { setupSteps } from './administrationEntries';
-import { JoinCodeCard } from './JoinCodeCard';
+import { JoinCodeCard } from './JoinCode';
 
 /** Renders nothing once every step is done. */
 export function SetupChecklist({ overview }: { overview: Schema<'AdministrationOverview'> }) {

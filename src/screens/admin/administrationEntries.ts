@@ -18,97 +18,113 @@ type AdministrationRoute =
   | 'Rooms'
   | 'LawLibrary';
 
-interface AdministrationEntry {
+export interface AdministrationEntry {
   route: AdministrationRoute;
   label: ParseKeys;
   caption: ParseKeys;
   icon: IconName;
   tone: Tone;
   getCount?(overview: Overview): number;
+  /** The number of items that await the admin's decision. */
+  getPendingCount?(overview: Overview): number;
 }
 
-/** The rows of the Administration screen. */
-export const administrationEntries: AdministrationEntry[] = [
+export const administrationSections: { title: ParseKeys; entries: AdministrationEntry[] }[] = [
   {
-    route: 'JoinRequests',
-    label: 'joinRequests.title',
-    caption: 'admin.captions.joinRequests',
-    icon: 'account-plus-outline',
-    tone: 'success',
-    getCount: overview => overview.joinRequestCount,
+    title: 'admin.sections.people',
+    entries: [
+      {
+        route: 'JoinRequests',
+        label: 'joinRequests.title',
+        caption: 'admin.captions.joinRequests',
+        icon: 'account-plus-outline',
+        tone: 'success',
+        getPendingCount: overview => overview.joinRequestCount,
+      },
+      {
+        route: 'Members',
+        label: 'members.title',
+        caption: 'admin.captions.members',
+        icon: 'account-group-outline',
+        tone: 'primary',
+        getCount: overview => overview.memberCount,
+      },
+      {
+        route: 'Units',
+        label: 'units.title',
+        caption: 'admin.captions.units',
+        icon: 'sitemap-outline',
+        tone: 'info',
+        getCount: overview => overview.unitCount,
+      },
+      {
+        route: 'Appointments',
+        label: 'appointments.title',
+        caption: 'admin.captions.appointments',
+        icon: 'account-switch-outline',
+        tone: 'violet',
+      },
+    ],
   },
   {
-    route: 'Members',
-    label: 'members.title',
-    caption: 'admin.captions.members',
-    icon: 'account-group-outline',
-    tone: 'primary',
-    getCount: overview => overview.memberCount,
+    title: 'admin.sections.documents',
+    entries: [
+      {
+        route: 'RoutingRules',
+        label: 'routing.title',
+        caption: 'admin.captions.routing',
+        icon: 'routes',
+        tone: 'warning',
+        getCount: overview => overview.routingRuleCount,
+      },
+      {
+        route: 'Numbering',
+        label: 'registers.numberingTitle',
+        caption: 'admin.captions.numbering',
+        icon: 'counter',
+        tone: 'info',
+      },
+      {
+        route: 'LawLibrary',
+        label: 'laws.library.title',
+        caption: 'admin.captions.laws',
+        icon: 'bookshelf',
+        tone: 'violet',
+      },
+    ],
   },
   {
-    route: 'Units',
-    label: 'units.title',
-    caption: 'admin.captions.units',
-    icon: 'sitemap-outline',
-    tone: 'info',
-    getCount: overview => overview.unitCount,
-  },
-  {
-    route: 'RoutingRules',
-    label: 'routing.title',
-    caption: 'admin.captions.routing',
-    icon: 'routes',
-    tone: 'warning',
-    getCount: overview => overview.routingRuleCount,
-  },
-  {
-    route: 'Appointments',
-    label: 'appointments.title',
-    caption: 'admin.captions.appointments',
-    icon: 'account-switch-outline',
-    tone: 'violet',
-  },
-  {
-    route: 'Numbering',
-    label: 'registers.numberingTitle',
-    caption: 'admin.captions.numbering',
-    icon: 'counter',
-    tone: 'info',
-  },
-  {
-    route: 'StaffAttendance',
-    label: 'attendance.staff.title',
-    caption: 'admin.captions.staffAttendance',
-    icon: 'account-clock-outline',
-    tone: 'success',
-  },
-  {
-    route: 'WorkSchedule',
-    label: 'attendance.workHours',
-    caption: 'admin.captions.workHours',
-    icon: 'clock-edit-outline',
-    tone: 'warning',
-  },
-  {
-    route: 'Holidays',
-    label: 'holidays.title',
-    caption: 'admin.captions.holidays',
-    icon: 'calendar-star',
-    tone: 'danger',
-  },
-  {
-    route: 'Rooms',
-    label: 'rooms.title',
-    caption: 'admin.captions.rooms',
-    icon: 'door-open',
-    tone: 'primary',
-  },
-  {
-    route: 'LawLibrary',
-    label: 'laws.library.title',
-    caption: 'admin.captions.laws',
-    icon: 'bookshelf',
-    tone: 'violet',
+    title: 'admin.sections.office',
+    entries: [
+      {
+        route: 'StaffAttendance',
+        label: 'attendance.staff.title',
+        caption: 'admin.captions.staffAttendance',
+        icon: 'account-clock-outline',
+        tone: 'success',
+      },
+      {
+        route: 'WorkSchedule',
+        label: 'attendance.workHours',
+        caption: 'admin.captions.workHours',
+        icon: 'clock-edit-outline',
+        tone: 'warning',
+      },
+      {
+        route: 'Holidays',
+        label: 'holidays.title',
+        caption: 'admin.captions.holidays',
+        icon: 'calendar-star',
+        tone: 'danger',
+      },
+      {
+        route: 'Rooms',
+        label: 'rooms.title',
+        caption: 'admin.captions.rooms',
+        icon: 'door-open',
+        tone: 'primary',
+      },
+    ],
   },
 ];
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Chip } from '../../components/Chip';
 import { ActingChip } from '../../components/PeoplePicker';
-import { Column } from '../../components/Stack';
+import { Column, Row } from '../../components/Stack';
 import { useAccount } from '../../hooks/useAccount';
 import { useActiveAppointments } from '../../hooks/useAppointments';
 import { useFormats } from '../../hooks/useFormats';
@@ -22,22 +22,23 @@ export function OwnActingStatus() {
   );
   if (appointments.length === 0) return null;
   return (
-    <Column gap="xs" align="flex-start">
-      {appointments.map(({ id, principal, deputy, endDate }) => (
-        <Chip
-          key={id}
-          tone="violet"
-          icon="account-switch-outline"
-          label={
-            principal.id === userId
-              ? t('common.acting', { name: deputy.displayName, date: formatDate(endDate) })
-              : t('approvals.actingForUntil', {
-                  name: principal.displayName,
-                  date: formatDate(endDate),
-                })
-          }
-        />
-      ))}
+    <Column gap="xs">
+      {appointments.map(appointment =>
+        appointment.principal.id === userId ? (
+          <ActingChip key={appointment.id} acting={appointment} />
+        ) : (
+          <Row key={appointment.id}>
+            <Chip
+              tone="violet"
+              icon="account-switch-outline"
+              label={t('approvals.actingForUntil', {
+                name: appointment.principal.displayName,
+                date: formatDate(appointment.endDate),
+              })}
+            />
+          </Row>
+        ),
+      )}
     </Column>
   );
 }

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StatusBar, StyleSheet, View } from 'react-native';
 import { BrandMark } from '../../components/BrandMark';
 import { colors } from '../../theme';
 
@@ -8,6 +8,7 @@ export function LaunchScreen() {
   const { t } = useTranslation();
   return (
     <View role="progressbar" aria-label={t('common.loading')} style={styles.screen}>
+      <StatusBar barStyle="light-content" />
       <BrandMark size={96} />
     </View>
   );

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Icon, type IconName } from '../../components/Icon';
 import { LanguageOptions } from '../../components/LanguageOptions';
-import { Sheet } from '../../components/Sheet';
+import { Sheet, SheetFooter } from '../../components/Sheet';
 import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
@@ -73,7 +73,9 @@ function ServerForm({ serverUrl, onSaved }: { serverUrl: string; onSaved(): void
         autoCapitalize="none"
         autoCorrect={false}
       />
-      <Button label={t('common.save')} onPress={saveServerUrl} />
+      <SheetFooter>
+        <Button label={t('common.save')} onPress={saveServerUrl} />
+      </SheetFooter>
     </>
   );
 }

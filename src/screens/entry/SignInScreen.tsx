@@ -5,8 +5,8 @@ import { SegmentedControl } from '../../components/Choices';
 import { ErrorNotice, Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
-import { hasErrorCode, toErrorDetail } from '../../errors';
-import { useErrorText } from '../../hooks/useErrorText';
+import { hasErrorCode } from '../../errors';
+import { useFieldError } from '../../hooks/useErrorText';
 import { useSessionState } from '../../hooks/useServices';
 import { useCapabilities, useRequestCode } from '../../hooks/useSignIn';
 import type { SignInScreenProps } from '../../navigation/routes';
@@ -40,10 +40,10 @@ export function SignInScreen({ navigation }: SignInScreenProps<'SignIn'>) {
   const [chosenChannel, setChosenChannel] = useState<Channel>('phone');
   const [addresses, setAddresses] = useState({ phone: '', email: '' });
   const channel = canSendSms ? chosenChannel : 'email';
-  const errorText = useErrorText()(requestCode.error);
-  const isFieldError = 'field' in toErrorDetail(requestCode.error).params;
+  const { fieldText, otherError } = useFieldError(requestCode.error);
 
   function sendCode(): void {
+    if (!hasServer || requestCode.isPending) return;
     const recipient = channel === 'phone' ? { phone: addresses.phone } : { email: addresses.email };
     requestCode.mutate(recipient, {
       onSuccess: ({ id }) => navigation.navigate('Code', { requestId: id, recipient }),
@@ -82,12 +82,12 @@ export function SignInScreen({ navigation }: SignInScreenProps<'SignIn'>) {
         value={addresses[channel]}
         onChangeText={text => setAddresses({ ...addresses, [channel]: text })}
         onSubmitEditing={sendCode}
-        error={isFieldError ? errorText : undefined}
+        error={fieldText}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="send"
       />
-      {!isFieldError && <ErrorNotice error={requestCode.error} />}
+      <ErrorNotice error={otherError} />
       <Button
         label={
           hasErrorCode(requestCode.error, 'UNREACHABLE')

@@ -9,10 +9,36 @@ import { Sheet } from '../../components/Sheet';
 import { NoResultsState } from '../../components/States';
 import { SearchField, TextField } from '../../components/TextField';
 import { showToast } from '../../components/Toast';
+import { useAccount } from '../../hooks/useAccount';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useErrorText } from '../../hooks/useErrorText';
 import { useOrganisationSearch, useRequestToJoin } from '../../hooks/useOrganisations';
 import type { Schema } from '../../types/api';
+
+interface OrganisationRowProps {
+  organisation: Schema<'OrganisationSummary'>;
+  onPress(): void;
+}
+
+/** Disabled for an organisation that the user has joined or asked to join. */
+function OrganisationRow({ organisation, onPress }: OrganisationRowProps) {
+  const { t } = useTranslation();
+  const status = useAccount().data?.memberships.find(
+    ({ orgId }) => orgId === organisation.id,
+  )?.status;
+  if (status !== 'active' && status !== 'pending')
+    return <ListRow icon="bank-outline" title={organisation.name} onPress={onPress} />;
+  return (
+    <ListRow
+      icon="bank-outline"
+      title={organisation.name}
+      caption={
+        status === 'active' ? t('errors.ALREADY_MEMBER') : t('organisations.alreadyRequested')
+      }
+      disabled
+    />
+  );
+}
 
 export function JoinByName() {
   const { t } = useTranslation();
@@ -35,10 +61,9 @@ export function JoinByName() {
           ) : (
             <ListCard>
               {organisations.map(organisation => (
-                <ListRow
+                <OrganisationRow
                   key={organisation.id}
-                  icon="bank-outline"
-                  title={organisation.name}
+                  organisation={organisation}
                   onPress={() => setSelection(organisation)}
                 />
               ))}
@@ -72,6 +97,8 @@ export function JoinByCode() {
     showToast(t('organisations.requestSent'));
   }
 
+  const sendRequest = (): void => requestToJoin.mutate({ joinCode }, { onSuccess: finishRequest });
+
   return (
     <>
       <TextField
@@ -81,6 +108,8 @@ export function JoinByCode() {
         icon="key-outline"
         value={joinCode}
         onChangeText={setJoinCode}
+        onSubmitEditing={sendRequest}
+        returnKeyType="send"
         autoCapitalize="characters"
         autoCorrect={false}
       />
@@ -88,7 +117,7 @@ export function JoinByCode() {
         label={t('organisations.sendRequest')}
         icon="send"
         isLoading={requestToJoin.isPending}
-        onPress={() => requestToJoin.mutate({ joinCode }, { onSuccess: finishRequest })}
+        onPress={sendRequest}
       />
     </>
   );

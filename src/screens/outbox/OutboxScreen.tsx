@@ -13,11 +13,14 @@ import { useAccountServices } from '../../hooks/useServices';
 import { translateError } from '../../i18n';
 import { joinCaption } from '../../i18n/formats';
 import type { QueueItem } from '../../services/queue/actionQueue';
+import { useOpenQueueItem } from './useOpenQueueItem';
 
-function OutboxCard({ item: { id, type, label, createdAt, refusal } }: { item: QueueItem }) {
+function OutboxCard({ item }: { item: QueueItem }) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormats();
   const { queue } = useAccountServices();
+  const openSubject = useOpenQueueItem(item);
+  const { id, type, label, createdAt, refusal } = item;
   return (
     <Card label={label}>
       <ListRow
@@ -25,6 +28,7 @@ function OutboxCard({ item: { id, type, label, createdAt, refusal } }: { item: Q
         tone={refusal ? 'danger' : 'warning'}
         title={label}
         caption={joinCaption(refusal && t(`queue.actions.${type}`), formatDateTime(createdAt))}
+        onPress={openSubject}
       />
       {refusal ? (
         <>

@@ -1,9 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ErrorNotice } from '../../components/Notice';
 import { OnlineButton } from '../../components/OnlineButton';
+import { SheetFooter } from '../../components/Sheet';
 import { TextField } from '../../components/TextField';
 import { useUpdateProfile } from '../../hooks/useAccount';
-import { useErrorText } from '../../hooks/useErrorText';
+import { useFieldError } from '../../hooks/useErrorText';
 import { useSessionState } from '../../hooks/useServices';
 
 interface NameFormProps {
@@ -19,7 +21,7 @@ export function NameForm({ initialName, submitLabel, onSaved, children }: NameFo
   const language = useSessionState(state => state.settings.language);
   const [displayName, setDisplayName] = useState(initialName);
   const updateProfile = useUpdateProfile();
-  const errorText = useErrorText()(updateProfile.error);
+  const { fieldText, otherError } = useFieldError(updateProfile.error);
 
   return (
     <>
@@ -28,16 +30,19 @@ export function NameForm({ initialName, submitLabel, onSaved, children }: NameFo
         icon="account-outline"
         value={displayName}
         onChangeText={setDisplayName}
-        error={errorText}
+        error={fieldText}
         autoComplete="name"
         autoCapitalize="words"
       />
       {children}
-      <OnlineButton
-        label={submitLabel}
-        isLoading={updateProfile.isPending}
-        onPress={() => updateProfile.mutate({ displayName, language }, { onSuccess: onSaved })}
-      />
+      <SheetFooter>
+        <ErrorNotice error={otherError} />
+        <OnlineButton
+          label={submitLabel}
+          isLoading={updateProfile.isPending}
+          onPress={() => updateProfile.mutate({ displayName, language }, { onSuccess: onSaved })}
+        />
+      </SheetFooter>
     </>
   );
 }

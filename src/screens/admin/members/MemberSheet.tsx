@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button';
+import { IconButton } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import { PersonField } from '../../../components/PersonField';
 import { ConfirmPrompt } from '../../../components/Prompts';
@@ -12,6 +12,7 @@ import {
   useRemoveMember,
   useUpdateMember,
 } from '../../../hooks/useAdministration';
+import { useMembership } from '../../../hooks/useMembership';
 import { colors } from '../../../theme';
 import type { Schema } from '../../../types/api';
 import { AssignmentForm } from '../AssignmentForm';
@@ -23,6 +24,7 @@ interface MemberFormProps {
 
 function EditForm({ member, onDone }: MemberFormProps) {
   const { t } = useTranslation();
+  const { orgId } = useMembership();
   const updateMember = useUpdateMember(member.id);
   return (
     <>
@@ -37,7 +39,8 @@ function EditForm({ member, onDone }: MemberFormProps) {
       )}
       <AssignmentForm
         key={[member.unit.id, member.role, member.position].join()}
-        initialValues={member}
+        draftName={`member:${orgId}:${member.id}`}
+        member={member}
         button={{ label: t('common.save'), icon: 'check' }}
         doneText={t('common.saved')}
         onSubmit={updateMember.mutateAsync}
@@ -96,24 +99,25 @@ export function MemberSheet({ person, onClose }: { person: Schema<'Person'>; onC
   const { t } = useTranslation();
   const query = useMemberDetail(person.id);
   const [isRemoving, setIsRemoving] = useState(false);
+  const Form = isRemoving ? RemovalForm : EditForm;
   return (
-    <Sheet title={isRemoving ? t('members.remove') : person.displayName} onClose={onClose}>
+    <Sheet
+      title={isRemoving ? t('members.remove') : person.displayName}
+      trailing={
+        query.data &&
+        !isRemoving && (
+          <IconButton
+            icon="account-remove-outline"
+            variant="plain"
+            label={t('members.remove')}
+            onPress={() => setIsRemoving(true)}
+          />
+        )
+      }
+      onClose={onClose}
+    >
       <QueryView query={query} skeletonCardCount={3}>
-        {member =>
-          isRemoving ? (
-            <RemovalForm member={member} onDone={onClose} />
-          ) : (
-            <>
-              <EditForm member={member} onDone={onClose} />
-              <Button
-                variant="dangerOutline"
-                icon="account-remove-outline"
-                label={t('members.remove')}
-                onPress={() => setIsRemoving(true)}
-              />
-            </>
-          )
-        }
+        {member => <Form member={member} onDone={onClose} />}
       </QueryView>
     </Sheet>
   );

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../../components/Avatar';
-import { Button, IconButton } from '../../../components/Button';
+import { Button, FloatingButton, IconButton } from '../../../components/Button';
 import { Chip } from '../../../components/Chip';
 import { ListRow } from '../../../components/ListRow';
 import { ActingChip } from '../../../components/PeoplePicker';
@@ -12,6 +12,7 @@ import { useMembers } from '../../../hooks/useOrganisations';
 import { joinCaption } from '../../../i18n/formats';
 import type { Tone } from '../../../theme';
 import type { Schema } from '../../../types/api';
+import { JoinCodeSheet } from '../JoinCode';
 import { SearchList } from '../SearchList';
 import { MemberSheet } from './MemberSheet';
 
@@ -27,6 +28,7 @@ export function MembersScreen() {
   const [search, setSearch] = useState('');
   const [unit, setUnit] = useState<UnitChoice | null>(null);
   const [isPickingUnit, setIsPickingUnit] = useState(false);
+  const [isInviting, setIsInviting] = useState(false);
   const [openMember, setOpenMember] = useState<Schema<'Member'> | null>(null);
   const query = useMembers({ search: useDebouncedValue(search.trim()), unitId: unit?.id });
 
@@ -67,6 +69,12 @@ export function MembersScreen() {
           </ListRow>
         )}
       />
+      <FloatingButton
+        icon="account-plus-outline"
+        label={t('members.invite')}
+        onPress={() => setIsInviting(true)}
+      />
+      {isInviting && <JoinCodeSheet onClose={() => setIsInviting(false)} />}
       {isPickingUnit && (
         <UnitPicker
           title={t('members.filterByUnit')}

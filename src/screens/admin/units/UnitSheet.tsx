@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button';
+import { IconButton } from '../../../components/Button';
 import { PersonField } from '../../../components/PersonField';
 import { ConfirmPrompt } from '../../../components/Prompts';
 import { RestoredDraftNotice } from '../../../components/RestoredDraftNotice';
@@ -101,22 +101,27 @@ export function UnitSheet(props: UnitSheetProps) {
   const { t } = useTranslation();
   const { unit, onClose } = props;
   const [isDeleting, setIsDeleting] = useState(false);
+  const canDelete = Boolean(unit?.parentUnitId);
   return (
-    <Sheet title={unit?.name ?? t('units.add')} onClose={onClose}>
+    <Sheet
+      title={isDeleting ? t('units.delete') : (unit?.name ?? t('units.add'))}
+      trailing={
+        canDelete &&
+        !isDeleting && (
+          <IconButton
+            icon="delete-outline"
+            variant="plain"
+            label={t('units.delete')}
+            onPress={() => setIsDeleting(true)}
+          />
+        )
+      }
+      onClose={onClose}
+    >
       {unit && isDeleting ? (
         <DeletionPrompt unit={unit} onClose={onClose} />
       ) : (
-        <>
-          <UnitForm {...props} />
-          {unit?.parentUnitId && (
-            <Button
-              variant="dangerOutline"
-              icon="delete-outline"
-              label={t('units.delete')}
-              onPress={() => setIsDeleting(true)}
-            />
-          )}
-        </>
+        <UnitForm {...props} />
       )}
     </Sheet>
   );

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FloatingButton, IconButton } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
@@ -7,8 +7,8 @@ import { Screen } from '../../../components/Screen';
 import { Column, Row } from '../../../components/Stack';
 import { Caption } from '../../../components/Text';
 import { getUnitIndent } from '../../../components/UnitPicker';
-import { useUnits } from '../../../hooks/useOrganisations';
-import { flattenUnitTree, type UnitNode } from '../../../services/unitTree';
+import { useUnits, useUnitTree } from '../../../hooks/useOrganisations';
+import type { UnitNode } from '../../../services/unitTree';
 import { colors, tones } from '../../../theme';
 import { SearchList } from '../SearchList';
 import { UnitSheet, type UnitTarget } from './UnitSheet';
@@ -45,20 +45,18 @@ function UnitRow({ unit, onOpen }: { unit: UnitNode; onOpen(target: UnitTarget):
 
 export function UnitsScreen() {
   const { t } = useTranslation();
-  const query = useUnits();
+
   const [search, setSearch] = useState('');
   const [target, setTarget] = useState<UnitTarget | null>(null);
-  const nodes = useMemo(
-    () => query.data && flattenUnitTree(query.data, search),
-    [query.data, search],
-  );
-  const rootUnit = query.data?.find(unit => unit.parentUnitId === null);
+
+  const query = useUnitTree(search);
+  const rootUnit = useUnits().data?.find(unit => unit.parentUnitId === null);
 
   return (
     <Screen title={t('units.title')} dataUpdatedAt={query.dataUpdatedAt}>
       <SearchList
         search={{ value: search, onChange: setSearch, placeholder: t('common.searchUnits') }}
-        query={{ data: nodes, error: query.error, refetch: query.refetch }}
+        query={query}
         renderItem={unit => <UnitRow unit={unit} onOpen={setTarget} />}
       />
       {rootUnit && (

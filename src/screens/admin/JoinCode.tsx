@@ -1,18 +1,19 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Share, StyleSheet } from 'react-native';
-import { Button } from '../../components/Button';
+import { Button, ButtonRow } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ConfirmPrompt } from '../../components/Prompts';
+import { QueryView } from '../../components/QueryView';
 import { Sheet } from '../../components/Sheet';
-import { Column, Row } from '../../components/Stack';
+
 import { Caption, Heading, Text } from '../../components/Text';
 import { showToast } from '../../components/Toast';
-import { useRotateJoinCode } from '../../hooks/useAdministration';
+import { useAdministrationOverview, useRotateJoinCode } from '../../hooks/useAdministration';
 import { useMembership } from '../../hooks/useMembership';
 import { colors, radii, spacing, tones } from '../../theme';
 
-export function JoinCodeCard({ joinCode }: { joinCode: string }) {
+function JoinCodeControls({ joinCode }: { joinCode: string }) {
   const { t } = useTranslation();
   const { orgName } = useMembership();
   const rotateJoinCode = useRotateJoinCode();
@@ -28,15 +29,12 @@ export function JoinCodeCard({ joinCode }: { joinCode: string }) {
   }
 
   return (
-    <Card label={t('organisations.joinCode')}>
-      <Column>
-        <Heading>{t('organisations.joinCode')}</Heading>
-        <Caption>{t('admin.joinCode.hint')}</Caption>
-      </Column>
+    <>
+      <Caption>{t('admin.joinCode.hint')}</Caption>
       <Text variant="display" color={colors.primary} align="center" selectable style={styles.code}>
         {joinCode}
       </Text>
-      <Row align="stretch">
+      <ButtonRow>
         <Button
           fill
           variant="outline"
@@ -50,7 +48,7 @@ export function JoinCodeCard({ joinCode }: { joinCode: string }) {
           label={t('files.share')}
           onPress={shareJoinCode}
         />
-      </Row>
+      </ButtonRow>
       {isConfirming && (
         <Sheet title={t('admin.joinCode.rotate')} onClose={closeSheet}>
           <ConfirmPrompt
@@ -62,7 +60,29 @@ export function JoinCodeCard({ joinCode }: { joinCode: string }) {
           />
         </Sheet>
       )}
+    </>
+  );
+}
+
+export function JoinCodeCard({ joinCode }: { joinCode: string }) {
+  const { t } = useTranslation();
+  return (
+    <Card label={t('organisations.joinCode')}>
+      <Heading>{t('organisations.joinCode')}</Heading>
+      <JoinCodeControls joinCode={joinCode} />
     </Card>
+  );
+}
+
+export function JoinCodeSheet({ onClose }: { onClose(): void }) {
+  const { t } = useTranslation();
+  const query = useAdministrationOverview();
+  return (
+    <Sheet title={t('organisations.joinCode')} onClose={onClose}>
+      <QueryView query={query} skeletonCardCount={1}>
+        {({ joinCode }) => <JoinCodeControls joinCode={joinCode} />}
+      </QueryView>
+    </Sheet>
   );
 }
 
