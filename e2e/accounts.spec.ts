@@ -100,3 +100,14 @@ test('biometrics unlock the app once enabled', async ({ openPhone }) => {
 
   await expect(phone.getByRole('heading', 'Home')).toBeVisible();
 });
+
+test('the search does not offer an organisation that the user has joined', async ({
+  openPhone,
+}) => {
+  const phone = await openPhone('member');
+
+  await phone.openMenuItem('Switch organisation');
+
+  await expect(phone.getText('You are already a member.')).toBeVisible();
+  await expect(phone.getByRole('button', 'You are already a member.')).toHaveCount(0);
+});

@@ -92,3 +92,35 @@ test('the secretariat saves the register book', async ({ openPhone }) => {
   );
   expect((await readFile(await download.path())).toString('latin1')).toContain('xl/workbook.xml');
 });
+
+test('the forward sheet keeps Send in view on a small phone', async ({ openPhone }) => {
+  const director = await openPhone('director', { viewport: { width: 360, height: 640 } });
+  await director.openDocument('incoming', SAMPLE_TITLE);
+
+  await director.press('Forward');
+
+  await expect(director.getButton('Send')).toBeInViewport({ ratio: 1 });
+});
+
+test('the Members screen leads to the join code', async ({ openPhone }) => {
+  const admin = await openPhone('admin');
+  await admin.openAdministrationItem('Members');
+
+  await admin.press('Invite');
+
+  await expect(admin.getText('CHAMPA27')).toBeVisible();
+});
+
+test("a member's unsaved position title is restored when their sheet reopens", async ({
+  openPhone,
+}) => {
+  const admin = await openPhone('admin');
+  await admin.openAdministrationItem('Members');
+  await admin.press('Noy T.');
+  await admin.fill('Position title (optional)', 'Senior statistician');
+
+  await admin.press('Close');
+  await admin.press('Noy T.');
+
+  await expect(admin.getField('Position title (optional)')).toHaveValue('Senior statistician');
+});

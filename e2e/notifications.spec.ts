@@ -25,3 +25,19 @@ test('marking all as read clears the count on the bell', async ({ openPhone }) =
 
   await expect(director.getButton('Notifications')).not.toContainText(/\d/);
 });
+
+test('a waiting action opens its document from the outbox', async ({ openPhone }) => {
+  const title = 'Office equipment request';
+  const director = await openPhone('director');
+  await director.openTab('Approvals');
+  await director.press(title);
+  await director.press('Approve');
+  await director.setNetwork('offline');
+  await director.press('Approve');
+  await director.press('Back');
+  await director.openMenuItem('Waiting to send');
+
+  await director.press(title);
+
+  await expect(director.getByRole('heading', title)).toBeVisible();
+});

@@ -19,7 +19,7 @@ const RETRY_CLICK_TIMEOUT_MS = 5000;
 
 /** 120 characters, with stacked marks and few spaces to break at. */
 export const LONG_LAO_TITLE =
-  'ແຈ້ງການກ່ຽວກັບການກະກຽມກອງປະຊຸມສະຫຼຸບການຈັດຕັ້ງປະຕິບັດແຜນພັດທະນາເສດຖະກິດ-ສັງຄົມ ແລະ ແຜນງົບປະມານແຫ່ງລັດປະຈຳປີ ຂອງຜູ້ຊີ້ນຳທ';
+  'ແຈ້ງການກ່ຽວກັບການກະກຽມກອງປະຊຸມສະຫຼຸບການຈັດຕັ້ງປະຕິບັດແຜນພັດທະນາເສດຖະກິດ-ສັງຄົມ ແລະ ແຜນງົບປະມານແຫ່ງລັດ ປະຈຳປີ ຂອງຜູ້ຊີ້ນຳ';
 
 const getLoadingIndicator = phone => phone.getByRole('progressbar', phone.t('common.loading'));
 

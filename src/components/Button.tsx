@@ -118,6 +118,7 @@ export function IconButton({
   return (
     <Touchable
       aria-label={label}
+      accessibilityHint={badgeCount > 0 ? String(badgeCount) : undefined}
       disabled={disabled}
       onPress={() => onPress()}
       style={[styles.iconButton, variant !== 'plain' && styles[variant]]}

@@ -55,7 +55,7 @@ export function SelectField({
 }: SelectFieldProps) {
   const { t } = useTranslation();
   const text = value || (placeholder ?? t('common.choose'));
-  const canClear = Boolean(value && onClear);
+  const clearValue = value ? onClear : undefined;
   return (
     <Field {...field}>
       <Row style={[fieldStyles.box, styles.select, Boolean(field.error) && fieldStyles.invalid]}>
@@ -72,14 +72,14 @@ export function SelectField({
           >
             {text}
           </Text>
-          {!canClear && <Icon name="chevron-down" color={colors.textSecondary} />}
+          {!clearValue && <Icon name="chevron-down" color={colors.textSecondary} />}
         </Touchable>
-        {canClear && onClear && (
+        {clearValue && (
           <IconButton
             icon="close"
             variant="plain"
             label={`${t('common.clear')}: ${field.label}`}
-            onPress={onClear}
+            onPress={clearValue}
           />
         )}
       </Row>
@@ -97,7 +97,7 @@ export const fieldStyles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   focused: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
-  invalid: { borderColor: tones.danger.accent },
+  invalid: { borderColor: tones.danger.accent, boxShadow: `0 0 0 1px ${tones.danger.accent}` },
 });
 
 const styles = StyleSheet.create({
@@ -109,6 +109,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
   },
   text: { flex: 1 },
 });

@@ -2,13 +2,15 @@ import type { ReactNode } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
 import { colors, spacing, tones, type Tone } from '../theme';
 import { Icon, IconTile, type IconName } from './Icon';
-import { Column } from './Stack';
+import { Column, Row } from './Stack';
 import { Caption, Text } from './Text';
 import { Touchable } from './Touchable';
 
 export interface ListRowProps {
   title: string;
   caption?: string;
+  /** A `Chip` on the title's line, which leaves the caption its full width. */
+  chip?: ReactNode;
   icon?: IconName;
   tone?: Tone;
   /** Replaces the icon tile, for example with an avatar. */
@@ -24,6 +26,7 @@ export interface ListRowProps {
 function RowContent({
   title,
   caption,
+  chip,
   icon,
   tone,
   leading,
@@ -35,13 +38,17 @@ function RowContent({
     <>
       {leading ?? (icon && <IconTile name={icon} tone={disabled ? 'neutral' : tone} />)}
       <Column fill>
-        <Text
-          variant="label"
-          numberOfLines={3}
-          color={disabled ? colors.textSecondary : colors.text}
-        >
-          {title}
-        </Text>
+        <Row align="flex-start">
+          <Text
+            variant="label"
+            numberOfLines={3}
+            color={disabled ? colors.textSecondary : colors.text}
+            style={styles.title}
+          >
+            {title}
+          </Text>
+          {chip}
+        </Row>
         {caption ? <Caption>{caption}</Caption> : null}
         {children}
       </Column>
@@ -127,4 +134,5 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.sm,
   },
+  title: { flex: 1 },
 });

@@ -79,6 +79,7 @@ export function PinPad({ title, subtitle, error, onComplete, onBiometrics, link 
       </Column>
       <Row
         gap="lg"
+        accessible
         role="img"
         aria-label={t('pin.digitsEntered', { entered: pin.length, total: PIN_LENGTH })}
       >

@@ -116,7 +116,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.chip,
     backgroundColor: colors.inputBorder,
   },
-  titleRow: { paddingLeft: spacing.lg, paddingRight: spacing.sm },
+  titleRow: { marginTop: spacing.xs, paddingLeft: spacing.lg, paddingRight: spacing.sm },
   title: { flex: 1 },
   content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
   footer: {

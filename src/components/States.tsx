@@ -67,7 +67,7 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry(): void
 export function Skeleton({ cardCount = 5 }: { cardCount?: number }) {
   const { t } = useTranslation();
   return (
-    <Column gap="md" role="progressbar" aria-label={t('common.loading')}>
+    <Column gap="md" accessible role="progressbar" aria-label={t('common.loading')}>
       {Array.from({ length: cardCount }, (_, index) => (
         <Card key={index} style={{ opacity: 1 - index * 0.15 }}>
           <Row justify="space-between">

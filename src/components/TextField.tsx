@@ -55,6 +55,8 @@ interface FormTextFieldProps<Values extends FieldValues> extends TextFieldProps 
   control: Control<Values>;
   name: FieldPathByValue<Values, string>;
   isRequired?: boolean;
+  /** Returns the sentence to show for invalid `text`, or undefined. */
+  getError?(text: string): string | undefined;
 }
 
 /** A `TextField` bound to a field of a react-hook-form form. */
@@ -62,6 +64,7 @@ export function FormTextField<Values extends FieldValues>({
   control,
   name,
   isRequired,
+  getError,
   ...props
 }: FormTextFieldProps<Values>) {
   const { t } = useTranslation();
@@ -72,7 +75,8 @@ export function FormTextField<Values extends FieldValues>({
     control,
     name,
     rules: {
-      validate: (text: string) => !isRequired || text.trim() !== '' || t('errors.FIELD_REQUIRED'),
+      validate: (text: string) =>
+        isRequired && text.trim() === '' ? t('errors.FIELD_REQUIRED') : getError?.(text),
     },
   });
   return (

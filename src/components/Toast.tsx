@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { colors, radii, shadows, spacing } from '../theme';
@@ -14,7 +14,7 @@ const VISIBILITY_MS = 2500;
 function ToastCard({ icon, text }: { icon: IconName; text?: string }) {
   if (!text) return null;
   return (
-    <Row role="alert" style={styles.toast}>
+    <Row role="alert" justify="center" style={styles.toast}>
       <Icon name={icon} color={colors.onPrimary} />
       <Text variant="label" color={colors.onPrimary} style={styles.text}>
         {text}
@@ -35,6 +35,7 @@ export function ToastHost() {
 }
 
 export function showToast(text: string | undefined, type: ToastType = 'success'): void {
+  if (text) AccessibilityInfo.announceForAccessibility(text);
   Toast.show({
     type,
     text1: text,
@@ -46,6 +47,8 @@ const styles = StyleSheet.create({
   toast: {
     // The header's buttons stay usable under a toast.
     pointerEvents: 'none',
+    // Wide enough to cover the whole of the header's title.
+    minWidth: '64%',
     maxWidth: '92%',
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,

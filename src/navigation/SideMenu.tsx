@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Avatar } from '../components/Avatar';
 import { Badge } from '../components/Chip';
 import { Icon, type IconName } from '../components/Icon';
-import { Column, Row } from '../components/Stack';
+import { Column } from '../components/Stack';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { useAccount } from '../hooks/useAccount';
@@ -102,7 +102,10 @@ export function SideMenu({ navigation, state }: DrawerContentComponentProps) {
       contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}
     >
       {isOpen && <StatusBar barStyle="light-content" />}
-      <Row gap="md" style={[styles.header, { paddingTop: insets.top + spacing.lg }]}>
+      <Touchable
+        onPress={() => openRoute('Settings')}
+        style={[styles.header, { paddingTop: insets.top + spacing.lg }]}
+      >
         <Avatar name={displayName} size={52} />
         <Column fill>
           <Text variant="title" color={colors.onPrimary} numberOfLines={2}>
@@ -114,7 +117,7 @@ export function SideMenu({ navigation, state }: DrawerContentComponentProps) {
               : t('menu.noOrganisation')}
           </Text>
         </Column>
-      </Row>
+      </Touchable>
       <View style={styles.items}>
         <SectionTitle title={t('menu.work')} />
         {membership ? (
@@ -151,6 +154,9 @@ export function SideMenu({ navigation, state }: DrawerContentComponentProps) {
 
 const styles = StyleSheet.create({
   header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
     padding: spacing.lg,
     borderBottomWidth: 1,
     borderBottomColor: colors.overlay,

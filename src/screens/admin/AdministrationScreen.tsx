@@ -10,22 +10,29 @@ import { Screen } from '../../components/Screen';
 import { Row } from '../../components/Stack';
 import { Caption, Heading } from '../../components/Text';
 import { useAdministrationOverview } from '../../hooks/useAdministration';
+import { useRosterSummary } from '../../hooks/useAttendanceAdmin';
 import { useMembership } from '../../hooks/useMembership';
 import { tones } from '../../theme';
 import type { Schema } from '../../types/api';
-import { administrationSections, type AdministrationEntry } from './administrationEntries';
+import {
+  administrationSections,
+  type AdministrationEntry,
+  type AdministrationRoute,
+} from './administrationEntries';
 import { JoinCodeCard } from './JoinCode';
 import { SetupChecklist } from './SetupChecklist';
 
 interface EntryRowProps {
   entry: AdministrationEntry;
   overview: Schema<'AdministrationOverview'>;
+  /** The number of items that await the admin's decision. */
+  pendingCount?: number;
 }
 
-function EntryRow({ entry, overview }: EntryRowProps) {
+function EntryRow({ entry, overview, pendingCount = 0 }: EntryRowProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { route, label, caption, icon, tone, getCount, getPendingCount } = entry;
+  const { route, label, caption, icon, tone, getCount } = entry;
   return (
     <ListRow
       icon={icon}
@@ -35,7 +42,7 @@ function EntryRow({ entry, overview }: EntryRowProps) {
       trailing={
         <Row gap="xs">
           {getCount && <Caption weight="medium">{getCount(overview)}</Caption>}
-          {getPendingCount && <Badge count={getPendingCount(overview)} />}
+          <Badge count={pendingCount} />
           <Icon name="chevron-right" color={tones.neutral.accent} />
         </Row>
       }
@@ -48,6 +55,10 @@ export function AdministrationScreen() {
   const { t } = useTranslation();
   const { orgName } = useMembership();
   const query = useAdministrationOverview();
+  const pendingCounts: Partial<Record<AdministrationRoute, number>> = {
+    JoinRequests: query.data?.joinRequestCount,
+    StaffAttendance: useRosterSummary().data?.pendingReviewCount,
+  };
   return (
     <Screen title={t('admin.title')} subtitle={orgName} dataUpdatedAt={query.dataUpdatedAt}>
       <QueryBody query={query}>
@@ -59,7 +70,12 @@ export function AdministrationScreen() {
                 <Heading>{t(title)}</Heading>
                 <ListCard>
                   {entries.map(entry => (
-                    <EntryRow key={entry.route} entry={entry} overview={overview} />
+                    <EntryRow
+                      key={entry.route}
+                      entry={entry}
+                      overview={overview}
+                      pendingCount={pendingCounts[entry.route]}
+                    />
                   ))}
                 </ListCard>
               </Fragment>

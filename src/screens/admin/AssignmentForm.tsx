@@ -31,7 +31,7 @@ interface AssignmentFormProps {
   onDone(): void;
 }
 
-/** A member's unit, position title and role. */
+/** A member's unit, role and position title. */
 export function AssignmentForm({
   draftName,
   member,
@@ -47,6 +47,7 @@ export function AssignmentForm({
     position: member?.position ?? '',
   });
   const { control } = draftForm.form;
+  const isHead = Boolean(member?.headedUnitNames.length);
 
   async function submitAssignment({ unit, ...fields }: AssignmentValues): Promise<void> {
     if (!unit) return;
@@ -75,7 +76,11 @@ export function AssignmentForm({
         control={control}
         name="role"
         render={({ field, fieldState }) => (
-          <Field label={t('joinRequests.role')} error={fieldState.error?.message}>
+          <Field
+            label={t('joinRequests.role')}
+            hint={field.value === 'approver' && !isHead ? t('roles.approverHint') : undefined}
+            error={fieldState.error?.message}
+          >
             <View role="radiogroup">
               {ROLES.map(role => (
                 <OptionRow

@@ -22,6 +22,11 @@ export function SetupChecklist({ overview }: { overview: Schema<'AdministrationO
   if (doneCount === setupSteps.length) return null;
 
   const progressText = t('admin.setup.progress', { done: doneCount, total: setupSteps.length });
+  const openMarks = { leading: <Icon name="circle-outline" color={tones.neutral.accent} /> };
+  const doneMarks = {
+    leading: <Icon name="check-circle" color={tones.success.text} />,
+    trailing: <Caption color={tones.success.text}>{t('common.done')}</Caption>,
+  };
   return (
     <Card label={t('admin.setup.title')}>
       <Column>
@@ -34,16 +39,7 @@ export function SetupChecklist({ overview }: { overview: Schema<'AdministrationO
           <ListRow
             key={label}
             title={t(label)}
-            leading={
-              isDone(overview) ? (
-                <Icon name="check-circle" color={tones.success.text} />
-              ) : (
-                <Icon name="circle-outline" color={tones.neutral.accent} />
-              )
-            }
-            {...(isDone(overview) && {
-              trailing: <Caption color={tones.success.text}>{t('common.done')}</Caption>,
-            })}
+            {...(isDone(overview) ? doneMarks : openMarks)}
             onPress={() => navigation.navigate(route)}
           />
         ))}

@@ -5,7 +5,7 @@ import type { Schema } from '../../types/api';
 
 type Overview = Schema<'AdministrationOverview'>;
 
-type AdministrationRoute =
+export type AdministrationRoute =
   | 'JoinRequests'
   | 'Members'
   | 'Units'
@@ -25,8 +25,6 @@ export interface AdministrationEntry {
   icon: IconName;
   tone: Tone;
   getCount?(overview: Overview): number;
-  /** The number of items that await the admin's decision. */
-  getPendingCount?(overview: Overview): number;
 }
 
 export const administrationSections: { title: ParseKeys; entries: AdministrationEntry[] }[] = [
@@ -39,7 +37,6 @@ export const administrationSections: { title: ParseKeys; entries: Administration
         caption: 'admin.captions.joinRequests',
         icon: 'account-plus-outline',
         tone: 'success',
-        getPendingCount: overview => overview.joinRequestCount,
       },
       {
         route: 'Members',

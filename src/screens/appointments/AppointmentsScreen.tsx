@@ -43,7 +43,7 @@ function AppointmentCard({
         leading={<Avatar name={deputy.displayName} />}
         title={deputy.displayName}
         caption={t('approvals.actingFor', { name: principal.displayName })}
-        trailing={<Chip tone={statusTones[status]} label={t(`appointments.statuses.${status}`)} />}
+        chip={<Chip tone={statusTones[status]} label={t(`appointments.statuses.${status}`)} />}
       >
         <Caption weight="medium">{`${formatDate(startDate)} – ${formatDate(endDate)}`}</Caption>
       </ListRow>

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StatusBar, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StatusBar, StyleSheet, View } from 'react-native';
 import { BrandMark } from '../../components/BrandMark';
 import { colors } from '../../theme';
 
@@ -10,6 +10,7 @@ export function LaunchScreen() {
     <View role="progressbar" aria-label={t('common.loading')} style={styles.screen}>
       <StatusBar barStyle="light-content" />
       <BrandMark size={96} />
+      <ActivityIndicator aria-hidden color={colors.onPrimary} style={styles.indicator} />
     </View>
   );
 }
@@ -21,4 +22,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     backgroundColor: colors.primary,
   },
+  // Out of the flow, so that the mark stays where the native launch screen drew it.
+  indicator: { position: 'absolute', bottom: '25%' },
 });

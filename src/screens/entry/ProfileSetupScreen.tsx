@@ -1,15 +1,18 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { Field } from '../../components/Field';
-import { LanguageOptions } from '../../components/LanguageOptions';
-import { useServices } from '../../hooks/useServices';
+import { SelectField } from '../../components/Field';
+import { useServices, useSessionState } from '../../hooks/useServices';
+import { languageNames } from '../../i18n';
+import { LanguageSheet } from '../settings/LanguageSheet';
 import { NameForm } from '../settings/NameForm';
 import { EntryLayout } from './EntryLayout';
 
 export function ProfileSetupScreen() {
   const { t } = useTranslation();
   const { session } = useServices();
+  const language = useSessionState(state => state.settings.language);
+  const [isChoosingLanguage, setIsChoosingLanguage] = useState(false);
   return (
     <EntryLayout
       title={t('settings.setupTitle')}
@@ -23,12 +26,14 @@ export function ProfileSetupScreen() {
       }
     >
       <NameForm initialName="" submitLabel={t('common.continue')}>
-        <Field label={t('settings.language')}>
-          <Card>
-            <LanguageOptions />
-          </Card>
-        </Field>
+        <SelectField
+          icon="translate"
+          label={t('settings.language')}
+          value={languageNames[language]}
+          onPress={() => setIsChoosingLanguage(true)}
+        />
       </NameForm>
+      {isChoosingLanguage && <LanguageSheet onClose={() => setIsChoosingLanguage(false)} />}
     </EntryLayout>
   );
 }

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Icon, type IconName } from '../../components/Icon';
-import { LanguageOptions } from '../../components/LanguageOptions';
 import { Sheet, SheetFooter } from '../../components/Sheet';
 import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
@@ -14,6 +13,7 @@ import { useServices, useSessionState } from '../../hooks/useServices';
 import { languageNames } from '../../i18n';
 import { normaliseServerUrl, splitServerUrl } from '../../services/api/serverUrl';
 import { colors, MINIMUM_TARGET_SIZE, radii, spacing, tones } from '../../theme';
+import { LanguageSheet } from '../settings/LanguageSheet';
 
 function PreferencePill({
   icon,
@@ -101,11 +101,7 @@ export function SignInPreferences() {
         value={splitServerUrl(serverUrl)?.host ?? t('common.choose')}
         onPress={() => setOpenSheet('server')}
       />
-      {openSheet === 'language' && (
-        <Sheet title={t('settings.language')} onClose={closeSheet}>
-          <LanguageOptions onSelect={closeSheet} />
-        </Sheet>
-      )}
+      {openSheet === 'language' && <LanguageSheet onClose={closeSheet} />}
       {openSheet === 'server' && (
         <Sheet title={t('signIn.server')} onClose={closeSheet}>
           <ServerForm serverUrl={serverUrl} onSaved={closeSheet} />

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { Chip } from '../../components/Chip';
+
 import { ListRow } from '../../components/ListRow';
 import { QueryList } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
@@ -12,7 +12,7 @@ import { showToast } from '../../components/Toast';
 import { useErrorText } from '../../hooks/useErrorText';
 import { useFormats } from '../../hooks/useFormats';
 import { useMarkNotificationsRead, useNotifications } from '../../hooks/useNotifications';
-import { spacing } from '../../theme';
+import { radii, spacing, tones } from '../../theme';
 import type { Schema } from '../../types/api';
 import { notificationAppearances } from './notificationAppearances';
 import { useOpenNotification } from './useOpenNotification';
@@ -37,7 +37,11 @@ function NotificationCard({ notification }: { notification: Schema<'Notification
           replace: { name: actor?.displayName, ...params },
         })}
         onPress={openNotification}
-        {...(!readAt && { trailing: <Chip tone="info" label={t('notifications.unread')} /> })}
+        trailing={
+          !readAt && (
+            <View role="img" aria-label={t('notifications.unread')} style={styles.unreadDot} />
+          )
+        }
       >
         {document && (
           <Text variant="small" numberOfLines={2}>
@@ -91,4 +95,10 @@ export function NotificationsScreen() {
 const styles = StyleSheet.create({
   list: { gap: spacing.sm },
   card: { paddingVertical: spacing.xs },
+  unreadDot: {
+    width: 10,
+    height: 10,
+    borderRadius: radii.chip,
+    backgroundColor: tones.info.accent,
+  },
 });

@@ -45,7 +45,7 @@ export function MembershipCard({ membership }: { membership: Schema<'OwnMembersh
         tone={statusTones[status]}
         title={orgName}
         caption={t(`organisations.statusTexts.${status}`)}
-        trailing={<Chip tone={statusTones[status]} label={t(`organisations.statuses.${status}`)} />}
+        chip={<Chip tone={statusTones[status]} label={t(`organisations.statuses.${status}`)} />}
       />
       {status === 'pending' && (
         <Button

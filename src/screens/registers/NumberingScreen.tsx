@@ -18,6 +18,9 @@ import type { Schema } from '../../types/api';
 
 type Numbering = Schema<'RegisterNumbering'>;
 
+/** 1 to 999999, with the leading zeros of a paper register if the user types them. */
+const NEXT_NUMBER_PATTERN = /^0*[1-9]\d{0,5}$/;
+
 const directionIcons: Record<Schema<'Direction'>, IconName> = {
   internal: 'swap-horizontal',
   incoming: 'tray-arrow-down',
@@ -51,7 +54,9 @@ function NumberingSheet({ numbering, onClose }: { numbering: Numbering; onClose(
         label={t('registers.nextNumber')}
         hint={t('registers.nextNumberHint')}
         keyboardType="number-pad"
-        isRequired
+        getError={text =>
+          NEXT_NUMBER_PATTERN.test(text.trim()) ? undefined : t('registers.nextNumberInvalid')
+        }
       />
       <FormTextField
         control={control}

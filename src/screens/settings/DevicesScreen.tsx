@@ -31,18 +31,16 @@ export function DevicesScreen() {
               icon="cellphone"
               title={device.deviceName}
               caption={t('settings.lastUsed', { day: formatDay(device.lastSeenAt) })}
-              trailing={
-                device.isCurrent ? (
-                  <Chip tone="success" label={t('settings.thisDevice')} />
-                ) : (
-                  <Button
-                    label={t('menu.signOut')}
-                    variant="dangerOutline"
-                    onPress={() => setSelectedDevice(device)}
-                  />
-                )
-              }
+              chip={device.isCurrent && <Chip tone="success" label={t('settings.thisDevice')} />}
             />
+            {!device.isCurrent && (
+              <Button
+                icon="logout"
+                label={t('menu.signOut')}
+                variant="dangerOutline"
+                onPress={() => setSelectedDevice(device)}
+              />
+            )}
           </Card>
         )}
       />

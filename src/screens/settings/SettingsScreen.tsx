@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { Card, ListCard } from '../../components/Card';
-import { LanguageOptions } from '../../components/LanguageOptions';
 import { ListRow, SwitchRow } from '../../components/ListRow';
 import { QueryBody } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
@@ -20,6 +19,7 @@ import { joinCaption } from '../../i18n/formats';
 import type { RootScreenProps } from '../../navigation/routes';
 import type { Schema } from '../../types/api';
 import { OwnActingStatus } from '../appointments/ActingStatus';
+import { LanguageSheet } from './LanguageSheet';
 import { NameForm } from './NameForm';
 import { PushSheet } from './PushSheet';
 import { SignOutSheet } from './SignOutSheet';
@@ -126,11 +126,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
           </>
         )}
       </QueryBody>
-      {openSheet === 'language' && (
-        <Sheet title={t('settings.language')} onClose={closeSheet}>
-          <LanguageOptions onSelect={closeSheet} />
-        </Sheet>
-      )}
+      {openSheet === 'language' && <LanguageSheet onClose={closeSheet} />}
       {openSheet === 'push' && <PushSheet onClose={closeSheet} />}
       {openSheet === 'signOut' && <SignOutSheet onClose={closeSheet} />}
     </Screen>

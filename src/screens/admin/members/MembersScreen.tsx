@@ -62,7 +62,8 @@ export function MembersScreen() {
             leading={<Avatar name={member.displayName} />}
             title={member.displayName}
             caption={joinCaption(member.position, member.unitName)}
-            trailing={<Chip tone={roleTones[member.role]} label={t(`roles.${member.role}`)} />}
+            trailing={null}
+            chip={<Chip tone={roleTones[member.role]} label={t(`roles.${member.role}`)} />}
             onPress={() => setOpenMember(member)}
           >
             {member.acting && <ActingChip acting={member.acting} />}

@@ -5,7 +5,7 @@ import { Card } from '../../../components/Card';
 import { SegmentedControl } from '../../../components/Choices';
 import { Field } from '../../../components/Field';
 import { Column, Row } from '../../../components/Stack';
-import { Caption, Text } from '../../../components/Text';
+import { Heading, Text } from '../../../components/Text';
 import { UnitPicker, type UnitChoice } from '../../../components/UnitPicker';
 import type { Schema } from '../../../types/api';
 
@@ -43,8 +43,7 @@ export function StepsField({ steps, error, onChange }: StepsFieldProps) {
         <Card key={step.unitId} label={step.unitName}>
           <Row gap="xs">
             <Column fill>
-              <Caption>{t('approvals.step', { number: index + 1, total: steps.length })}</Caption>
-              <Text variant="label">{step.unitName}</Text>
+              <Heading>{t('approvals.step', { number: index + 1, total: steps.length })}</Heading>
             </Column>
             <IconButton
               icon="arrow-up"
@@ -64,6 +63,7 @@ export function StepsField({ steps, error, onChange }: StepsFieldProps) {
               onPress={() => onChange(steps.filter(other => other !== step))}
             />
           </Row>
+          <Text variant="label">{step.unitName}</Text>
           <SegmentedControl
             options={labelOptions}
             value={step.label}
