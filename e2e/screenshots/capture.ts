@@ -38,8 +38,10 @@ async function scaleText(page, percent) {
 }
 
 async function findSeriousViolations(page) {
-  // On a phone a scroll view needs no keyboard focus.
   const { violations } = await new AxeBuilder({ page })
+    // react-native-web removes the dialog role of a sheet while another sheet covers it.
+    .exclude('[aria-modal]:not([role="dialog"])')
+    // On a phone a scroll view needs no keyboard focus.
     .disableRules(['scrollable-region-focusable'])
     .analyze();
   return violations
