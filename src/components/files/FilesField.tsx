@@ -1,4 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
+import {
+  useController,
+  type FieldPathByValue,
+  type FieldValues,
+  type UseFormReturn,
+} from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { FileSource } from '../../device/types';
 import { hasErrorCode } from '../../errors';
@@ -101,5 +107,38 @@ export function FilesField({ files, onChange, onScan, ...field }: FilesFieldProp
         </Row>
       </Card>
     </Field>
+  );
+}
+
+interface FormFilesFieldProps<Values extends FieldValues> extends Pick<
+  FilesFieldProps,
+  'label' | 'hint' | 'onScan'
+> {
+  form: UseFormReturn<Values>;
+  name: FieldPathByValue<Values, FormFile[]>;
+}
+
+/** A `FilesField` bound to a field of a react-hook-form form, which is invalid until every file is uploaded. */
+export function FormFilesField<Values extends FieldValues>({
+  form,
+  name,
+  ...props
+}: FormFilesFieldProps<Values>) {
+  const { t } = useTranslation();
+  const { field, fieldState } = useController({
+    control: form.control,
+    name,
+    rules: {
+      validate: (files: FormFile[]) =>
+        files.every(file => file.fileId) || t('files.uploadsUnfinished'),
+    },
+  });
+  return (
+    <FilesField
+      {...props}
+      files={field.value}
+      onChange={update => field.onChange(update(form.getValues(name)))}
+      error={fieldState.error?.message}
+    />
   );
 }

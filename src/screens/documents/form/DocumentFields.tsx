@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { SegmentedControl } from '../../../components/Choices';
 import { DateField } from '../../../components/DateField';
 import { Field } from '../../../components/Field';
-import { FilesField, getUploadedFileIds } from '../../../components/files/FilesField';
+import { FormFilesField } from '../../../components/files/FilesField';
 import { FormTextField } from '../../../components/TextField';
 import { useIsRegistrar, useMembership } from '../../../hooks/useMembership';
 import type { Schema } from '../../../types/api';
@@ -61,21 +61,11 @@ export function DocumentFields({ form, isRegistered }: DocumentFieldsProps) {
       {!isRegistered && (
         <SegmentedControl options={directionOptions} value={direction} onChange={changeDirection} />
       )}
-      <Controller
-        control={control}
+      <FormFilesField
+        form={form}
         name="fileIds"
-        rules={{
-          validate: files => getUploadedFileIds(files) !== null || t('files.uploadsUnfinished'),
-        }}
-        render={({ field, fieldState }) => (
-          <FilesField
-            label={t('documents.fields.attachments')}
-            files={field.value}
-            onChange={update => field.onChange(update(form.getValues('fileIds')))}
-            onScan={openScan}
-            error={fieldState.error?.message}
-          />
-        )}
+        label={t('documents.fields.attachments')}
+        onScan={openScan}
       />
       <LetterSuggestions form={form} />
       <FormTextField
