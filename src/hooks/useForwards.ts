@@ -1,7 +1,7 @@
 import type { RequestBody, Schema } from '../types/api';
 import { useApiQuery, usePagedQuery } from './useApi';
 import { useDocumentMutation } from './useDocuments';
-import { useHome } from './useHome';
+import { useTaskCount } from './useHome';
 import { useMembership } from './useMembership';
 
 const commandPaths = {
@@ -20,10 +20,7 @@ export function useForwardInbox() {
 
 /** Counts the documents that the user has to route or act on. */
 export function useForwardTaskCount(): number {
-  const taskGroups = useHome().data?.taskGroups ?? [];
-  return taskGroups
-    .filter(({ kind }) => kind === 'route' || kind === 'act')
-    .reduce((total, group) => total + group.count, 0);
+  return useTaskCount('route', 'act');
 }
 
 /** The steps that a forward from the user's unit passes through. */

@@ -8,9 +8,8 @@ import type { Schema } from '../../types/api';
 import { Card } from '../Card';
 import { Row } from '../Stack';
 import { Caption } from '../Text';
-import { StatusChip, UrgencyChip, useDueText } from './DocumentChips';
+import { SignedChip, StatusChip, UrgencyChip, useDueText } from './DocumentChips';
 import { MatchableField, MatchExcerpt } from './SearchMatch';
-import { SignedChip } from './SignedChip';
 
 interface DocumentCardProps {
   document: Schema<'ListedDocument'>;

@@ -27,6 +27,13 @@ export function StatusChip({ document }: { document: Schema<'DocumentSummary'> }
   return <Chip label={label} tone={statusTones[status]} />;
 }
 
+/** Renders nothing unless every signer has signed and the document has not been rejected since. */
+export function SignedChip({ document }: { document: Schema<'DocumentSummary'> }) {
+  const { t } = useTranslation();
+  if (document.signing?.status !== 'completed' || document.status === 'rejected') return null;
+  return <Chip tone="success" icon="draw-pen" label={t('signing.signed')} />;
+}
+
 export function UrgencyChip({ urgency }: { urgency: Schema<'Urgency'> }) {
   const { t } = useTranslation();
   if (urgency === 'normal') return null;

@@ -21,7 +21,7 @@ interface PageImageProps {
   onLoad?(aspectRatio: number): void;
 }
 
-const A4_ASPECT_RATIO = 210 / 297;
+export const A4_ASPECT_RATIO = 210 / 297;
 
 /** One page, rendered by the server and cached on the phone. */
 export function PageImage({

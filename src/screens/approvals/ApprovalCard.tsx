@@ -14,6 +14,7 @@ import { useWaitingActions } from '../../hooks/useQueue';
 import { joinCaption } from '../../i18n/formats';
 import { spacing } from '../../theme';
 import type { Schema } from '../../types/api';
+import { ActingForChip } from './ActingForChip';
 import { DecisionChip } from './ApprovalSteps';
 import type { PendingDecision } from './DecisionPrompt';
 
@@ -49,13 +50,9 @@ function DecisionButtons({ item: { id: approvalId, document }, onDecide }: Appro
 export function ApprovalCard({ item, onDecide }: ApprovalCardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatDay, formatDate } = useFormats();
+  const { formatDay } = useFormats();
   const { document, submitter, actingFor, actingUntil, decision } = item;
   const isPending = decision === 'pending';
-  const name = actingFor?.displayName;
-  const actingText = actingUntil
-    ? t('approvals.actingForUntil', { name, date: formatDate(actingUntil) })
-    : t('approvals.actingFor', { name });
 
   return (
     <Card label={document.title} style={styles.card}>
@@ -71,7 +68,7 @@ export function ApprovalCard({ item, onDecide }: ApprovalCardProps) {
       />
       <Row wrap gap="xs">
         {!isPending && <DecisionChip decision={decision} />}
-        {actingFor && <Chip tone="violet" icon="account-switch-outline" label={actingText} />}
+        {actingFor && <ActingForChip principal={actingFor} endDate={actingUntil} />}
         {isPending && <UrgencyChip urgency={document.urgency} />}
         {isPending && <DueChip document={document} />}
         <Chip label={t('approvals.step', { number: item.stepIndex + 1, total: item.stepCount })} />

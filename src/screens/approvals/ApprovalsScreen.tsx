@@ -1,69 +1,44 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { UnderlineTabs } from '../../components/Choices';
-import { QueryList } from '../../components/QueryView';
-import { Sheet } from '../../components/Sheet';
-import { EmptyState } from '../../components/States';
 import { TabScreen } from '../../components/TabScreen';
 import { useInbox, type InboxView } from '../../hooks/useApprovals';
 import { useForwardInbox, useForwardTaskCount } from '../../hooks/useForwards';
-import { useHome } from '../../hooks/useHome';
-import { OwnActingStatus } from '../appointments/ActingStatus';
+import { useTaskCount } from '../../hooks/useHome';
 import { ForwardInbox } from '../forwarding/ForwardInbox';
-import { ApprovalCard } from './ApprovalCard';
-import { DecisionPrompt, type PendingDecision } from './DecisionPrompt';
+import { ApprovalInbox } from './ApprovalInbox';
+
+type Tab = InboxView | 'forwarded';
+
+function appendCount(label: string, count: number): string {
+  return count > 0 ? `${label} (${count})` : label;
+}
 
 export function ApprovalsScreen() {
   const { t } = useTranslation();
-  const [tab, setTab] = useState<InboxView | 'forwarded'>('waiting');
-  const view = tab === 'forwarded' ? 'waiting' : tab;
-  const query = useInbox(view);
-  const forwardQuery = useForwardInbox();
+  const approvalCount = useTaskCount('approve');
   const forwardCount = useForwardTaskCount();
-  const waitingCount = useHome().data?.taskGroups.find(group => group.kind === 'approve')?.count;
-  const [pendingDecision, setPendingDecision] = useState<PendingDecision | null>(null);
-  const closeSheet = (): void => setPendingDecision(null);
+  const [tab, setTab] = useState<Tab>('waiting');
+  const view = tab === 'forwarded' ? 'waiting' : tab;
+  const approvalQuery = useInbox(view);
+  const forwardQuery = useForwardInbox();
 
-  const tabOptions: { value: typeof tab; label: string }[] = [
-    {
-      value: 'waiting',
-      label: waitingCount ? `${t('approvals.waiting')} (${waitingCount})` : t('approvals.waiting'),
-    },
-    {
-      value: 'forwarded',
-      label: forwardCount
-        ? `${t('forwarding.inboxTab')} (${forwardCount})`
-        : t('forwarding.inboxTab'),
-    },
+  const tabOptions: { value: Tab; label: string }[] = [
+    { value: 'waiting', label: appendCount(t('approvals.waiting'), approvalCount) },
+    { value: 'forwarded', label: appendCount(t('forwarding.inboxTab'), forwardCount) },
     { value: 'decided', label: t('approvals.decided') },
   ];
 
   return (
     <TabScreen
       title={t('tabs.Approvals')}
-      dataUpdatedAt={(tab === 'forwarded' ? forwardQuery : query).dataUpdatedAt}
+      dataUpdatedAt={(tab === 'forwarded' ? forwardQuery : approvalQuery).dataUpdatedAt}
       tabs={<UnderlineTabs options={tabOptions} value={tab} onChange={setTab} />}
     >
       {tab === 'forwarded' ? (
         <ForwardInbox query={forwardQuery} />
       ) : (
-        <QueryList
-          ListHeaderComponent={<OwnActingStatus />}
-          query={query}
-          renderItem={item => <ApprovalCard item={item} onDecide={setPendingDecision} />}
-          emptyState={
-            <EmptyState
-              icon="check-decagram-outline"
-              title={t(`approvals.emptyTitles.${view}`)}
-              text={t(`approvals.emptyTexts.${view}`)}
-            />
-          }
-        />
-      )}
-      {pendingDecision && (
-        <Sheet title={t(`documents.actions.${pendingDecision.decision}`)} onClose={closeSheet}>
-          <DecisionPrompt {...pendingDecision} onDone={closeSheet} />
-        </Sheet>
+        <ApprovalInbox view={view} query={approvalQuery} />
       )}
     </TabScreen>
   );

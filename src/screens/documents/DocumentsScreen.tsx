@@ -27,10 +27,18 @@ export function DocumentsScreen() {
   const [status, setStatus] = useState<Schema<'DocumentStatus'>>();
   const [typedSearch, setTypedSearch] = useState('');
   const search = useDebouncedValue(typedSearch.trim());
-  const query = useDocumentList({ direction, status, search });
+  // The search text that the user has widened from one tab to all three.
+  const [widenedSearch, setWidenedSearch] = useState<string>();
+  const listedDirection = search === widenedSearch ? undefined : direction;
+  const query = useDocumentList({ direction: listedDirection, status, search });
+
+  function selectDirection(value: Schema<'Direction'> | undefined): void {
+    setWidenedSearch(undefined);
+    if (value) setDirection(value);
+  }
 
   const isFiltered = status !== undefined || search !== '';
-  const isEmpty = !isFiltered && query.data?.length === 0;
+  const hasDocuments = Boolean(query.data?.length);
   const newButton = {
     label: t('documents.new'),
     icon: 'plus' as const,
@@ -41,11 +49,30 @@ export function DocumentsScreen() {
     ...documentStatuses.map(value => ({ value, label: t(`documents.statuses.${value}`) })),
   ];
 
+  function renderEmptyState() {
+    if (!isFiltered)
+      return (
+        <EmptyState
+          icon="file-document-multiple-outline"
+          title={t('documents.emptyTitle')}
+          text={t('documents.emptyText')}
+        >
+          {isRegistrar && <Button {...newButton} />}
+        </EmptyState>
+      );
+    if (search === '' || !listedDirection) return <NoResultsState />;
+    return (
+      <EmptyState icon="text-search" title={t('common.noResults')} text={t('documents.noResultsInTab')}>
+        <Button variant="outline" icon="magnify" label={t('documents.searchAllTabs')} onPress={() => setWidenedSearch(search)} />
+      </EmptyState>
+    );
+  }
+
   return (
     <TabScreen
       title={t('tabs.Documents')}
       dataUpdatedAt={query.dataUpdatedAt}
-      tabs={<UnderlineTabs options={directionOptions} value={direction} onChange={setDirection} />}
+      tabs={<UnderlineTabs options={directionOptions} value={listedDirection} onChange={selectDirection} />}
     >
       <Column gap="xs" style={styles.filters}>
         <SearchField
@@ -59,21 +86,9 @@ export function DocumentsScreen() {
         query={query}
         renderItem={document => <DocumentCard document={document} />}
         contentContainerStyle={styles.list}
-        emptyState={
-          isFiltered ? (
-            <NoResultsState />
-          ) : (
-            <EmptyState
-              icon="file-document-multiple-outline"
-              title={t('documents.emptyTitle')}
-              text={t('documents.emptyText')}
-            >
-              {isRegistrar && <Button {...newButton} />}
-            </EmptyState>
-          )
-        }
+        emptyState={renderEmptyState()}
       />
-      {isRegistrar && !isEmpty && <FloatingButton {...newButton} />}
+      {isRegistrar && hasDocuments && <FloatingButton {...newButton} />}
     </TabScreen>
   );
 }

@@ -19,6 +19,7 @@ import type { ForwardCommand } from '../../hooks/useForwards';
 import { joinCaption } from '../../i18n/formats';
 import { spacing } from '../../theme';
 import type { Schema } from '../../types/api';
+import { ActingForChip } from '../approvals/ActingForChip';
 import { actionAppearances } from '../documents/detail/documentActions';
 import { getOnwardCommand, HandleForwardPrompt, type ForwardAction } from './HandleForwardPrompt';
 
@@ -51,13 +52,7 @@ function ForwardItemCard({
       />
       <Row wrap gap="xs">
         <Chip tone={taskAppearances[taskKind].tone} label={t(`documents.tasks.${taskKind}`)} />
-        {actingFor && (
-          <Chip
-            tone="violet"
-            icon="account-switch-outline"
-            label={t('approvals.actingFor', { name: actingFor.displayName })}
-          />
-        )}
+        {actingFor && <ActingForChip principal={actingFor} />}
         <UrgencyChip urgency={document.urgency} />
         <DueChip document={document} />
       </Row>

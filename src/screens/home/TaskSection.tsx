@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { FigureCard, ListCard } from '../../components/Card';
+import { Chip } from '../../components/Chip';
 import { useDueText } from '../../components/documents/DocumentChips';
 import { taskAppearances } from '../../components/documents/taskAppearances';
 import { ListRow } from '../../components/ListRow';
 import { Row } from '../../components/Stack';
 import { Caption, Heading } from '../../components/Text';
+import { useWaitingActions } from '../../hooks/useQueue';
 import { joinCaption } from '../../i18n/formats';
 import { useOpenTab } from '../../navigation/useOpenTab';
 import { tones } from '../../theme';
@@ -20,6 +22,7 @@ function TaskRow({ kind, document }: { kind: TaskKind; document: Schema<'Documen
   const { t } = useTranslation();
   const navigation = useNavigation();
   const due = useDueText(document);
+  const isWaitingToSend = useWaitingActions(document.id).length > 0;
   const warning = joinCaption(
     document.urgency !== 'normal' && t(`documents.urgencies.${document.urgency}`),
     due?.isPressing && due.text,
@@ -35,6 +38,11 @@ function TaskRow({ kind, document }: { kind: TaskKind; document: Schema<'Documen
         <Caption weight="medium" color={tones.danger.text}>
           {warning}
         </Caption>
+      )}
+      {isWaitingToSend && (
+        <Row>
+          <Chip tone="warning" icon="progress-upload" label={t('queue.waiting')} />
+        </Row>
       )}
     </ListRow>
   );

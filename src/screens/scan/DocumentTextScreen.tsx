@@ -7,7 +7,7 @@ import { Button } from '../../components/Button';
 import { SegmentedControl } from '../../components/Choices';
 import { FormStatus } from '../../components/FormStatus';
 import { Notice } from '../../components/Notice';
-import { QueryBody, ScrollBody } from '../../components/QueryView';
+import { getVisibleData, QueryBody, ScrollBody } from '../../components/QueryView';
 import { RestoredDraftNotice } from '../../components/RestoredDraftNotice';
 import { Screen } from '../../components/Screen';
 import { FormTextField } from '../../components/TextField';
@@ -132,7 +132,7 @@ export function DocumentTextScreen({ route }: RootScreenProps<'DocumentText'>) {
   const { t } = useTranslation();
   const { documentId, file } = route.params;
   const query = useDocument(documentId);
-  const document = query.data;
+  const document = getVisibleData(query);
   if (!document)
     return (
       <Screen title={t('scan.text')} leading="close">

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from '../../components/Card';
+import { A4_ASPECT_RATIO } from '../../components/files/PageImage';
 import { Icon, type IconName } from '../../components/Icon';
 import { ConfirmPrompt } from '../../components/Prompts';
 import { Sheet } from '../../components/Sheet';
@@ -14,7 +15,6 @@ import { colors, MINIMUM_TARGET_SIZE, spacing, tones } from '../../theme';
 import type { Scan } from './useScan';
 
 const PHOTO_HEIGHT_FRACTION = 0.3;
-const A4_HEIGHT_RATIO = 297 / 210;
 
 interface ToolProps {
   icon: IconName;
@@ -51,7 +51,7 @@ export function PageCard({ scan, page }: { scan: Scan; page: ScanPage }) {
         onPress={() => setIsEnlarged(!isEnlarged)}
         style={[
           styles.backdrop,
-          { height: isEnlarged ? width * A4_HEIGHT_RATIO : height * PHOTO_HEIGHT_FRACTION },
+          { height: isEnlarged ? width / A4_ASPECT_RATIO : height * PHOTO_HEIGHT_FRACTION },
         ]}
       >
         {uri && <Image source={{ uri }} resizeMode="contain" style={styles.photo} />}

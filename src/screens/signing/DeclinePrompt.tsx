@@ -18,7 +18,7 @@ export function DeclinePrompt({
   return (
     <CommentPrompt
       draftName={`decline_signature:${signRequestId}`}
-      label={t('approvals.reason')}
+      label={t('signing.declineReason')}
       isRequired
       button={{ icon: 'close', variant: 'danger', label: t('documents.actions.decline_signature') }}
       worksOffline

@@ -25,7 +25,7 @@ function PageSheet({ pageCount, onSelect, onClose }: PageSheetProps) {
   function selectPage(): void {
     const pageNumber = Number(text);
     if (!Number.isInteger(pageNumber) || pageNumber < 1 || pageNumber > pageCount)
-      return setError(t('errors.VALIDATION_FAILED'));
+      return setError(t('signing.pageOutOfRange', { pageCount }));
     onSelect(pageNumber);
     onClose();
   }

@@ -32,6 +32,9 @@ interface PlacementCanvasProps {
   onMove: MoveMark;
 }
 
+/** How far the handle reaches into the mark. The rest lies outside, so a small mark can still be dragged. */
+const HANDLE_OVERLAP = 12;
+
 /** One whole page with the mark on it. A drag or a tap moves the mark; a pinch or its handle resizes it. */
 export function PlacementCanvas({
   fileUrl,
@@ -135,9 +138,6 @@ export function PlacementCanvas({
     </GestureDetector>
   );
 }
-
-/** How far the handle reaches into the mark. The rest lies outside, so a small mark can still be dragged. */
-const HANDLE_OVERLAP = 12;
 
 const styles = StyleSheet.create({
   area: {

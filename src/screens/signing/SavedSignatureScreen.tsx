@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -85,7 +86,11 @@ export function SavedSignatureScreen() {
   const { t } = useTranslation();
   const query = useSavedSignature();
   const [isDrawing, setIsDrawing] = useState(false);
-  if (isDrawing) return <SignatureEditor onDone={() => setIsDrawing(false)} />;
+  const closeEditor = (): void => setIsDrawing(false);
+  // Going back from the editor returns to the saved signature instead of leaving the screen.
+  usePreventRemove(isDrawing, closeEditor);
+
+  if (isDrawing) return <SignatureEditor onDone={closeEditor} />;
   return (
     <Screen
       title={t('signing.savedTitle')}

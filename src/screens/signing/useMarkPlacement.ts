@@ -1,4 +1,5 @@
 import { useCallback, useState } from 'react';
+import { A4_ASPECT_RATIO } from '../../components/files/PageImage';
 import {
   findDefaultPlacement,
   fitToPage,
@@ -8,8 +9,6 @@ import {
 } from '../../services/signing/placement';
 import type { Schema } from '../../types/api';
 import type { MoveMark } from './PlacementCanvas';
-
-const A4_ASPECT_RATIO = 210 / 297;
 
 export interface MarkPlacement {
   page: PageFrame;

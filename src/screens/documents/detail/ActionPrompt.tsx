@@ -50,9 +50,13 @@ function ConfirmedCommand({ name, document, onDone }: PromptProps<keyof typeof c
 
   async function runCommand(): Promise<void> {
     const { refNo } = await command.mutateAsync();
-    onDone();
     showToast(t(`documents.done.${name}`, { refNo }));
+  }
+
+  function finishCommand(): void {
+    onDone();
     if (name === 'discard') navigation.goBack();
+    if (name === 'revise') navigation.navigate('EditDocument', { documentId: document.id });
   }
 
   return (
@@ -60,7 +64,7 @@ function ConfirmedCommand({ name, document, onDone }: PromptProps<keyof typeof c
       text={t(`documents.confirm.${name}`)}
       button={{ icon, variant, label: t(`documents.actions.${name}`) }}
       onConfirm={runCommand}
-      onDone={onDone}
+      onDone={finishCommand}
     />
   );
 }
@@ -73,12 +77,16 @@ function CommentCommand({
 }: PromptProps<keyof typeof commentCommands> & { children?: ReactNode }) {
   const { t } = useTranslation();
   const command = useDocumentCommentCommand(document.id, commentCommands[name]);
-  const isRequired = name !== 'submit';
+  const labels = {
+    comment: t('common.comment'),
+    return_to_owner: t('forwarding.returnReason'),
+    submit: t('common.optionalComment'),
+  };
   return (
     <CommentPrompt
       draftName={`${name}:${document.id}`}
-      label={isRequired ? t('common.comment') : t('common.optionalComment')}
-      isRequired={isRequired}
+      label={labels[name]}
+      isRequired={name !== 'submit'}
       button={{ icon: 'send', label: t('common.send') }}
       doneText={t(`documents.done.${name}`)}
       onConfirm={command.mutateAsync}

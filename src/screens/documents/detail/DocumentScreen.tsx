@@ -22,17 +22,24 @@ import { ActionPrompt, type PromptedAction } from './ActionPrompt';
 import { AttachmentsCard } from './AttachmentsCard';
 import { listOfferedActions, type ActionName } from './documentActions';
 import { MachineSummaryCard } from './MachineSummaryCard';
-import { SummaryCard } from './SummaryCard';
+import { OverviewCard } from './OverviewCard';
+import { ReturnReasonCard } from './ReturnReasonCard';
 import { TimelineRow } from './TimelineRow';
 
 /** A prompt keeps the document as it was on opening, so a live update cannot change what it confirms. */
 type SheetState = { name: 'menu' | PromptedAction; document: Schema<'DocumentDetail'> };
 
-function DocumentSections({ document }: { document: Schema<'DocumentDetail'> }) {
+interface DocumentSectionsProps {
+  document: Schema<'DocumentDetail'>;
+  events: Schema<'TimelineEvent'>[];
+}
+
+function DocumentSections({ document, events }: DocumentSectionsProps) {
   const { t } = useTranslation();
   return (
     <Column gap="md" style={styles.sections}>
-      <SummaryCard document={document} />
+      <OverviewCard document={document} />
+<ReturnReasonCard document={document} events={events} />
       <ForwardCards forwards={document.forwards} />
       <AttachmentsCard attachments={document.attachments} />
       <SignersCard signRequest={document.signRequest} />
@@ -90,7 +97,7 @@ export function DocumentScreen({ navigation, route }: RootScreenProps<'Document'
     >
       <QueryList
         query={{ ...timeline, refetch: () => Promise.all([query.refetch(), timeline.refetch()]) }}
-        ListHeaderComponent={<DocumentSections document={document} />}
+        ListHeaderComponent={<DocumentSections document={document} events={timeline.data ?? []} />}
         renderItem={(event, index) => (
           <TimelineRow
             event={event}

@@ -42,7 +42,7 @@ export const actionAppearances: Record<ActionName, ActionAppearance> = {
   cancel_signing: { icon: 'undo-variant', variant: 'danger', isMenuOnly: true },
   withdraw: { icon: 'undo-variant', variant: 'danger' },
   forward: { icon: 'share-outline', variant: 'primary' },
-  edit: { icon: 'pencil-outline', variant: 'primary', isMenuOnly: true, worksOffline: true },
+  edit: { icon: 'pencil-outline', variant: 'primary', worksOffline: true },
   comment: { icon: 'comment-outline', variant: 'primary', isMenuOnly: true },
   archive: { icon: 'archive-outline', variant: 'danger', isMenuOnly: true },
   discard: { icon: 'delete-outline', variant: 'danger', isMenuOnly: true },

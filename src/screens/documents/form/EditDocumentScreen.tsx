@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { FormStatus } from '../../../components/FormStatus';
-import { QueryBody, ScrollBody } from '../../../components/QueryView';
+import { getVisibleData, QueryBody, ScrollBody } from '../../../components/QueryView';
 import { RestoredDraftNotice } from '../../../components/RestoredDraftNotice';
 import { Screen } from '../../../components/Screen';
 import { showToast } from '../../../components/Toast';
@@ -63,7 +63,8 @@ function EditDocumentForm({ document }: { document: Schema<'DocumentDetail'> }) 
 export function EditDocumentScreen({ route }: RootScreenProps<'EditDocument'>) {
   const { t } = useTranslation();
   const query = useDocument(route.params.documentId);
-  if (query.data) return <EditDocumentForm document={query.data} />;
+  const document = getVisibleData(query);
+  if (document) return <EditDocumentForm document={document} />;
   return (
     <Screen title={t('documents.form.editTitle')} leading="close">
       <QueryBody query={query}>{() => null}</QueryBody>

@@ -2,15 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card, Divider } from '../../../components/Card';
 import { Chip } from '../../../components/Chip';
-import { DueChip, StatusChip, UrgencyChip } from '../../../components/documents/DocumentChips';
-import { SignedChip } from '../../../components/documents/SignedChip';
+import { DueChip, SignedChip, StatusChip, UrgencyChip } from '../../../components/documents/DocumentChips';
 import { Row } from '../../../components/Stack';
 import { Caption, Text } from '../../../components/Text';
 import { useFormats } from '../../../hooks/useFormats';
 import { joinCaption } from '../../../i18n/formats';
 import type { Schema } from '../../../types/api';
 
-function Fact({ label, value }: { label: string; value: string | null }) {
+function FieldRow({ label, value }: { label: string; value: string | null }) {
   if (!value) return null;
   return (
     <Row align="baseline">
@@ -22,7 +21,7 @@ function Fact({ label, value }: { label: string; value: string | null }) {
   );
 }
 
-export function SummaryCard({ document }: { document: Schema<'DocumentDetail'> }) {
+export function OverviewCard({ document }: { document: Schema<'DocumentDetail'> }) {
   const { t } = useTranslation();
   const { formatDate } = useFormats();
   const { direction, senderRefNo, senderDate } = document;
@@ -43,17 +42,17 @@ export function SummaryCard({ document }: { document: Schema<'DocumentDetail'> }
       </Text>
       <Divider />
       {direction !== 'internal' && (
-        <Fact
+        <FieldRow
           label={t(`documents.fields.counterparty.${direction}`)}
           value={document.counterparty}
         />
       )}
-      <Fact
+      <FieldRow
         label={t('documents.fields.senderRefNo')}
         value={joinCaption(senderRefNo, senderDate && formatDate(senderDate, 'date'))}
       />
-      <Fact label={t('documents.fields.owner')} value={document.owner.displayName} />
-      <Fact
+      <FieldRow label={t('documents.fields.owner')} value={document.owner.displayName} />
+      <FieldRow
         label={t('documents.fields.access')}
         value={
           document.isVisibleToAllUnits
