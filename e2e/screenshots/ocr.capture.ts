@@ -1,22 +1,16 @@
+import { holdRequests, SCANNED_TITLE } from '../support/documents';
 import { createPhoto } from '../support/files';
 import { expect } from '../support/fixtures';
 import { createLetterPhoto, LAO_LETTER } from '../support/letterPhotos';
 import { defineCapture } from './capture';
+import { scrollToText } from './documentSteps';
 
 const READING = { timeout: 90_000 };
-
-/** Holds back the models, so that the progress stays on screen. Returns the function that releases them. */
-async function holdModels({ page }) {
-  let release;
-  const released = new Promise(resolve => (release = resolve));
-  await page.route('**/*.onnx', route => released.then(() => route.continue()));
-  return release;
-}
 
 defineCapture('scan', async ({ openPhone, capture }) => {
   const phone = await openPhone('secretariat');
   const { t } = phone;
-  const releaseModels = await holdModels(phone);
+  const modelRequests = await holdRequests(phone, '**/*.onnx');
   await phone.pickFiles(t('scan.title'), []);
   await capture(phone, 'scan', 'empty');
   await phone.pickFiles(t('files.sources.photos'), [
@@ -24,7 +18,7 @@ defineCapture('scan', async ({ openPhone, capture }) => {
     await createPhoto(),
   ]);
   await capture(phone, 'scan', 'loading');
-  releaseModels();
+  modelRequests.release();
   await expect(phone.getButton(t('common.continue'))).toBeEnabled(READING);
   await capture(phone, 'scan');
   await phone.openTab(t('files.page', { pageNumber: 2 }));
@@ -39,20 +33,27 @@ defineCapture('scan', async ({ openPhone, capture }) => {
   await capture(phone, 'scan', 'offline');
 });
 
-defineCapture('read text', async ({ openPhone, capture }) => {
+defineCapture('read text', async ({ openPhone, capture, captureOffline, captureFailedWrite }) => {
   const phone = await openPhone('secretariat');
   const { t } = phone;
-  const releaseModels = await holdModels(phone);
-  await phone.openDocument('incoming', 'ໜັງສືເຊີນເຂົ້າຮ່ວມກອງປະຊຸມປະຈຳປີ');
+  const modelRequests = await holdRequests(phone, '**/*.onnx');
+  await phone.openDocument('incoming', SCANNED_TITLE);
+  await scrollToText(phone, t('scan.readText'));
   await capture(phone, 'document', 'unread');
   await phone.press(t('scan.readText'));
   await capture(phone, 'read-text', 'loading');
-  releaseModels();
+  modelRequests.fail();
+  await phone.getText(t('scan.unreadable')).waitFor();
+  await capture(phone, 'read-text', 'error');
+  modelRequests.release();
+  await phone.press(t('common.tryAgain'));
   await expect(phone.getField(t('scan.text'))).toBeVisible(READING);
   await phone.press(t('common.save'));
   await phone.getButton(t('scan.showAll')).scrollIntoViewIfNeeded();
   await capture(phone, 'document', 'scanned-text');
   await phone.press(t('scan.readText'));
   await expect(phone.getField(t('scan.text'))).toBeVisible(READING);
-  await capture(phone, 'read-text');
+  await capture(phone, 'document-text');
+  await captureOffline(phone, 'document-text');
+  await captureFailedWrite(phone, 'document-text', () => phone.press(t('common.save')));
 });

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useExportFile, type FileExport } from '../../hooks/useFiles';
-import { Button } from '../Button';
+import { Button, ButtonRow } from '../Button';
 import { ErrorNotice } from '../Notice';
 import { ProgressBar } from '../ProgressBar';
-import { Row } from '../Stack';
 import { showToast } from '../Toast';
 
 /** Save and Share buttons for a file on the server, with download progress and errors. */
@@ -20,7 +19,7 @@ export function ExportButtons(props: Omit<FileExport, 'destination'>) {
     <>
       <ErrorNotice error={mutation.error} />
       {mutation.isPending && <ProgressBar fraction={progress} label={t('files.downloading')} />}
-      <Row>
+      <ButtonRow>
         <Button
           fill
           variant="outline"
@@ -36,7 +35,7 @@ export function ExportButtons(props: Omit<FileExport, 'destination'>) {
           disabled={mutation.isPending}
           onPress={() => exportFile('share')}
         />
-      </Row>
+      </ButtonRow>
     </>
   );
 }

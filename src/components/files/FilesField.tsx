@@ -6,16 +6,20 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { FileSource } from '../../device/types';
 import { hasErrorCode } from '../../errors';
 import { useAccountServices, useServices } from '../../hooks/useServices';
+import { colors, radii, spacing, tones } from '../../theme';
 import type { Schema } from '../../types/api';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { Field, type FieldProps } from '../Field';
-import type { IconName } from '../Icon';
+import { Icon, type IconName } from '../Icon';
 import { ErrorNotice } from '../Notice';
 import { Row } from '../Stack';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
 import { UploadRow, type FormFile } from './UploadRow';
 
 export const fileSourceIcons: Record<FileSource, IconName> = {
@@ -58,6 +62,18 @@ export function PickerErrorNotice({ error }: { error: unknown }) {
   );
 }
 
+function SourceTile({ source, onPress }: { source: FileSource; onPress(): void }) {
+  const { t } = useTranslation();
+  return (
+    <Touchable onPress={onPress} style={styles.tile}>
+      <Icon name={fileSourceIcons[source]} />
+      <Text variant="small" weight="medium" color={colors.primary} align="center">
+        {t(`files.sources.${source}`)}
+      </Text>
+    </Touchable>
+  );
+}
+
 interface FilesFieldProps extends FieldProps {
   files: FormFile[];
   /** Receives an updater, because uploads finish concurrently. */
@@ -93,14 +109,11 @@ export function FilesField({ files, onChange, onScan, ...field }: FilesFieldProp
           />
         ))}
         <PickerErrorNotice error={pick.error} />
-        <Row>
+        <Row align="stretch">
           {(Object.keys(fileSourceIcons) as FileSource[]).map(source => (
-            <Button
+            <SourceTile
               key={source}
-              fill
-              variant="tinted"
-              icon={fileSourceIcons[source]}
-              label={t(`files.sources.${source}`)}
+              source={source}
               onPress={() => (source === 'camera' && onScan ? onScan() : pick.mutate(source))}
             />
           ))}
@@ -142,3 +155,14 @@ export function FormFilesField<Values extends FieldValues>({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  tile: {
+    flex: 1,
+    alignItems: 'center',
+    padding: spacing.xs,
+    paddingTop: spacing.sm,
+    borderRadius: radii.control,
+    backgroundColor: tones.primary.tint,
+  },
+});

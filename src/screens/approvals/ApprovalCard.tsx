@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../components/Button';
+import { Button, ButtonRow } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
 import { DueChip, UrgencyChip } from '../../components/documents/DocumentChips';
@@ -28,7 +28,7 @@ function DecisionButtons({ item: { id: approvalId, document }, onDecide }: Appro
   const [waitingAction] = useWaitingActions(document.id);
   if (waitingAction) return <WaitingAction type={waitingAction.type} />;
   return (
-    <Row>
+    <ButtonRow>
       <Button
         fill
         label={t('documents.actions.reject')}
@@ -43,7 +43,7 @@ function DecisionButtons({ item: { id: approvalId, document }, onDecide }: Appro
         variant="success"
         onPress={() => onDecide({ decision: 'approve', approvalId, document })}
       />
-    </Row>
+    </ButtonRow>
   );
 }
 

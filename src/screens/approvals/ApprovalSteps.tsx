@@ -6,7 +6,6 @@ import type { IconName } from '../../components/Icon';
 import { Step } from '../../components/Step';
 import { Caption, Heading } from '../../components/Text';
 import { useFormats } from '../../hooks/useFormats';
-import { joinCaption } from '../../i18n/formats';
 import { tones, type Tone } from '../../theme';
 import type { Schema } from '../../types/api';
 import { DeputyChip } from '../appointments/ActingStatus';
@@ -35,7 +34,7 @@ export function DecisionChip({ decision }: { decision: Decision }) {
 
 export function ApprovalSteps({ steps }: { steps: Schema<'ApprovalStep'>[] }) {
   const { t } = useTranslation();
-  const { formatDay } = useFormats();
+  const { formatDateTime } = useFormats();
   return (
     <View>
       {steps.map(({ approver, actingFor, unitName, decision, decidedAt }, index) => (
@@ -43,10 +42,11 @@ export function ApprovalSteps({ steps }: { steps: Schema<'ApprovalStep'>[] }) {
           key={index}
           {...decisionAppearances[decision]}
           title={approver?.displayName ?? t('approvals.noApprover')}
-          caption={joinCaption(unitName, decidedAt && formatDay(decidedAt))}
+          caption={unitName}
           trailing={<DecisionChip decision={decision} />}
           isLast={index === steps.length - 1}
         >
+          {decidedAt && <Caption>{formatDateTime(decidedAt)}</Caption>}
           {approver && !decidedAt && <DeputyChip principalId={approver.id} />}
           {actingFor && (
             <Caption color={tones.violet.text}>

@@ -62,8 +62,17 @@ export function DocumentsScreen() {
       );
     if (search === '' || !listedDirection) return <NoResultsState />;
     return (
-      <EmptyState icon="text-search" title={t('common.noResults')} text={t('documents.noResultsInTab')}>
-        <Button variant="outline" icon="magnify" label={t('documents.searchAllTabs')} onPress={() => setWidenedSearch(search)} />
+      <EmptyState
+        icon="text-search"
+        title={t('common.noResults')}
+        text={t('documents.noResultsInTab')}
+      >
+        <Button
+          variant="outline"
+          icon="magnify"
+          label={t('documents.searchAllTabs')}
+          onPress={() => setWidenedSearch(search)}
+        />
       </EmptyState>
     );
   }
@@ -72,7 +81,13 @@ export function DocumentsScreen() {
     <TabScreen
       title={t('tabs.Documents')}
       dataUpdatedAt={query.dataUpdatedAt}
-      tabs={<UnderlineTabs options={directionOptions} value={listedDirection} onChange={selectDirection} />}
+      tabs={
+        <UnderlineTabs
+          options={directionOptions}
+          value={listedDirection}
+          onChange={selectDirection}
+        />
+      }
     >
       <Column gap="xs" style={styles.filters}>
         <SearchField

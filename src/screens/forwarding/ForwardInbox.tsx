@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../components/Button';
+import { Button, ButtonRow } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
 import { DueChip, UrgencyChip } from '../../components/documents/DocumentChips';
@@ -12,7 +12,7 @@ import { QueryList } from '../../components/QueryView';
 import { Sheet } from '../../components/Sheet';
 import { Row } from '../../components/Stack';
 import { EmptyState } from '../../components/States';
-import { Text } from '../../components/Text';
+import { Caption, Text } from '../../components/Text';
 import type { PagedQuery } from '../../hooks/useApi';
 import { useFormats } from '../../hooks/useFormats';
 import type { ForwardCommand } from '../../hooks/useForwards';
@@ -43,13 +43,11 @@ function ForwardItemCard({
       <ListRow
         {...taskAppearances[taskKind]}
         title={document.title}
-        caption={joinCaption(
-          document.refNo,
-          `${sender.displayName} → ${recipientName}`,
-          formatDay(sentAt),
-        )}
+        caption={joinCaption(document.refNo, formatDay(sentAt))}
         onPress={() => navigation.navigate('Document', { documentId: document.id })}
-      />
+      >
+        <Caption>{`${sender.displayName} → ${recipientName}`}</Caption>
+      </ListRow>
       <Row wrap gap="xs">
         <Chip tone={taskAppearances[taskKind].tone} label={t(`documents.tasks.${taskKind}`)} />
         {actingFor && <ActingForChip principal={actingFor} />}
@@ -61,7 +59,7 @@ function ForwardItemCard({
           {instruction}
         </Text>
       ) : null}
-      <Row align="stretch">
+      <ButtonRow>
         <Button
           fill
           variant="dangerOutline"
@@ -76,7 +74,7 @@ function ForwardItemCard({
           label={t(`documents.actions.${onwardCommand}`)}
           onPress={() => onSelect(onwardCommand)}
         />
-      </Row>
+      </ButtonRow>
     </Card>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Hint } from '../../components/Notice';
 import { QueryView } from '../../components/QueryView';
+import { SheetFooter } from '../../components/Sheet';
 import { Step } from '../../components/Step';
 import { SubmitButton } from '../../components/SubmitButton';
 import { Text } from '../../components/Text';
@@ -111,21 +112,23 @@ export function ForwardPrompt({ documentId, onDone }: { documentId: string; onDo
             multiline
             style={styles.instruction}
           />
-          {unstaffedStep && (
-            <Hint text={t('errors.ROUTE_STEP_UNSTAFFED', { unitName: unstaffedStep.unitName })} />
-          )}
-          <SubmitButton
-            draftForm={draftForm}
-            icon="send"
-            label={t('common.send')}
-            disabled={unstaffedStep !== undefined}
-            onSubmit={values => submitForward(values, steps)}
-          />
+          <SheetFooter>
+            {unstaffedStep && (
+              <Hint text={t('errors.ROUTE_STEP_UNSTAFFED', { unitName: unstaffedStep.unitName })} />
+            )}
+            <SubmitButton
+              draftForm={draftForm}
+              icon="send"
+              label={t('common.send')}
+              disabled={unstaffedStep !== undefined}
+              onSubmit={values => submitForward(values, steps)}
+            />
+          </SheetFooter>
         </>
       )}
     </QueryView>
   );
 }
 
-/** Starts at one line, so that Send is visible on a small phone. */
+/** Starts at one line, which leaves room for the route on a small phone. */
 const styles = StyleSheet.create({ instruction: { minHeight: 48 } });

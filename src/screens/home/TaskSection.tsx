@@ -17,6 +17,8 @@ type TaskKind = Schema<'DocumentTaskKind'>;
 
 /** These figure cards are shown even at zero. */
 const PERMANENT_KINDS: TaskKind[] = ['sign', 'approve'];
+/** Keeps today's meetings and the quick actions within reach. The figure cards list the rest. */
+const MAXIMUM_TASK_ROWS = 6;
 
 function TaskRow({ kind, document }: { kind: TaskKind; document: Schema<'DocumentSummary'> }) {
   const { t } = useTranslation();
@@ -93,7 +95,7 @@ export function TaskList({ taskGroups }: Pick<Schema<'Home'>, 'taskGroups'>) {
   return (
     <>
       <Heading>{t('home.waitingForYou')}</Heading>
-      <ListCard>{rows}</ListCard>
+      <ListCard>{rows.slice(0, MAXIMUM_TASK_ROWS)}</ListCard>
     </>
   );
 }

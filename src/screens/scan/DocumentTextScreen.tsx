@@ -3,25 +3,28 @@ import { useState } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
-import { Button } from '../../components/Button';
 import { SegmentedControl } from '../../components/Choices';
-import { FormStatus } from '../../components/FormStatus';
 import { Notice } from '../../components/Notice';
 import { getVisibleData, QueryBody, ScrollBody } from '../../components/QueryView';
 import { RestoredDraftNotice } from '../../components/RestoredDraftNotice';
 import { Screen } from '../../components/Screen';
+import { SubmitButton } from '../../components/SubmitButton';
 import { FormTextField } from '../../components/TextField';
 import { showToast } from '../../components/Toast';
 import { useDocument } from '../../hooks/useDocuments';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { useSaveDocumentText } from '../../hooks/useOcr';
-import { useIsOnline } from '../../hooks/useServices';
 import type { RootScreenProps } from '../../navigation/routes';
 import { joinTexts } from '../../services/ocr/scanPages';
 import type { Schema } from '../../types/api';
 import { AttachmentReader } from './AttachmentReader';
 
 const EDITOR_HEIGHT_FRACTION = 0.48;
+
+interface TextValues {
+  ocrText: string;
+  isAppended: boolean;
+}
 
 interface Reading {
   file: Schema<'LinkedFile'>;
@@ -56,44 +59,35 @@ function TextForm({
 }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isOnline = useIsOnline();
   const editorHeight = useWindowDimensions().height * EDITOR_HEIGHT_FRACTION;
   // The state that the form was filled from, which a live refresh of `document` must not change.
   const [{ id, revision, ocrText: savedText }] = useState(document);
   const canAppend = Boolean(reading && savedText);
-  const draftForm = useDraftForm(`documentText:${id}:${revision}:${reading?.file.id ?? 'saved'}`, {
-    ocrText: joinTexts(reading ? reading.pageTexts : [savedText]),
-    isAppended: canAppend,
-  });
+  const draftForm = useDraftForm<TextValues>(
+    `documentText:${id}:${revision}:${reading?.file.id ?? 'saved'}`,
+    {
+      ocrText: joinTexts(reading ? reading.pageTexts : [savedText]),
+      isAppended: canAppend,
+    },
+  );
   const { control } = draftForm.form;
   const saveText = useSaveDocumentText(id);
 
-  const submitText = () =>
-    draftForm.submit(async ({ ocrText, isAppended }) => {
-      await saveText.mutateAsync({
-        revision,
-        ocrText: isAppended ? joinTexts([savedText, ocrText]) : ocrText,
-      });
-      navigation.goBack();
-      showToast(t('common.saved'));
+  async function submitText({ ocrText, isAppended }: TextValues): Promise<void> {
+    await saveText.mutateAsync({
+      revision,
+      ocrText: isAppended ? joinTexts([savedText, ocrText]) : ocrText,
     });
+    navigation.goBack();
+    showToast(t('common.saved'));
+  }
 
   return (
     <Screen
       title={t('scan.correctText')}
       subtitle={reading?.file.name}
       leading="close"
-      footer={
-        <>
-          <FormStatus draftForm={draftForm} />
-          <Button
-            label={t('common.save')}
-            disabled={!isOnline}
-            isLoading={saveText.isPending}
-            onPress={submitText}
-          />
-        </>
-      }
+      footer={<SubmitButton draftForm={draftForm} label={t('common.save')} onSubmit={submitText} />}
     >
       <ScrollBody>
         <RestoredDraftNotice {...draftForm} />

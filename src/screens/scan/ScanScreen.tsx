@@ -1,54 +1,52 @@
 import { CommonActions } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Button, IconButton } from '../../components/Button';
-import { Card } from '../../components/Card';
+import { Button, ButtonRow, IconButton } from '../../components/Button';
 import { PickerErrorNotice } from '../../components/files/FilesField';
-import { Hint, Notice } from '../../components/Notice';
+import { Hint } from '../../components/Notice';
 import { ScrollBody } from '../../components/QueryView';
 import { RestoredDraftNotice } from '../../components/RestoredDraftNotice';
 import { Screen } from '../../components/Screen';
-import { Column, Row } from '../../components/Stack';
 import { EmptyState } from '../../components/States';
-import { Caption } from '../../components/Text';
-import { TextField } from '../../components/TextField';
 import { useIsRegistrar } from '../../hooks/useMembership';
 import { useIsOnline } from '../../hooks/useServices';
 import type { RootScreenProps } from '../../navigation/routes';
-import { isUnreadablePage, joinTexts, type ScanPage } from '../../services/ocr/scanPages';
+import { joinTexts } from '../../services/ocr/scanPages';
 import { PageCard } from './PageCard';
 import { PageStrip } from './PageStrip';
+import { PageText } from './PageText';
 import { ReadingProgress } from './ReadingProgress';
 import { useScan, type Scan } from './useScan';
 
-function PageText({ scan, page }: { scan: Scan; page: ScanPage }) {
+function EmptyScan({ scan }: { scan: Scan }) {
   const { t } = useTranslation();
-  if (page.text === null) return null;
   return (
-    <>
-      {isUnreadablePage(page) && (
-        <Card>
-          <Notice tone="danger" icon="alert-circle-outline" text={t('scan.unreadable')} />
-          <Caption>{t('scan.unreadablePhotoHint')}</Caption>
+    <Screen
+      title={t('scan.title')}
+      leading="close"
+      footer={
+        <ButtonRow>
           <Button
-            variant="plain"
-            icon="refresh"
-            label={t('common.tryAgain')}
-            onPress={() => scan.readAgain(page)}
+            fill
+            variant="outline"
+            icon="image-outline"
+            label={t('files.sources.photos')}
+            onPress={() => scan.addPages('photos')}
           />
-        </Card>
-      )}
-      <TextField
-        multiline
-        autoCorrect={false}
-        label={t('scan.pageText', { pageNumber: scan.selectedIndex + 1 })}
-        hint={t('scan.reviewHint')}
-        value={page.text}
-        onChangeText={text => scan.correctText(page, text)}
-        style={page.text !== '' && styles.text}
-      />
-    </>
+          <Button
+            fill
+            icon="camera-outline"
+            label={t('scan.takePhoto')}
+            onPress={() => scan.addPages('camera')}
+          />
+        </ButtonRow>
+      }
+    >
+      <ScrollBody>
+        <PickerErrorNotice error={scan.photoError} />
+        <EmptyState icon="line-scan" title={t('scan.emptyTitle')} text={t('scan.emptyText')} />
+      </ScrollBody>
+    </Screen>
   );
 }
 
@@ -85,35 +83,7 @@ export function ScanScreen({ navigation, route }: RootScreenProps<'Scan'>) {
       }
     });
 
-  if (!page)
-    return (
-      <Screen
-        title={t('scan.title')}
-        leading="close"
-        footer={
-          <Row align="stretch">
-            <Button
-              fill
-              variant="outline"
-              icon="image-outline"
-              label={t('files.sources.photos')}
-              onPress={() => scan.addPages('photos')}
-            />
-            <Button
-              fill
-              icon="camera-outline"
-              label={t('scan.takePhoto')}
-              onPress={() => scan.addPages('camera')}
-            />
-          </Row>
-        }
-      >
-        <ScrollBody>
-          <PickerErrorNotice error={scan.photoError} />
-          <EmptyState icon="line-scan" title={t('scan.emptyTitle')} text={t('scan.emptyText')} />
-        </ScrollBody>
-      </Screen>
-    );
+  if (!page) return <EmptyScan scan={scan} />;
 
   return (
     <Screen
@@ -128,12 +98,12 @@ export function ScanScreen({ navigation, route }: RootScreenProps<'Scan'>) {
         />
       }
       footer={
-        <Column gap="sm">
+        <>
           {isReading && <Hint text={t('scan.waitForReading')} />}
           {excessPageCount > 0 && (
             <Hint text={t('scan.tooManyPages', { total: excessPageCount })} />
           )}
-          <Row align="stretch">
+          <ButtonRow>
             <Button
               fill
               variant="outline"
@@ -147,8 +117,8 @@ export function ScanScreen({ navigation, route }: RootScreenProps<'Scan'>) {
               disabled={isReading || excessPageCount > 0}
               onPress={finishScan}
             />
-          </Row>
-        </Column>
+          </ButtonRow>
+        </>
       }
     >
       <ScrollBody>
@@ -168,7 +138,3 @@ export function ScanScreen({ navigation, route }: RootScreenProps<'Scan'>) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  text: { minHeight: 220, maxHeight: 220 },
-});

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, IconButton } from '../../components/Button';
-import { Sheet } from '../../components/Sheet';
+import { Sheet, SheetFooter } from '../../components/Sheet';
 import { Row } from '../../components/Stack';
 import { TextField } from '../../components/TextField';
 import { scaleMark } from '../../services/signing/placement';
@@ -41,7 +41,9 @@ function PageSheet({ pageCount, onSelect, onClose }: PageSheetProps) {
         keyboardType="number-pad"
         autoFocus
       />
-      <Button label={t('common.done')} onPress={selectPage} />
+      <SheetFooter>
+        <Button label={t('common.done')} onPress={selectPage} />
+      </SheetFooter>
     </Sheet>
   );
 }

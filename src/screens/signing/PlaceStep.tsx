@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Button, IconButton } from '../../components/Button';
 import { ErrorNotice, Hint } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
-import { Row } from '../../components/Stack';
+import { Column, Row } from '../../components/Stack';
 import { Touchable } from '../../components/Touchable';
 import { useBiometrics } from '../../hooks/useBiometrics';
 import type { Strokes } from '../../services/signing/strokes';
@@ -76,13 +76,9 @@ export function PlaceStep({
                 <SignatureDrawing strokes={savedStrokes} width={110} height={34} inkWidth={1.5} />
               </Touchable>
             )}
-            <Button
-              fill
-              variant="outline"
-              icon="draw"
-              label={t('signing.drawNew')}
-              onPress={onDraw}
-            />
+            <Column fill justify="center">
+              <Button variant="outline" icon="draw" label={t('signing.drawNew')} onPress={onDraw} />
+            </Column>
           </Row>
           <Button
             icon={biometrics.isEnabled ? 'fingerprint' : 'dialpad'}

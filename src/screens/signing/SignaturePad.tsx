@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Svg, { Path } from 'react-native-svg';
-import { Button } from '../../components/Button';
-import { Column, Row } from '../../components/Stack';
+import { Button, ButtonRow } from '../../components/Button';
+import { Column } from '../../components/Stack';
 import { Caption } from '../../components/Text';
 import {
   convertToPadPoint,
@@ -71,7 +71,7 @@ export function SignaturePad({ strokes, onChange }: SignaturePadProps) {
           </Svg>
         </View>
       </GestureDetector>
-      <Row>
+      <ButtonRow>
         <Button
           fill
           variant="outline"
@@ -88,7 +88,7 @@ export function SignaturePad({ strokes, onChange }: SignaturePadProps) {
           disabled={isEmpty}
           onPress={() => onChange([])}
         />
-      </Row>
+      </ButtonRow>
     </Column>
   );
 }

@@ -1,12 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, IconButton } from '../../../components/Button';
+import { Button, ButtonRow, IconButton } from '../../../components/Button';
 import { ListRow } from '../../../components/ListRow';
 import { Hint } from '../../../components/Notice';
-import { Row } from '../../../components/Stack';
 import { useIsOnline } from '../../../hooks/useServices';
 import { translateError } from '../../../i18n';
-import { actionAppearances, type ActionName, type OfferedAction } from './documentActions';
+import {
+  actionAppearances,
+  selectFooterActions,
+  type ActionName,
+  type OfferedAction,
+} from './documentActions';
+
+/** A longer label takes the width of its icon, so that the footer stays on one row. */
+const MAXIMUM_ICON_LABEL_LENGTH = 12;
 
 interface ActionControlsProps {
   actions: OfferedAction[];
@@ -28,25 +35,25 @@ function useBlockedText(): (action: OfferedAction) => string | undefined {
 export function ActionBar({ actions, onSelect }: ActionControlsProps) {
   const { t } = useTranslation();
   const getBlockedText = useBlockedText();
-  const [primaryAction, secondaryAction] = actions.filter(
-    ({ name }) => !actionAppearances[name].isMenuOnly,
-  );
+  const { primary, secondary } = selectFooterActions(actions);
   const commentAction = actions.find(({ name }) => name === 'comment');
-  const leadAction = primaryAction ?? commentAction;
-  const hint =
-    leadAction &&
-    (getBlockedText(leadAction) ?? (secondaryAction && getBlockedText(secondaryAction)));
+  const buttonActions = [secondary, primary ?? commentAction].filter(
+    action => action !== undefined,
+  );
+  const hint = buttonActions.map(getBlockedText).findLast(Boolean);
 
   function renderButton(action: OfferedAction) {
     const { icon, variant } = actionAppearances[action.name];
     const quietVariant = variant === 'danger' ? 'dangerOutline' : 'outline';
-    const isProminent = action === primaryAction && variant !== 'danger';
+    const isProminent = action === primary && variant !== 'danger';
+    const label = t(`documents.actions.${action.name}`);
     return (
       <Button
+        key={action.name}
         fill
-        icon={icon}
+        icon={label.length > MAXIMUM_ICON_LABEL_LENGTH ? undefined : icon}
         variant={isProminent ? variant : quietVariant}
-        label={t(`documents.actions.${action.name}`)}
+        label={label}
         disabled={getBlockedText(action) !== undefined}
         onPress={() => onSelect(action.name)}
       />
@@ -56,8 +63,8 @@ export function ActionBar({ actions, onSelect }: ActionControlsProps) {
   return (
     <>
       {hint && <Hint text={hint} />}
-      <Row align="stretch">
-        {primaryAction && commentAction && (
+      <ButtonRow>
+        {primary && commentAction && (
           <IconButton
             variant="outline"
             icon="comment-outline"
@@ -65,9 +72,8 @@ export function ActionBar({ actions, onSelect }: ActionControlsProps) {
             onPress={() => onSelect('comment')}
           />
         )}
-        {secondaryAction && renderButton(secondaryAction)}
-        {leadAction && renderButton(leadAction)}
-      </Row>
+        {buttonActions.map(renderButton)}
+      </ButtonRow>
     </>
   );
 }

@@ -39,7 +39,7 @@ function DocumentSections({ document, events }: DocumentSectionsProps) {
   return (
     <Column gap="md" style={styles.sections}>
       <OverviewCard document={document} />
-<ReturnReasonCard document={document} events={events} />
+      <ReturnReasonCard document={document} events={events} />
       <ForwardCards forwards={document.forwards} />
       <AttachmentsCard attachments={document.attachments} />
       <SignersCard signRequest={document.signRequest} />

@@ -2,7 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card, Divider } from '../../../components/Card';
 import { Chip } from '../../../components/Chip';
-import { DueChip, SignedChip, StatusChip, UrgencyChip } from '../../../components/documents/DocumentChips';
+import {
+  DueChip,
+  SignedChip,
+  StatusChip,
+  UrgencyChip,
+} from '../../../components/documents/DocumentChips';
 import { Row } from '../../../components/Stack';
 import { Caption, Text } from '../../../components/Text';
 import { useFormats } from '../../../hooks/useFormats';

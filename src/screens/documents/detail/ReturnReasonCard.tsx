@@ -12,7 +12,10 @@ interface ReturnReasonCardProps {
 }
 
 /** Returns the event that sent `document` back to its owner, while the owner still has to act on it. */
-function findReturnEvent({ document, events }: ReturnReasonCardProps): Schema<'TimelineEvent'> | undefined {
+function findReturnEvent({
+  document,
+  events,
+}: ReturnReasonCardProps): Schema<'TimelineEvent'> | undefined {
   if (document.status === 'rejected')
     return events.find(({ action }) => action === 'rejected' || action === 'signature_declined');
   if (document.status === 'draft' && !document.sentToSecretariatAt)
@@ -25,7 +28,9 @@ export function ReturnReasonCard(props: ReturnReasonCardProps) {
   const { t } = useTranslation();
   const event = findReturnEvent(props);
   if (!event) return null;
-  const title = t(`documents.events.${event.action}`, { replace: { name: event.actor.displayName } });
+  const title = t(`documents.events.${event.action}`, {
+    replace: { name: event.actor.displayName },
+  });
   return (
     <Card label={title} style={styles.card}>
       <Text variant="label" color={tones.danger.text}>

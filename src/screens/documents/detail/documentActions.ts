@@ -18,24 +18,31 @@ interface ActionAppearance {
   variant: ButtonVariant;
   /** The action is rare, so it never takes a place in the footer. */
   isMenuOnly?: boolean;
+  /** The action that the footer offers beside this one. */
+  alternative?: ActionName;
   /** The action is queued or can be prepared without a connection. */
   worksOffline?: boolean;
 }
 
-/** In order of prominence: the first two actions on offer become the footer's buttons. */
+/** In order of prominence: the first action on offer becomes the footer's primary button. */
 export const actionAppearances: Record<ActionName, ActionAppearance> = {
-  sign: { icon: 'draw-pen', variant: 'primary', worksOffline: true },
+  sign: {
+    icon: 'draw-pen',
+    variant: 'primary',
+    alternative: 'decline_signature',
+    worksOffline: true,
+  },
   decline_signature: { icon: 'close', variant: 'danger', worksOffline: true },
-  approve: { icon: 'check', variant: 'success', worksOffline: true },
+  approve: { icon: 'check', variant: 'success', alternative: 'reject', worksOffline: true },
   reject: { icon: 'close', variant: 'danger', worksOffline: true },
-  pass_on: { icon: 'arrow-right', variant: 'primary' },
-  mark_done: { icon: 'check', variant: 'success' },
+  pass_on: { icon: 'arrow-right', variant: 'primary', alternative: 'return_forward' },
+  mark_done: { icon: 'check', variant: 'success', alternative: 'return_forward' },
   return_forward: { icon: 'undo-variant', variant: 'danger' },
-  register: { icon: 'book-edit-outline', variant: 'primary' },
+  register: { icon: 'book-edit-outline', variant: 'primary', alternative: 'return_to_owner' },
   return_to_owner: { icon: 'undo-variant', variant: 'primary' },
   send_to_secretariat: { icon: 'tray-arrow-up', variant: 'primary' },
   revise: { icon: 'file-undo-outline', variant: 'primary' },
-  mark_sent: { icon: 'send-check-outline', variant: 'primary' },
+  mark_sent: { icon: 'send-check-outline', variant: 'primary', alternative: 'request_signatures' },
   submit: { icon: 'arrow-up-bold-outline', variant: 'primary' },
   request_signatures: { icon: 'file-sign', variant: 'primary', worksOffline: true },
   remind_signers: { icon: 'bell-ring-outline', variant: 'primary' },
@@ -54,4 +61,18 @@ export function listOfferedActions({ actions }: Schema<'DocumentDetail'>): Offer
     const action = actions.find(candidate => candidate.type === type);
     return action ? [{ name, blockedBy: action.blockedBy }] : [];
   });
+}
+
+/** `secondary` is the alternative to `primary` or else Forward or Edit, and is never blocked. */
+export function selectFooterActions(actions: OfferedAction[]): {
+  primary?: OfferedAction;
+  secondary?: OfferedAction;
+} {
+  const primary = actions.find(({ name }) => !actionAppearances[name].isMenuOnly);
+  if (!primary) return {};
+  const secondaryNames = [actionAppearances[primary.name].alternative, 'forward', 'edit'];
+  const secondary = actions.find(
+    action => action !== primary && !action.blockedBy && secondaryNames.includes(action.name),
+  );
+  return { primary, secondary };
 }

@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button';
+import { Button, ButtonRow } from '../../../components/Button';
 import { FormStatus } from '../../../components/FormStatus';
 import { ScrollBody } from '../../../components/QueryView';
 import { RestoredDraftNotice } from '../../../components/RestoredDraftNotice';
 import { Screen } from '../../../components/Screen';
-import { Row } from '../../../components/Stack';
 import { showToast } from '../../../components/Toast';
 import { useCreateDocument } from '../../../hooks/useDocuments';
 import { useDraftForm } from '../../../hooks/useDraftForm';
@@ -45,7 +44,7 @@ export function NewDocumentScreen({ navigation, route }: RootScreenProps<'NewDoc
       footer={
         <>
           <FormStatus draftForm={draftForm} />
-          <Row align="stretch">
+          <ButtonRow>
             <Button
               fill
               variant="outline"
@@ -61,7 +60,7 @@ export function NewDocumentScreen({ navigation, route }: RootScreenProps<'NewDoc
               isLoading={createDocument.isPending && !isSavingDraft}
               onPress={() => saveDocument(false)}
             />
-          </Row>
+          </ButtonRow>
         </>
       }
     >

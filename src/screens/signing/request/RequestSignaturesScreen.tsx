@@ -4,15 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { SegmentedControl } from '../../../components/Choices';
 import { Field } from '../../../components/Field';
-import { FormStatus } from '../../../components/FormStatus';
 import { getVisibleData, QueryBody, ScrollBody } from '../../../components/QueryView';
 import { RestoredDraftNotice } from '../../../components/RestoredDraftNotice';
 import { Screen } from '../../../components/Screen';
 import { EmptyState } from '../../../components/States';
+import { SubmitButton } from '../../../components/SubmitButton';
 import { showToast } from '../../../components/Toast';
 import { useDocument } from '../../../hooks/useDocuments';
 import { useDraftForm } from '../../../hooks/useDraftForm';
-import { useIsOnline } from '../../../hooks/useServices';
 import { useRequestSignatures } from '../../../hooks/useSignatures';
 import type { RootScreenProps } from '../../../navigation/routes';
 import type { Schema } from '../../../types/api';
@@ -43,7 +42,6 @@ function RequestForm({
 }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isOnline = useIsOnline();
   const requestSignatures = useRequestSignatures(document.id);
   const draftForm = useDraftForm<FormValues>(
     `requestSignatures:${document.id}:${document.revision}`,
@@ -55,15 +53,14 @@ function RequestForm({
   const signers = useController({ control, name: 'signerIds', rules });
   const mode = useController({ control, name: 'mode' }).field;
 
-  const sendRequest = () =>
-    draftForm.submit(async values => {
-      await requestSignatures.mutateAsync({
-        ...values,
-        signerIds: values.signerIds.map(signer => signer.id),
-      });
-      navigation.goBack();
-      showToast(t('signing.requested'));
+  async function sendRequest(values: FormValues): Promise<void> {
+    await requestSignatures.mutateAsync({
+      ...values,
+      signerIds: values.signerIds.map(signer => signer.id),
     });
+    navigation.goBack();
+    showToast(t('signing.requested'));
+  }
 
   return (
     <Screen
@@ -71,16 +68,12 @@ function RequestForm({
       subtitle={document.title}
       leading="close"
       footer={
-        <>
-          <FormStatus draftForm={draftForm} />
-          <Button
-            icon="send"
-            label={t('signing.sendRequest')}
-            disabled={!isOnline}
-            isLoading={requestSignatures.isPending}
-            onPress={sendRequest}
-          />
-        </>
+        <SubmitButton
+          draftForm={draftForm}
+          icon="send"
+          label={t('signing.sendRequest')}
+          onSubmit={sendRequest}
+        />
       }
     >
       <ScrollBody>
