@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { REJECTED_TITLE } from './support/documents';
 import { createPhoto } from './support/files';
 import { expect, test } from './support/fixtures';
 
@@ -67,14 +68,59 @@ test('a rejection needs a reason', async ({ openPhone }) => {
   await expect(director.getText('This is required.')).toBeVisible();
 });
 
+test('a rejected document shows the reason above its files', async ({ openPhone }) => {
+  const member = await openPhone('member');
+
+  await member.press(REJECTED_TITLE);
+
+  const reason = member.getByRole('group', 'Rejected by Somchai K.');
+  await expect(reason).toContainText('Please attach three quotations and resubmit.');
+  await expect(reason).toBeInViewport();
+});
+
+test("a returned draft shows the secretariat's reason", async ({ openPhone, connectApi }) => {
+  const { id } = await (
+    await connectApi('member')
+  ).call('POST', '/documents', { direction: 'internal', title: TITLE });
+  const secretariat = await connectApi('secretariat');
+  await secretariat.call('POST', `/documents/${id}/return-to-owner`, { comment: 'Add the annex.' });
+  const member = await openPhone('member');
+
+  await member.press(TITLE);
+
+  await expect(member.getByRole('group', 'Returned by Malaythong P.')).toContainText(
+    'Add the annex.',
+  );
+});
+
+test('an open form stops showing a document that the user can no longer read', async ({
+  openPhone,
+  connectApi,
+}) => {
+  const owner = await connectApi('member');
+  const { id } = await owner.call('POST', '/documents', {
+    direction: 'internal',
+    title: TITLE,
+    isDraft: true,
+  });
+  const member = await openPhone('member');
+  await member.press(TITLE);
+  await member.press('Edit');
+  await expect(member.getField('Title')).toHaveValue(TITLE);
+
+  await owner.call('POST', `/documents/${id}/discard`);
+  await member.setNetwork('offline');
+  await member.setNetwork('online');
+
+  await expect(member.getText('Not available')).toBeVisible();
+  await expect(member.getField('Title')).toHaveCount(0);
+});
+
 test('the owner revises a rejected document and submits it again', async ({ openPhone }) => {
   const member = await openPhone('member');
-  await member.press('Proposal to rent a second storage room');
+  await member.press(REJECTED_TITLE);
   await member.press('Revise');
   await member.press('Revise');
-  await expect(member.getButton('Submit for approval')).toBeVisible();
-  await member.press('More actions');
-  await member.press('Edit');
   await member.fill('Title', 'Storage room, with quotations');
   await member.press('Save');
   await expect(member.getByRole('heading', 'Storage room, with quotations')).toBeVisible();

@@ -1,3 +1,4 @@
+import { SCANNED_TITLE } from './support/documents';
 import { createPhoto } from './support/files';
 import { expect, test } from './support/fixtures';
 import { createLetterPhoto, ENGLISH_LETTER, LAO_LETTER } from './support/letterPhotos';
@@ -144,7 +145,7 @@ test('a page photographed offline is read when the connection returns', async ({
 
 test('Read text saves the text of a scanned PDF', async ({ openPhone }) => {
   const phone = await openPhone('secretariat');
-  await phone.openDocument('incoming', 'ໜັງສືເຊີນເຂົ້າຮ່ວມກອງປະຊຸມປະຈຳປີ');
+  await phone.openDocument('incoming', SCANNED_TITLE);
 
   await phone.press('Read text');
   await expect(phone.getField('Scanned text')).toHaveValue(/ປະສານງານ/, READING);

@@ -1,8 +1,6 @@
 import { createDocx } from '../server/dev/sample/docx';
+import { REPORT_TITLE, SCANNED_TITLE } from './support/documents';
 import { expect, test } from './support/fixtures';
-
-const REPORT_TITLE = 'ບົດລາຍງານການສ້ອມແປງຊົນລະປະທານຫຼັງນ້ຳຖ້ວມ';
-const SCAN_TITLE = 'ໜັງສືເຊີນເຂົ້າຮ່ວມກອງປະຊຸມປະຈຳປີ';
 
 test('finds a word inside an attachment and shows it in its stored spelling', async ({
   openPhone,
@@ -14,6 +12,16 @@ test('finds a word inside an attachment and shows it in its stored spelling', as
   await phone.fill(phone.t('documents.searchPlaceholder'), 'ຄອງເຫມືອງ');
 
   await expect(phone.getButton(REPORT_TITLE).getByText('ຄອງເໝືອງ', { exact: true })).toBeVisible();
+});
+
+test('widens a search that finds nothing in its tab to all documents', async ({ openPhone }) => {
+  const phone = await openPhone('member');
+  await phone.openTab('Documents');
+  await phone.fill(phone.t('documents.searchPlaceholder'), 'audit schedule');
+
+  await phone.press('Search all documents');
+
+  await expect(phone.getButton('Annual audit schedule')).toBeVisible();
 });
 
 test('summarises a Lao document and keeps the summary for offline reading', async ({
@@ -59,7 +67,7 @@ test('says that a scan has no text to summarise, and keeps the document usable',
   openPhone,
 }) => {
   const phone = await openPhone('secretariat');
-  await phone.openDocument('incoming', SCAN_TITLE);
+  await phone.openDocument('incoming', SCANNED_TITLE);
 
   await phone.press('Summarise');
 

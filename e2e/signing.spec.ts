@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { SIGNING_TITLE } from './support/documents';
 import { expect, test } from './support/fixtures';
 import {
   createLetter,
@@ -10,8 +11,6 @@ import {
 } from './support/signing';
 
 const TITLE = 'Instruction on field allowances';
-/** A sample letter that waits for `cabinet`, who has a saved signature. */
-const SAMPLE_TITLE = 'Joint instruction on budget reporting';
 
 const getSignerRow = (phone, name) => phone.getByRole('group', name);
 const getMark = phone => phone.getByRole('img', 'Your signature on the page');
@@ -86,7 +85,7 @@ test('a signature made offline between two restarts is sent on reconnect', async
   openPhone,
 }) => {
   const signer = await openPhone('cabinet');
-  await signer.press(SAMPLE_TITLE);
+  await signer.press(SIGNING_TITLE);
   await signer.press('Sign');
   await expect(getMark(signer)).toBeVisible();
   await signer.page.waitForFunction(() =>
@@ -95,14 +94,13 @@ test('a signature made offline between two restarts is sent on reconnect', async
   await signer.setNetwork('offline');
   await signer.restart();
 
-  // From Home, with a saved signature: three taps and the PIN.
-  await signer.press(SAMPLE_TITLE);
+  await signer.press(SIGNING_TITLE);
   await signer.press('Sign');
   await signer.press('Confirm with PIN');
   await signer.enterPin();
   await expect(signer.getText('Sign · Waiting to send')).toBeVisible();
   await signer.restart();
-  await signer.press(SAMPLE_TITLE);
+  await signer.press(SIGNING_TITLE);
   await expect(signer.getText('Sign · Waiting to send')).toBeVisible();
   await signer.setNetwork('online');
 
@@ -163,7 +161,7 @@ test('an interrupted download is not used, and the public page recognises the co
   server,
 }) => {
   const phone = await openPhone('cabinet');
-  await phone.press(SAMPLE_TITLE);
+  await phone.press(SIGNING_TITLE);
   await phone.press('Open the file');
   await interruptNextDownload(phone.page);
   await phone.press('Save');

@@ -13,20 +13,19 @@ export async function selectAction(phone, name) {
   await phone.press(phone.t(`documents.actions.${name}`));
 }
 
-/** Holds requests to `url`. `fail` answers them with 500, and `release` lets later ones through. */
+/** Holds requests to `url` until `fail` answers them with 500 or `release` lets them through. */
 export async function holdRequests({ page }, url) {
-  let { promise: answer, resolve } = Promise.withResolvers();
-  await page.route(url, async route => (await answer)(route));
-  function answerWith(handler) {
-    resolve(handler);
-    answer = handler;
+  const heldRoutes = [];
+  let handleRoute = route => heldRoutes.push(route);
+  await page.route(url, route => void handleRoute(route));
+  function setHandler(handler) {
+    handleRoute = handler;
+    heldRoutes.splice(0).forEach(handler);
   }
+  const failure = { status: 500, json: { code: 'INTERNAL_ERROR', params: {} } };
   return {
-    fail: () =>
-      answerWith(route =>
-        route.fulfill({ status: 500, json: { code: 'INTERNAL_ERROR', params: {} } }),
-      ),
-    release: () => answerWith(route => route.fallback()),
+    fail: () => setHandler(route => route.fulfill(failure)),
+    release: () => setHandler(route => route.fallback()),
   };
 }
 
