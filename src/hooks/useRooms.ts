@@ -50,10 +50,11 @@ export function useSaveRoom(roomId?: string) {
   );
 }
 
-export function useDeleteRoom(roomId: string) {
+export function useDeleteRoom() {
   const { orgId } = useMembership();
   return useApiMutation(
-    api => api.DELETE('/orgs/{orgId}/rooms/{roomId}', { params: { path: { orgId, roomId } } }),
+    (api, roomId: string) =>
+      api.DELETE('/orgs/{orgId}/rooms/{roomId}', { params: { path: { orgId, roomId } } }),
     { onSuccess: useInvalidateRooms() },
   );
 }

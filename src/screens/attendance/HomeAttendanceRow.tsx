@@ -2,11 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Divider } from '../../components/Card';
 import { Chip } from '../../components/Chip';
+import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { Column, Row } from '../../components/Stack';
 import { useWorkDay } from '../../hooks/useAttendance';
 import { useFormats } from '../../hooks/useFormats';
 import { joinCaption } from '../../i18n/formats';
+import { tones } from '../../theme';
 import type { Schema } from '../../types/api';
 import { AttendanceButton } from './AttendanceButton';
 import { getRecordStatus, statusTones } from './RecordDetails';
@@ -36,7 +38,9 @@ export function HomeAttendanceRow({ attendance }: { attendance: Schema<'TodayAtt
             tone={status ? statusTones[status] : 'success'}
             title={t(`attendance.phases.${phase}`)}
             caption={joinCaption(times || schedule, status && t(`attendance.statuses.${status}`))}
-            trailing={null}
+            trailing={
+              phase === 'finished' && <Icon name="chevron-right" color={tones.neutral.accent} />
+            }
             onPress={() => navigation.navigate('Attendance')}
           />
         </Column>

@@ -9,12 +9,12 @@ import { useFormats } from '../../hooks/useFormats';
 import { joinCaption } from '../../i18n/formats';
 import { radii, tones } from '../../theme';
 import type { Schema } from '../../types/api';
-import { DayChips, FlagList, useRecordTimes } from './RecordDetails';
+import { DayChips, FlagList, useFormatRecordTimes } from './RecordDetails';
 import { StatusCounts } from './StatusCounts';
 
 function DayRow({ day: { date, status, holidayName, record } }: { day: Schema<'AttendanceDay'> }) {
   const { formatDate } = useFormats();
-  const formatTimes = useRecordTimes();
+  const formatTimes = useFormatRecordTimes();
   return (
     <ListRow
       leading={

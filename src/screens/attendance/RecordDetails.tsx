@@ -14,7 +14,7 @@ export const statusTones: Record<DayStatus, Tone> = {
   on_time: 'success',
   late: 'warning',
   absent: 'danger',
-  holiday: 'violet',
+  holiday: 'neutral',
 };
 
 export function getRecordStatus({ late, reviewStatus }: AttendanceRecord): DayStatus {
@@ -46,20 +46,20 @@ export function DayChips({
 }
 
 /** Returns a function that gives "07:58 – 16:05", or only the first time before check-out. */
-export function useRecordTimes(): (record: AttendanceRecord) => string {
+export function useFormatRecordTimes(): (record: AttendanceRecord) => string {
   const { formatTime } = useFormats();
   return ({ checkIn, checkOut }) =>
     checkOut ? `${formatTime(checkIn)} – ${formatTime(checkOut)}` : formatTime(checkIn);
-}
-
-function formatDistance(distanceM: number): string {
-  return distanceM < 1000 ? `${distanceM} m` : `${(distanceM / 1000).toFixed(1)} km`;
 }
 
 /** The reason for each flag, and the outcome of the review once there is one. */
 export function FlagList({ record }: { record: AttendanceRecord }) {
   const { t } = useTranslation();
   const { flags, reviewStatus, reviewComment } = record;
+  const formatDistance = (distanceM: number): string =>
+    distanceM < 1000
+      ? t('attendance.metres', { distance: distanceM })
+      : t('attendance.kilometres', { distance: (distanceM / 1000).toFixed(1) });
   const formatDelay = (minutes: number): string =>
     minutes < 60
       ? t('attendance.minutes', { minutes })

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
 import { Icon } from '../../components/Icon';
@@ -8,6 +9,7 @@ import { Column, Row } from '../../components/Stack';
 import { Caption, Text } from '../../components/Text';
 import { useWorkDay } from '../../hooks/useAttendance';
 import { useFormats } from '../../hooks/useFormats';
+import { useServices } from '../../hooks/useServices';
 import { colors, radii, spacing, tones } from '../../theme';
 import type { Schema } from '../../types/api';
 import { AttendanceButton } from './AttendanceButton';
@@ -37,12 +39,14 @@ function TimeBox({ label, value }: { label: string; value: string }) {
 
 export function TodayCard({ attendance }: { attendance: Schema<'TodayAttendance'> }) {
   const { t } = useTranslation();
+  const { device } = useServices();
   const { formatTime } = useFormats();
   const { phase, checkIn, checkOut, workedMs, record, isWaitingToSend, isDayOff } =
     useWorkDay(attendance);
+  const isLocationDenied = record?.flags.some(flag => flag.reason === 'location_denied');
 
   return (
-    <Card>
+    <Card style={styles.card}>
       <Row wrap justify="space-between">
         <Row>
           <Icon name="circle" size={10} color={phaseColors[phase]} />
@@ -51,9 +55,7 @@ export function TodayCard({ attendance }: { attendance: Schema<'TodayAttendance'
           </Text>
         </Row>
         <Row wrap gap="xs" role="status" style={styles.chips}>
-          {isDayOff && (
-            <Chip label={attendance.holidayName ?? t('attendance.dayOff')} tone="violet" />
-          )}
+          {isDayOff && <Chip label={attendance.holidayName ?? t('attendance.dayOff')} />}
           {record?.isInsideGeofence && (
             <Chip label={t('attendance.atOffice')} tone="success" icon="map-marker-check-outline" />
           )}
@@ -84,6 +86,14 @@ export function TodayCard({ attendance }: { attendance: Schema<'TodayAttendance'
         />
       </Row>
       {record && <FlagList record={record} />}
+      {isLocationDenied && (
+        <Button
+          variant="tinted"
+          icon="map-marker-outline"
+          label={t('attendance.allowLocation')}
+          onPress={device.openSystemSettings}
+        />
+      )}
       <AttendanceButton phase={phase} checkOutVariant="primary" />
       {phase === 'not_started' && <Hint text={t('attendance.locationHint')} />}
     </Card>
@@ -91,6 +101,7 @@ export function TodayCard({ attendance }: { attendance: Schema<'TodayAttendance'
 }
 
 const styles = StyleSheet.create({
+  card: { gap: spacing.md },
   chips: { flexShrink: 1 },
   timer: { fontSize: 42, lineHeight: 63, fontVariant: ['tabular-nums'] },
   timeBox: {

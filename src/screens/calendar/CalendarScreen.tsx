@@ -80,7 +80,7 @@ export function CalendarScreen() {
   const date = chosenDate ?? today;
   const { startDate, dayCount } = getPeriod(view, date);
   const query = useCalendar(startDate, dayCount);
-  const Body = view === 'month' ? MonthView : AgendaView;
+  const ActiveView = view === 'month' ? MonthView : AgendaView;
 
   return (
     <TabScreen
@@ -94,7 +94,7 @@ export function CalendarScreen() {
         />
       }
     >
-      <Body query={query} date={date} onChange={setChosenDate} />
+      <ActiveView query={query} date={date} onChange={setChosenDate} />
       <FloatingButton
         icon="plus"
         label={t('meetings.new')}
@@ -106,6 +106,6 @@ export function CalendarScreen() {
 
 const styles = StyleSheet.create({
   monthCard: { gap: spacing.xs, paddingTop: spacing.xs },
-  agendaHeader: { paddingVertical: spacing.xs },
+  agendaHeader: { paddingVertical: spacing.xs, paddingRight: spacing.xs },
   aboveButton: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
 });

@@ -22,7 +22,12 @@ export function DeadlinesScreen({ route }: RootScreenProps<'Deadlines'>) {
         query={query}
         renderItem={document => <DocumentCard document={document} />}
         emptyState={
-          <EmptyState icon="check-all" tone="success" title={t('calendar.noDeadlines')} />
+          <EmptyState
+            icon="check-all"
+            tone="success"
+            title={t('calendar.noDeadlines')}
+            text={t('calendar.noDeadlinesText')}
+          />
         }
       />
     </Screen>

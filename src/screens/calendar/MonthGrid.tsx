@@ -24,6 +24,7 @@ const entryKinds = Object.keys(entryColors) as EntryKind[];
 const MONDAY = 1;
 const DAY_SIZE = 32;
 const MARKER_SIZE = 6;
+const MAXIMUM_GRID_FONT_SCALE = 1.2;
 const theme: CalendarProps['theme'] = { calendarBackground: colors.surface, weekVerticalMargin: 0 };
 
 function listEntryKinds({
@@ -64,7 +65,7 @@ function DayCell({
         <Text
           weight={isSelected || isToday ? 'bold' : 'regular'}
           color={isSelected ? colors.onPrimary : colors.text}
-          maxFontSizeMultiplier={1.2}
+          maxFontSizeMultiplier={MAXIMUM_GRID_FONT_SCALE}
         >
           {date.day}
         </Text>
@@ -82,11 +83,17 @@ function DayCell({
 
 function WeekdayHeader() {
   const locale = moment.localeData(getMomentLocale(useTranslation().i18n.language as Language));
-  const names = locale.weekdaysMin();
+  const names = locale.weekdaysShort();
   return (
     <View aria-hidden style={styles.weekdays}>
       {[...names.slice(MONDAY), ...names.slice(0, MONDAY)].map(name => (
-        <Caption key={name} align="center" numberOfLines={1} style={styles.weekday}>
+        <Caption
+          key={name}
+          align="center"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAXIMUM_GRID_FONT_SCALE}
+          style={styles.weekday}
+        >
           {name}
         </Caption>
       ))}
@@ -150,7 +157,7 @@ const styles = StyleSheet.create({
   weekday: { flex: 1 },
   cell: {
     alignSelf: 'stretch',
-    minHeight: MINIMUM_TARGET_SIZE + spacing.xs,
+    minHeight: MINIMUM_TARGET_SIZE,
     alignItems: 'center',
     gap: 1,
   },

@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { IconButton } from '../../components/Button';
-import { Row } from '../../components/Stack';
-import { Heading } from '../../components/Text';
+import { PeriodStepper } from '../../components/PeriodStepper';
+import { Column, Row } from '../../components/Stack';
 import { useFormats } from '../../hooks/useFormats';
-import { getAdjacentPeriodStart, getPeriod, type CalendarView } from './periods';
+import { getPeriod, stepDate, type CalendarView } from './periods';
 
 interface PeriodHeaderProps {
   view: CalendarView;
@@ -15,35 +14,28 @@ interface PeriodHeaderProps {
 export function PeriodHeader({ view, date, onChange }: PeriodHeaderProps) {
   const { t } = useTranslation();
   const { formatDate, getDate } = useFormats();
+  const today = getDate();
   const { startDate, endDate } = getPeriod(view, date);
+  const title =
+    view === 'month'
+      ? formatDate(startDate, 'month')
+      : `${formatDate(startDate)} – ${formatDate(endDate)}`;
   return (
     <Row gap="xs">
-      <Heading style={styles.title}>
-        {view === 'month'
-          ? formatDate(startDate, 'month')
-          : `${formatDate(startDate)} – ${formatDate(endDate)}`}
-      </Heading>
+      <Column fill>
+        <PeriodStepper
+          title={title}
+          isLatest={false}
+          onStep={direction => onChange(stepDate(view, date, direction, today))}
+        />
+      </Column>
       <IconButton
         icon="calendar-today-outline"
         variant="plain"
         label={t('common.today')}
-        disabled={date === getDate()}
-        onPress={() => onChange(getDate())}
-      />
-      <IconButton
-        icon="chevron-left"
-        variant="plain"
-        label={t('calendar.earlier')}
-        onPress={() => onChange(getAdjacentPeriodStart(view, date, -1))}
-      />
-      <IconButton
-        icon="chevron-right"
-        variant="plain"
-        label={t('calendar.later')}
-        onPress={() => onChange(getAdjacentPeriodStart(view, date, 1))}
+        disabled={date === today}
+        onPress={() => onChange(today)}
       />
     </Row>
   );
 }
-
-const styles = StyleSheet.create({ title: { flex: 1 } });

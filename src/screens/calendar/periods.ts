@@ -1,9 +1,10 @@
 import moment from 'moment';
 import { ISO_DATE } from '../../i18n/formats';
+import { addMonths, getMonth } from '../../i18n/months';
 
 export type CalendarView = 'month' | 'agenda';
 
-export interface Period {
+interface Period {
   startDate: string;
   endDate: string;
   dayCount: number;
@@ -11,7 +12,7 @@ export interface Period {
 
 const AGENDA_DAY_COUNT = 28;
 
-export function addDays(date: string, dayCount: number): string {
+function addDays(date: string, dayCount: number): string {
   return moment.utc(date, ISO_DATE).add(dayCount, 'days').format(ISO_DATE);
 }
 
@@ -23,8 +24,14 @@ export function getPeriod(view: CalendarView, date: string): Period {
   return { startDate, dayCount, endDate: addDays(startDate, dayCount - 1) };
 }
 
-/** Returns the first date of the next (1) or previous (-1) period. */
-export function getAdjacentPeriodStart(view: CalendarView, date: string, step: 1 | -1): string {
-  if (view === 'agenda') return addDays(date, step * AGENDA_DAY_COUNT);
-  return moment.utc(date, ISO_DATE).startOf('month').add(step, 'months').format(ISO_DATE);
+/** Returns the first date of the next (1) or previous (-1) period, or `today` in its own month. */
+export function stepDate(
+  view: CalendarView,
+  date: string,
+  direction: 1 | -1,
+  today: string,
+): string {
+  if (view === 'agenda') return addDays(date, direction * AGENDA_DAY_COUNT);
+  const month = addMonths(getMonth(date), direction);
+  return month === getMonth(today) ? today : `${month}-01`;
 }

@@ -9,12 +9,15 @@ import { Row } from '../../components/Stack';
 import { useFormats } from '../../hooks/useFormats';
 import { useReport, useStuckWork } from '../../hooks/useReports';
 import { getMonth } from '../../i18n/months';
+import { ExportSheet } from './ExportSheet';
 import { FilterButton } from './FilterButton';
 import { formatKpi, kpiAppearances, kpiNames, type KpiName } from './kpiAppearances';
-import { ExportSheet, MonthSheet, UnitSheet, type ReportFilter } from './ReportSheets';
+import { MonthSheet } from './MonthSheet';
+import type { ReportFilter } from './reportFilter';
 import { StuckWork } from './StuckWork';
 import { TrendChart } from './TrendChart';
 import { UnitChart } from './UnitChart';
+import { UnitSheet } from './UnitSheet';
 
 const sheets = { month: MonthSheet, unit: UnitSheet, export: ExportSheet };
 
@@ -29,7 +32,7 @@ export function ReportsScreen() {
   const refreshControl = useRefreshControl(() =>
     Promise.all([reportQuery.refetch(), stuckWorkQuery.refetch()]),
   );
-  const OpenSheet = sheetName && sheets[sheetName];
+  const ActiveSheet = sheetName && sheets[sheetName];
 
   function changeFilter(changes: Partial<ReportFilter>): void {
     setFilter({ ...filter, ...changes });
@@ -101,8 +104,8 @@ export function ReportsScreen() {
           )}
         </QueryView>
       </ScrollBody>
-      {OpenSheet && (
-        <OpenSheet filter={filter} onChange={changeFilter} onClose={() => setSheetName(null)} />
+      {ActiveSheet && (
+        <ActiveSheet filter={filter} onChange={changeFilter} onClose={() => setSheetName(null)} />
       )}
     </Screen>
   );

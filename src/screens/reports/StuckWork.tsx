@@ -48,13 +48,13 @@ function StuckList({ name, list }: { name: ListName; list: Schema<'StuckList'> }
         {items.map(({ document, unitName, approver, dayCount }, index) => (
           <ListRow
             key={document?.id ?? index}
-            icon={document ? icon : 'lock-outline'}
-            tone={document ? tone : 'neutral'}
+            disabled={!document}
             title={document?.title ?? t('reports.stuck.restricted')}
             caption={joinCaption(document?.refNo, approver?.displayName, unitName)}
             trailing={
               <Chip
                 tone={tone}
+                icon={document ? icon : 'lock-outline'}
                 label={
                   dayCount === 0
                     ? t('reports.stuck.underOneDay')

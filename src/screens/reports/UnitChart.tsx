@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -11,6 +12,15 @@ import type { Schema } from '../../types/api';
 import { formatKpi, getScaleMaximum, kpiAppearances, type KpiName } from './kpiAppearances';
 
 const BAR_HEIGHT = 8;
+
+function UnitBar({ fraction, color }: { fraction: number; color: string }) {
+  return (
+    <Svg width="100%" height={BAR_HEIGHT}>
+      <Rect width="100%" height={BAR_HEIGHT} rx={BAR_HEIGHT / 2} fill={colors.border} />
+      <Rect width={`${fraction * 100}%`} height={BAR_HEIGHT} rx={BAR_HEIGHT / 2} fill={color} />
+    </Svg>
+  );
+}
 
 interface UnitChartProps {
   name: KpiName;
@@ -38,27 +48,25 @@ export function UnitChart({ name, units, onSelect }: UnitChartProps) {
             onPress={() => onSelect(unit)}
             style={styles.row}
           >
-            <Row>
-              <Column fill>
-                <Text variant="small" color={colors.textSecondary} numberOfLines={2}>
-                  {unit.includesSubunits
-                    ? unit.name
-                    : t('reports.withoutSubunits', { name: unit.name })}
+            <Column fill gap="xs">
+              <Row align="flex-end">
+                <Column fill>
+                  <Text variant="small" color={colors.textSecondary} numberOfLines={2}>
+                    {unit.includesSubunits
+                      ? unit.name
+                      : t('reports.withoutSubunits', { name: unit.name })}
+                  </Text>
+                </Column>
+                <Text variant="small" weight="bold">
+                  {formatKpi(name, unit.kpis) ?? t('reports.noData')}
                 </Text>
-              </Column>
-              <Text variant="small" weight="bold">
-                {formatKpi(name, unit.kpis) ?? t('reports.noData')}
-              </Text>
-            </Row>
-            <Svg width="100%" height={BAR_HEIGHT}>
-              <Rect width="100%" height={BAR_HEIGHT} rx={BAR_HEIGHT / 2} fill={colors.border} />
-              <Rect
-                width={`${((unit.kpis[name] ?? 0) / maximum) * 100}%`}
-                height={BAR_HEIGHT}
-                rx={BAR_HEIGHT / 2}
-                fill={accent}
-              />
-            </Svg>
+              </Row>
+              <UnitBar fraction={(unit.kpis[name] ?? 0) / maximum} color={accent} />
+            </Column>
+            <Icon
+              name="chevron-right"
+              color={unit.includesSubunits ? tones.neutral.accent : colors.transparent}
+            />
           </Touchable>
         ))}
       </Column>
@@ -69,8 +77,9 @@ export function UnitChart({ name, units, onSelect }: UnitChartProps) {
 const styles = StyleSheet.create({
   row: {
     minHeight: MINIMUM_TARGET_SIZE,
-    justifyContent: 'center',
-    gap: spacing.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
     paddingVertical: spacing.xs,
   },
 });

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button';
+import { IconButton } from '../../../components/Button';
 import { DateField } from '../../../components/DateField';
-import { FormStatus } from '../../../components/FormStatus';
 import { SwitchRow } from '../../../components/ListRow';
 import { ConfirmPrompt } from '../../../components/Prompts';
 import { RestoredDraftNotice } from '../../../components/RestoredDraftNotice';
 import { Sheet } from '../../../components/Sheet';
+import { SubmitButton } from '../../../components/SubmitButton';
 import { FormTextField } from '../../../components/TextField';
 import { showToast } from '../../../components/Toast';
 import {
@@ -17,7 +17,6 @@ import {
 } from '../../../hooks/useAttendanceAdmin';
 import { useDraftForm } from '../../../hooks/useDraftForm';
 import { useMembership } from '../../../hooks/useMembership';
-import { useIsOnline } from '../../../hooks/useServices';
 import type { Schema } from '../../../types/api';
 
 interface HolidaySheetProps {
@@ -29,7 +28,6 @@ interface HolidaySheetProps {
 function HolidayForm({ holiday, onClose }: HolidaySheetProps) {
   const { t } = useTranslation();
   const { orgId } = useMembership();
-  const isOnline = useIsOnline();
   const saveHoliday = useSaveHoliday(holiday?.id);
   const { name = '', date = '', repeatsYearly = false } = holiday ?? {};
   const draftForm = useDraftForm(`holiday:${holiday?.id ?? orgId}`, { name, date, repeatsYearly });
@@ -71,14 +69,7 @@ function HolidayForm({ holiday, onClose }: HolidaySheetProps) {
           />
         )}
       />
-      <FormStatus draftForm={draftForm} />
-      <Button
-        label={t('common.save')}
-        icon="check"
-        disabled={!isOnline}
-        isLoading={saveHoliday.isPending}
-        onPress={() => draftForm.submit(saveValues)}
-      />
+      <SubmitButton draftForm={draftForm} label={t('common.save')} onSubmit={saveValues} />
     </>
   );
 }
@@ -87,26 +78,34 @@ export function HolidaySheet({ holiday, onClose }: HolidaySheetProps) {
   const { t } = useTranslation();
   const deleteHoliday = useDeleteHoliday();
   const [isDeleting, setIsDeleting] = useState(false);
-  const deleteButton = { label: t('holidays.delete'), icon: 'trash-can-outline' } as const;
-
-  return (
-    <Sheet title={holiday?.name ?? t('holidays.add')} onClose={onClose}>
-      {holiday && isDeleting ? (
+  if (holiday && isDeleting)
+    return (
+      <Sheet title={t('holidays.delete')} onClose={onClose}>
         <ConfirmPrompt
-          text={t('holidays.deleteText')}
-          button={{ ...deleteButton, variant: 'danger' }}
+          text={t('holidays.deleteText', { name: holiday.name })}
+          button={{ label: t('holidays.delete'), variant: 'danger' }}
           doneText={t('holidays.deleted')}
           onConfirm={() => deleteHoliday.mutateAsync(holiday.id)}
           onDone={onClose}
         />
-      ) : (
-        <>
-          <HolidayForm holiday={holiday} onClose={onClose} />
-          {holiday && (
-            <Button {...deleteButton} variant="dangerOutline" onPress={() => setIsDeleting(true)} />
-          )}
-        </>
-      )}
+      </Sheet>
+    );
+
+  const deleteButton = (
+    <IconButton
+      variant="plain"
+      icon="delete-outline"
+      label={t('holidays.delete')}
+      onPress={() => setIsDeleting(true)}
+    />
+  );
+  return (
+    <Sheet
+      title={holiday ? t('holidays.edit') : t('holidays.add')}
+      trailing={holiday && deleteButton}
+      onClose={onClose}
+    >
+      <HolidayForm holiday={holiday} onClose={onClose} />
     </Sheet>
   );
 }

@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
-import { Card } from '../../../components/Card';
+import { ListCard } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
 import { Notice } from '../../../components/Notice';
 import { QueryList } from '../../../components/QueryView';
@@ -11,7 +10,6 @@ import { EmptyState } from '../../../components/States';
 import { useHolidays } from '../../../hooks/useAttendanceAdmin';
 import { useFormats } from '../../../hooks/useFormats';
 import { joinCaption } from '../../../i18n/formats';
-import { spacing } from '../../../theme';
 import type { Schema } from '../../../types/api';
 import { HolidaySheet } from './HolidaySheet';
 
@@ -29,13 +27,19 @@ export function HolidaysScreen() {
     >
       <QueryList
         query={query}
-        ListHeaderComponent={<Notice text={t('holidays.hint')} />}
-        emptyState={<EmptyState icon="calendar-star" title={t('holidays.emptyTitle')} />}
+        ListHeaderComponent={query.data?.length ? <Notice text={t('holidays.hint')} /> : null}
+        emptyState={
+          <EmptyState
+            icon="flag-variant-outline"
+            title={t('holidays.emptyTitle')}
+            text={t('holidays.hint')}
+          />
+        }
         renderItem={holiday => (
-          <Card style={styles.card}>
+          <ListCard>
             <ListRow
-              icon={holiday.repeatsYearly ? 'calendar-sync-outline' : 'calendar-star'}
-              tone={holiday.repeatsYearly ? 'primary' : 'violet'}
+              icon="flag-variant-outline"
+              tone="success"
               title={holiday.name}
               caption={
                 holiday.repeatsYearly
@@ -44,12 +48,10 @@ export function HolidaysScreen() {
               }
               onPress={() => setSheet({ holiday })}
             />
-          </Card>
+          </ListCard>
         )}
       />
       {sheet && <HolidaySheet {...sheet} onClose={() => setSheet(null)} />}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ card: { paddingVertical: spacing.xs } });

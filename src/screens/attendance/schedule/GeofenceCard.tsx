@@ -58,7 +58,7 @@ export function GeofenceCard({
   const { t } = useTranslation();
   const { device } = useServices();
   const { value: hasGeofence, onChange } = useController({ control, name: 'hasGeofence' }).field;
-  const locate = useMutation({
+  const readCoordinates = useMutation({
     mutationFn: () => readLocation(device),
     onSuccess(location) {
       if (location.status !== 'found') return;
@@ -66,7 +66,7 @@ export function GeofenceCard({
         setValue(name, location[name].toFixed(COORDINATE_DECIMAL_COUNT), { shouldValidate: true });
     },
   });
-  const status = locate.data?.status;
+  const status = readCoordinates.data?.status;
 
   return (
     <Card>
@@ -83,8 +83,8 @@ export function GeofenceCard({
             variant="tinted"
             icon="crosshairs-gps"
             label={t('attendance.schedule.useMyLocation')}
-            isLoading={locate.isPending}
-            onPress={locate.mutate}
+            isLoading={readCoordinates.isPending}
+            onPress={readCoordinates.mutate}
           />
           {status && status !== 'found' && (
             <Notice

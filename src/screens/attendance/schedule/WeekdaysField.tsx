@@ -1,10 +1,9 @@
 import moment from 'moment';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Field } from '../../../components/Field';
 import { Icon } from '../../../components/Icon';
-import { Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import type { Language } from '../../../i18n';
@@ -31,38 +30,40 @@ export function WeekdaysField({ control }: { control: Control<ScheduleValues> })
 
   return (
     <Field label={t('attendance.schedule.workingDays')} error={fieldState.error?.message}>
-      <Row wrap>
+      <View style={styles.grid}>
         {ISO_WEEKDAYS.map(weekday => {
           const isSelected = field.value.includes(weekday);
           const day = moment().isoWeekday(weekday).locale(locale);
           return (
-            <Touchable
-              key={weekday}
-              role="checkbox"
-              aria-checked={isSelected}
-              aria-label={day.format('dddd')}
-              onPress={() => toggleWeekday(weekday)}
-              style={[styles.day, isSelected && styles.selectedDay]}
-            >
-              {isSelected && <Icon name="check" size={14} color={colors.onPrimary} />}
-              <Text
-                variant="small"
-                weight="medium"
-                color={isSelected ? colors.onPrimary : colors.textSecondary}
+            <View key={weekday} style={styles.cell}>
+              <Touchable
+                role="checkbox"
+                aria-checked={isSelected}
+                aria-label={day.format('dddd')}
+                onPress={() => toggleWeekday(weekday)}
+                style={[styles.day, isSelected && styles.selectedDay]}
               >
-                {day.format('ddd')}
-              </Text>
-            </Touchable>
+                {isSelected && <Icon name="check" size={14} color={colors.onPrimary} />}
+                <Text
+                  variant="small"
+                  weight="medium"
+                  color={isSelected ? colors.onPrimary : colors.textSecondary}
+                >
+                  {day.format('ddd')}
+                </Text>
+              </Touchable>
+            </View>
           );
         })}
-      </Row>
+      </View>
     </Field>
   );
 }
 
 const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
+  cell: { minWidth: '25%', padding: spacing.xs },
   day: {
-    minWidth: '22%',
     minHeight: MINIMUM_TARGET_SIZE,
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button';
+import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/Card';
 import { DateField } from '../../../components/DateField';
-import { FormStatus } from '../../../components/FormStatus';
 import { getVisibleData, QueryBody, ScrollBody } from '../../../components/QueryView';
 import { RestoredDraftNotice } from '../../../components/RestoredDraftNotice';
 import { Screen } from '../../../components/Screen';
 import { Column, Row } from '../../../components/Stack';
+import { SubmitButton } from '../../../components/SubmitButton';
 import { Caption } from '../../../components/Text';
 import { showToast } from '../../../components/Toast';
 import {
@@ -18,8 +18,8 @@ import {
 } from '../../../hooks/useAttendanceAdmin';
 import { useDraftForm } from '../../../hooks/useDraftForm';
 import { useMembership } from '../../../hooks/useMembership';
-import { useIsOnline } from '../../../hooks/useServices';
-import { toScheduleValues, toSettings, type ScheduleValues } from './formValues';
+import { spacing } from '../../../theme';
+import { convertToScheduleValues, convertToSettings, type ScheduleValues } from './formValues';
 import { GeofenceCard } from './GeofenceCard';
 import { TimeZoneField } from './TimeZoneField';
 import { WeekdaysField } from './WeekdaysField';
@@ -32,16 +32,15 @@ interface WorkScheduleFormProps {
 function WorkScheduleForm({ settings, dataUpdatedAt }: WorkScheduleFormProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isOnline = useIsOnline();
   const saveSettings = useSaveAttendanceSettings();
   const draftForm = useDraftForm(
     `workSchedule:${useMembership().orgId}`,
-    toScheduleValues(settings),
+    convertToScheduleValues(settings),
   );
   const { control } = draftForm.form;
 
   async function saveValues(values: ScheduleValues): Promise<void> {
-    await saveSettings.mutateAsync(toSettings(values));
+    await saveSettings.mutateAsync(convertToSettings(values));
     showToast(t('common.saved'));
     navigation.goBack();
   }
@@ -50,42 +49,33 @@ function WorkScheduleForm({ settings, dataUpdatedAt }: WorkScheduleFormProps) {
     <Screen
       title={t('attendance.workHours')}
       dataUpdatedAt={dataUpdatedAt}
-      footer={
-        <>
-          <FormStatus draftForm={draftForm} />
-          <Button
-            label={t('common.save')}
-            icon="check"
-            disabled={!isOnline}
-            isLoading={saveSettings.isPending}
-            onPress={() => draftForm.submit(saveValues)}
-          />
-        </>
-      }
+      footer={<SubmitButton draftForm={draftForm} label={t('common.save')} onSubmit={saveValues} />}
     >
       <ScrollBody>
         <RestoredDraftNotice {...draftForm} />
-        <Card>
-          <Row align="flex-start">
-            {(['workStart', 'workEnd'] as const).map(name => (
-              <Column key={name} fill>
-                <Controller
-                  control={control}
-                  name={name}
-                  render={({ field, fieldState }) => (
-                    <DateField
-                      mode="time"
-                      label={t(`attendance.schedule.fields.${name}`)}
-                      value={field.value}
-                      onChange={field.onChange}
-                      error={fieldState.error?.message}
-                    />
-                  )}
-                />
-              </Column>
-            ))}
-          </Row>
-          <Caption>{t('attendance.schedule.lateText')}</Caption>
+        <Card style={styles.card}>
+          <Column gap="xs">
+            <Row align="flex-start">
+              {(['workStart', 'workEnd'] as const).map(name => (
+                <Column key={name} fill>
+                  <Controller
+                    control={control}
+                    name={name}
+                    render={({ field, fieldState }) => (
+                      <DateField
+                        mode="time"
+                        label={t(`attendance.schedule.fields.${name}`)}
+                        value={field.value}
+                        onChange={field.onChange}
+                        error={fieldState.error?.message}
+                      />
+                    )}
+                  />
+                </Column>
+              ))}
+            </Row>
+            <Caption>{t('attendance.schedule.lateText')}</Caption>
+          </Column>
           <WeekdaysField control={control} />
           <TimeZoneField control={control} />
         </Card>
@@ -110,3 +100,5 @@ export function WorkScheduleScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ card: { gap: spacing.md } });

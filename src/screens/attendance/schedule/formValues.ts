@@ -20,7 +20,10 @@ export function parseDecimal(text: string): number {
   return text.trim() === '' ? NaN : Number(text.replace(',', '.'));
 }
 
-export function toScheduleValues({ geofence, ...settings }: AttendanceSettings): ScheduleValues {
+export function convertToScheduleValues({
+  geofence,
+  ...settings
+}: AttendanceSettings): ScheduleValues {
   return {
     ...settings,
     hasGeofence: geofence !== null,
@@ -30,7 +33,7 @@ export function toScheduleValues({ geofence, ...settings }: AttendanceSettings):
   };
 }
 
-export function toSettings({
+export function convertToSettings({
   hasGeofence,
   lat,
   lng,

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../../components/Avatar';
-import { Button } from '../../../components/Button';
+import { Button, ButtonRow } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
 import { CommentPrompt } from '../../../components/Prompts';
 import { QueryList } from '../../../components/QueryView';
 import { Sheet } from '../../../components/Sheet';
-import { Row } from '../../../components/Stack';
+import { Column } from '../../../components/Stack';
 import { EmptyState } from '../../../components/States';
 import { Text } from '../../../components/Text';
 import { useFlaggedRecords, useReviewRecord } from '../../../hooks/useAttendanceAdmin';
@@ -15,7 +15,7 @@ import { useFormats } from '../../../hooks/useFormats';
 import { joinCaption } from '../../../i18n/formats';
 import { colors } from '../../../theme';
 import type { Schema } from '../../../types/api';
-import { DayStatusChip, FlagList, getRecordStatus, useRecordTimes } from '../RecordDetails';
+import { DayStatusChip, FlagList, getRecordStatus, useFormatRecordTimes } from '../RecordDetails';
 
 interface PendingReview {
   record: Schema<'FlaggedRecord'>;
@@ -24,10 +24,10 @@ interface PendingReview {
 
 function RecordSummary({ record }: Pick<PendingReview, 'record'>) {
   const { formatDay } = useFormats();
-  const formatTimes = useRecordTimes();
+  const formatTimes = useFormatRecordTimes();
   const { displayName } = record.person;
   return (
-    <>
+    <Column>
       <ListRow
         leading={<Avatar name={displayName} />}
         title={displayName}
@@ -35,7 +35,7 @@ function RecordSummary({ record }: Pick<PendingReview, 'record'>) {
         trailing={<DayStatusChip status={getRecordStatus(record)} />}
       />
       <FlagList record={record} />
-    </>
+    </Column>
   );
 }
 
@@ -45,7 +45,7 @@ function ReviewSheet({ record, decision, onClose }: PendingReview & { onClose():
   const label = t(`attendance.review.actions.${decision}`);
   const isRejection = decision === 'rejected';
   return (
-    <Sheet title={label} onClose={onClose}>
+    <Sheet title={t(`attendance.review.titles.${decision}`)} onClose={onClose}>
       <CommentPrompt
         draftName={`attendanceReview:${record.id}`}
         label={t('common.optionalComment')}
@@ -82,7 +82,7 @@ export function FlaggedRecordList() {
         renderItem={record => (
           <Card label={record.person.displayName}>
             <RecordSummary record={record} />
-            <Row>
+            <ButtonRow>
               <Button
                 fill
                 icon="close"
@@ -97,7 +97,7 @@ export function FlaggedRecordList() {
                 label={t('attendance.review.actions.accepted')}
                 onPress={() => setReview({ record, decision: 'accepted' })}
               />
-            </Row>
+            </ButtonRow>
           </Card>
         )}
       />

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Avatar } from '../../../components/Avatar';
 import { Card } from '../../../components/Card';
+import { Chip } from '../../../components/Chip';
 import { FilterPills } from '../../../components/Choices';
 import { ListRow } from '../../../components/ListRow';
 import { Notice } from '../../../components/Notice';
@@ -18,20 +19,23 @@ import {
 } from '../../../hooks/useAttendanceAdmin';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { spacing } from '../../../theme';
-import { DayChips, useRecordTimes } from '../RecordDetails';
+import { DayChips, useFormatRecordTimes } from '../RecordDetails';
 import { countedStatuses, StatusCounts } from '../StatusCounts';
 
 /** Who is on time, late or absent today. */
 export function Roster() {
   const { t } = useTranslation();
-  const formatTimes = useRecordTimes();
+  const formatTimes = useFormatRecordTimes();
   const [status, setStatus] = useState<AttendanceStatus>();
   const [search, setSearch] = useState('');
   const rosterQuery = useRoster(status, useDebouncedValue(search.trim()));
   const { data: summary, refetch: refetchSummary } = useRosterSummary();
+  const isDayOff = summary?.isWorkingDay === false;
   const statusOptions = [
     { value: undefined, label: t('common.all') },
-    ...countedStatuses.map(value => ({ value, label: t(`attendance.statuses.${value}`) })),
+    ...countedStatuses
+      .filter(value => !isDayOff || value !== 'absent')
+      .map(value => ({ value, label: t(`attendance.statuses.${value}`) })),
   ];
 
   return (
@@ -43,8 +47,8 @@ export function Roster() {
       contentContainerStyle={styles.list}
       ListHeaderComponent={
         <Column gap="sm">
-          {summary?.isWorkingDay === false && <Notice text={t('attendance.staff.dayOffText')} />}
-          {summary && <StatusCounts counts={summary.counts} />}
+          {isDayOff && <Notice text={t('attendance.staff.dayOffText')} />}
+          {summary && !isDayOff && <StatusCounts counts={summary.counts} />}
           <SearchField value={search} onChange={setSearch} placeholder={t('common.searchPeople')} />
           <FilterPills options={statusOptions} value={status} onChange={setStatus} />
         </Column>
@@ -56,7 +60,13 @@ export function Roster() {
             leading={<Avatar name={entry.displayName} />}
             title={entry.displayName}
             caption={entry.unitName}
-            trailing={<DayChips status={entry.status} record={entry.record} />}
+            trailing={
+              isDayOff && !entry.record ? (
+                <Chip label={t('attendance.dayOff')} />
+              ) : (
+                <DayChips status={entry.status} record={entry.record} />
+              )
+            }
           >
             {entry.record && (
               <Text variant="small" weight="medium">

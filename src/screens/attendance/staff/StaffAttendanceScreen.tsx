@@ -11,9 +11,9 @@ export function StaffAttendanceScreen() {
   const { t } = useTranslation();
   const { formatDate } = useFormats();
   const { data: summary, dataUpdatedAt } = useRosterSummary();
-  const [tab, setTab] = useState('today');
+  const [tab, setTab] = useState<'today' | 'review'>('today');
   const reviewCountSuffix = summary?.pendingReviewCount ? ` (${summary.pendingReviewCount})` : '';
-  const options = [
+  const options: { value: typeof tab; label: string }[] = [
     { value: 'today', label: t('common.today') },
     { value: 'review', label: `${t('attendance.forReview')}${reviewCountSuffix}` },
   ];

@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button';
+import { Button, ButtonRow } from '../../../components/Button';
 import { ErrorNotice, Hint } from '../../../components/Notice';
 import { ConfirmPrompt } from '../../../components/Prompts';
 import { Sheet } from '../../../components/Sheet';
-import { Row } from '../../../components/Stack';
 import { showToast } from '../../../components/Toast';
 import { useCancelMeeting, useRespondToMeeting } from '../../../hooks/useMeetings';
 import { useIsOnline } from '../../../hooks/useServices';
@@ -18,7 +17,7 @@ export function OrganiserControls({ meetingId }: { meetingId: string }) {
   const cancelMeeting = useCancelMeeting(meetingId);
   return (
     <>
-      <Row align="stretch">
+      <ButtonRow>
         <Button
           fill
           variant="dangerOutline"
@@ -27,11 +26,10 @@ export function OrganiserControls({ meetingId }: { meetingId: string }) {
         />
         <Button
           fill
-          icon="pencil-outline"
           label={t('meetings.edit')}
           onPress={() => navigation.navigate('EditMeeting', { meetingId })}
         />
-      </Row>
+      </ButtonRow>
       {isConfirming && (
         <Sheet title={t('meetings.cancel')} onClose={() => setIsConfirming(false)}>
           <ConfirmPrompt
@@ -56,15 +54,15 @@ const responseButtons = [
 export function ResponseControls({ meeting }: { meeting: Schema<'MeetingDetail'> }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const respond = useRespondToMeeting(meeting.id);
+  const respondToMeeting = useRespondToMeeting(meeting.id);
   return (
     <>
-      {isOnline ? (
-        <ErrorNotice error={respond.error} />
-      ) : (
-        <Hint text={t('common.needsConnection')} />
+      {!isOnline && <Hint text={t('common.needsConnection')} />}
+      {isOnline && <ErrorNotice error={respondToMeeting.error} />}
+      {isOnline && meeting.ownResponse !== 'pending' && (
+        <Hint text={t('meetings.canChangeResponse')} />
       )}
-      <Row align="stretch">
+      <ButtonRow>
         {responseButtons
           .filter(({ response }) => response !== meeting.ownResponse)
           .map(({ response, label, ...appearance }) => (
@@ -74,13 +72,15 @@ export function ResponseControls({ meeting }: { meeting: Schema<'MeetingDetail'>
               fill
               label={t(label)}
               disabled={!isOnline}
-              isLoading={respond.isPending && respond.variables === response}
+              isLoading={respondToMeeting.isPending && respondToMeeting.variables === response}
               onPress={() =>
-                respond.mutate(response, { onSuccess: () => showToast(t('meetings.responseSent')) })
+                respondToMeeting.mutate(response, {
+                  onSuccess: () => showToast(t('meetings.responseSent')),
+                })
               }
             />
           ))}
-      </Row>
+      </ButtonRow>
     </>
   );
 }

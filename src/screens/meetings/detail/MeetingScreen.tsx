@@ -36,9 +36,8 @@ function MeetingSummaryCard({ meeting }: MeetingProps) {
   const { formatDate, getDate } = useFormats();
   const formatTimeRange = useFormatTimeRange();
   const { room, organiser, invitees } = meeting;
-  const attendeeCount = [organiser, ...invitees.filter(({ response }) => response !== 'declined')]
-    .length;
-  const exceedsCapacity = room !== null && attendeeCount > room.capacity;
+  const attendees = [organiser, ...invitees.filter(({ response }) => response !== 'declined')];
+  const exceedsCapacity = room !== null && attendees.length > room.capacity;
   return (
     <Card>
       <Row>
@@ -69,7 +68,7 @@ function MeetingSummaryCard({ meeting }: MeetingProps) {
         <Notice
           tone="warning"
           icon="alert-outline"
-          text={t('meetings.overCapacity', { total: attendeeCount })}
+          text={t('meetings.overCapacity', { total: attendees.length })}
         />
       )}
     </Card>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { QueryBody } from '../../../components/QueryView';
+import { getVisibleData, QueryBody } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
 import { showToast } from '../../../components/Toast';
 import { useFormats } from '../../../hooks/useFormats';
@@ -25,7 +25,6 @@ function EditMeetingForm({ meeting }: { meeting: Schema<'MeetingDetail'> }) {
       draftName={`editMeeting:${meeting.id}:${revision}`}
       initialValues={convertToFormValues(meeting, formats)}
       meetingId={meeting.id}
-      isSaving={editMeeting.isPending}
       onSave={async fields => {
         await editMeeting.mutateAsync({ ...fields, revision });
         navigation.goBack();
@@ -38,7 +37,8 @@ function EditMeetingForm({ meeting }: { meeting: Schema<'MeetingDetail'> }) {
 export function EditMeetingScreen({ route }: RootScreenProps<'EditMeeting'>) {
   const { t } = useTranslation();
   const query = useMeeting(route.params.meetingId);
-  if (query.data) return <EditMeetingForm meeting={query.data} />;
+  const meeting = getVisibleData(query);
+  if (meeting) return <EditMeetingForm meeting={meeting} />;
   return (
     <Screen title={t('meetings.edit')} leading="close">
       <QueryBody query={query}>{() => null}</QueryBody>

@@ -1,15 +1,12 @@
-import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button';
-import { FilesField, getUploadedFileIds } from '../../../components/files/FilesField';
-import { FormStatus } from '../../../components/FormStatus';
+import { FormFilesField } from '../../../components/files/FilesField';
 import { ScrollBody } from '../../../components/QueryView';
 import { RestoredDraftNotice } from '../../../components/RestoredDraftNotice';
 import { Screen } from '../../../components/Screen';
+import { SubmitButton } from '../../../components/SubmitButton';
 import { FormTextField } from '../../../components/TextField';
 import { useDraftForm } from '../../../hooks/useDraftForm';
 import type { MeetingFields } from '../../../hooks/useMeetings';
-import { useIsOnline } from '../../../hooks/useServices';
 import { convertToRequestFields, type MeetingFormValues } from './formValues';
 import { InvitedPeopleField, InvitedUnitsField } from './InviteeFields';
 import { ScheduleFields } from './ScheduleFields';
@@ -20,7 +17,6 @@ interface MeetingFormProps {
   draftName: string;
   initialValues: MeetingFormValues;
   meetingId?: string;
-  isSaving: boolean;
   onSave(fields: MeetingFields): Promise<void>;
 }
 
@@ -30,11 +26,9 @@ export function MeetingForm({
   draftName,
   initialValues,
   meetingId,
-  isSaving,
   onSave,
 }: MeetingFormProps) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const draftForm = useDraftForm(draftName, initialValues);
   const { form } = draftForm;
   const { control } = form;
@@ -44,15 +38,11 @@ export function MeetingForm({
       title={title}
       leading="close"
       footer={
-        <>
-          <FormStatus draftForm={draftForm} />
-          <Button
-            label={saveLabel}
-            disabled={!isOnline}
-            isLoading={isSaving}
-            onPress={() => draftForm.submit(values => onSave(convertToRequestFields(values)))}
-          />
-        </>
+        <SubmitButton
+          draftForm={draftForm}
+          label={saveLabel}
+          onSubmit={values => onSave(convertToRequestFields(values))}
+        />
       }
     >
       <ScrollBody>
@@ -62,25 +52,17 @@ export function MeetingForm({
           name="title"
           isRequired
           label={t('meetings.fields.title')}
+          multiline
+          submitBehavior="blurAndSubmit"
         />
         <ScheduleFields form={form} meetingId={meetingId} />
         <InvitedPeopleField control={control} />
         <InvitedUnitsField control={control} />
-        <Controller
-          control={control}
+        <FormFilesField
+          form={form}
           name="fileIds"
-          rules={{
-            validate: files => getUploadedFileIds(files) !== null || t('files.uploadsUnfinished'),
-          }}
-          render={({ field, fieldState }) => (
-            <FilesField
-              label={t('meetings.fields.files')}
-              hint={t('meetings.filesHint')}
-              files={field.value}
-              onChange={update => field.onChange(update(form.getValues('fileIds')))}
-              error={fieldState.error?.message}
-            />
-          )}
+          label={t('meetings.fields.files')}
+          hint={t('meetings.filesHint')}
         />
       </ScrollBody>
     </Screen>

@@ -21,7 +21,6 @@ export function NewMeetingScreen({ navigation, route }: RootScreenProps<'NewMeet
       saveLabel={t('meetings.book')}
       draftName={`newMeeting:${orgId}`}
       initialValues={createBlankValues(slot)}
-      isSaving={createMeeting.isPending}
       onSave={async fields => {
         const { id } = await createMeeting.mutateAsync(fields);
         navigation.replace('Meeting', { meetingId: id });

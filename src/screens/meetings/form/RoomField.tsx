@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { Button } from '../../../components/Button';
 import { Chip } from '../../../components/Chip';
 import { SelectField } from '../../../components/Field';
 import { OptionRow } from '../../../components/ListRow';
@@ -72,10 +73,11 @@ function RoomList({ slot, meetingId, value, onChange }: RoomFieldProps) {
 export function RoomField(props: RoomFieldProps) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  const { value, onChange, error } = props;
+  const { slot, value, onChange, error } = props;
+  const closeSheet = (): void => setIsOpen(false);
 
   function selectRoom(room: Schema<'Room'>): void {
-    setIsOpen(false);
+    closeSheet();
     onChange(room);
   }
 
@@ -91,8 +93,19 @@ export function RoomField(props: RoomFieldProps) {
         onClear={() => onChange(null)}
       />
       {isOpen && (
-        <Sheet title={t('meetings.fields.room')} onClose={() => setIsOpen(false)} holdsList>
-          <RoomList {...props} onChange={selectRoom} />
+        <Sheet title={t('meetings.fields.room')} onClose={closeSheet} holdsList>
+          {slot.endTime > slot.startTime ? (
+            <RoomList {...props} onChange={selectRoom} />
+          ) : (
+            <EmptyState
+              icon="clock-alert-outline"
+              tone="warning"
+              title={t('rooms.setTimesFirst')}
+              text={t('errors.MEETING_END_BEFORE_START')}
+            >
+              <Button label={t('rooms.changeTimes')} onPress={closeSheet} />
+            </EmptyState>
+          )}
         </Sheet>
       )}
     </>

@@ -22,13 +22,20 @@ export function ScheduleFields({ form, meetingId }: ScheduleFieldsProps) {
   function changeSlot(name: keyof TimeSlot, value: string): void {
     if (name === 'startTime') form.setValue('endTime', shiftEndTime(slot, value));
     form.setValue(name, value);
-    form.clearErrors(['date', 'startTime', 'endTime', 'roomId']);
+    form.clearErrors(['date', 'startTime', 'roomId']);
+    void form.trigger('endTime');
   }
+
+  const endTimeRules = {
+    validate: (_: unknown, values: MeetingFormValues) =>
+      values.endTime > values.startTime || t('errors.MEETING_END_BEFORE_START'),
+  };
 
   const renderSlotField = (name: keyof TimeSlot) => (
     <Controller
       control={control}
       name={name}
+      rules={name === 'endTime' ? endTimeRules : undefined}
       render={() => (
         <DateField
           mode={name === 'date' ? 'date' : 'time'}

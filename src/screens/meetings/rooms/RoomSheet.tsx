@@ -1,41 +1,43 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button';
-import { FormStatus } from '../../../components/FormStatus';
+import { IconButton } from '../../../components/Button';
 import { ConfirmPrompt } from '../../../components/Prompts';
 import { RestoredDraftNotice } from '../../../components/RestoredDraftNotice';
 import { Sheet } from '../../../components/Sheet';
+import { SubmitButton } from '../../../components/SubmitButton';
 import { FormTextField } from '../../../components/TextField';
 import { showToast } from '../../../components/Toast';
 import { useDraftForm } from '../../../hooks/useDraftForm';
 import { useMembership } from '../../../hooks/useMembership';
 import { useDeleteRoom, useSaveRoom } from '../../../hooks/useRooms';
-import { useIsOnline } from '../../../hooks/useServices';
 import type { Schema } from '../../../types/api';
 
 interface RoomSheetProps {
-  /** Undefined adds a room. */
+  /** Undefined for a new room. */
   room?: Schema<'Room'>;
   onClose(): void;
+}
+
+interface RoomValues {
+  name: string;
+  capacity: string;
 }
 
 function RoomForm({ room, onClose }: RoomSheetProps) {
   const { t } = useTranslation();
   const { orgId } = useMembership();
-  const isOnline = useIsOnline();
-  const draftForm = useDraftForm(`room:${room?.id ?? orgId}`, {
+  const saveRoom = useSaveRoom(room?.id);
+  const draftForm = useDraftForm<RoomValues>(`room:${room?.id ?? orgId}`, {
     name: room?.name ?? '',
     capacity: room?.capacity.toString() ?? '',
   });
   const { control } = draftForm.form;
-  const saveRoom = useSaveRoom(room?.id);
 
-  const submitRoom = () =>
-    draftForm.submit(async ({ name, capacity }) => {
-      await saveRoom.mutateAsync({ name, capacity: Number(capacity) });
-      onClose();
-      showToast(t('common.saved'));
-    });
+  async function saveValues({ name, capacity }: RoomValues): Promise<void> {
+    await saveRoom.mutateAsync({ name, capacity: Number(capacity) });
+    onClose();
+    showToast(t('common.saved'));
+  }
 
   return (
     <>
@@ -48,51 +50,43 @@ function RoomForm({ room, onClose }: RoomSheetProps) {
         inputMode="numeric"
         label={t('rooms.capacity')}
       />
-      <FormStatus draftForm={draftForm} />
-      <Button
-        label={t('common.save')}
-        disabled={!isOnline}
-        isLoading={saveRoom.isPending}
-        onPress={submitRoom}
-      />
+      <SubmitButton draftForm={draftForm} label={t('common.save')} onSubmit={saveValues} />
     </>
-  );
-}
-
-function DeleteRoomPrompt({ room, onClose }: Required<RoomSheetProps>) {
-  const { t } = useTranslation();
-  const deleteRoom = useDeleteRoom(room.id);
-  return (
-    <ConfirmPrompt
-      text={t('rooms.deleteText', { name: room.name })}
-      button={{ label: t('rooms.delete'), variant: 'danger' }}
-      onConfirm={() => deleteRoom.mutateAsync()}
-      onDone={onClose}
-      doneText={t('rooms.deleted')}
-    />
   );
 }
 
 export function RoomSheet({ room, onClose }: RoomSheetProps) {
   const { t } = useTranslation();
+  const deleteRoom = useDeleteRoom();
   const [isDeleting, setIsDeleting] = useState(false);
   if (room && isDeleting)
     return (
       <Sheet title={t('rooms.delete')} onClose={onClose}>
-        <DeleteRoomPrompt room={room} onClose={onClose} />
+        <ConfirmPrompt
+          text={t('rooms.deleteText', { name: room.name })}
+          button={{ label: t('rooms.delete'), variant: 'danger' }}
+          doneText={t('rooms.deleted')}
+          onConfirm={() => deleteRoom.mutateAsync(room.id)}
+          onDone={onClose}
+        />
       </Sheet>
     );
+
+  const deleteButton = (
+    <IconButton
+      variant="plain"
+      icon="delete-outline"
+      label={t('rooms.delete')}
+      onPress={() => setIsDeleting(true)}
+    />
+  );
   return (
-    <Sheet title={room ? t('rooms.edit') : t('rooms.add')} onClose={onClose}>
+    <Sheet
+      title={room ? t('rooms.edit') : t('rooms.add')}
+      trailing={room && deleteButton}
+      onClose={onClose}
+    >
       <RoomForm room={room} onClose={onClose} />
-      {room && (
-        <Button
-          variant="dangerOutline"
-          icon="delete-outline"
-          label={t('rooms.delete')}
-          onPress={() => setIsDeleting(true)}
-        />
-      )}
     </Sheet>
   );
 }
