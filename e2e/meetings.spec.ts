@@ -1,17 +1,35 @@
+import { getOfficeTime } from './support/attendance';
 import { createPhoto } from './support/files';
 import { expect, test } from './support/fixtures';
-import { fillMeetingForm, pickSlotValue } from './support/meetings';
+import {
+  createMeeting,
+  fillMeetingForm,
+  getToday,
+  openAgenda,
+  pickSlotValue,
+} from './support/meetings';
 
 async function bookRoomB(phone, title, startTime) {
   await fillMeetingForm(phone, title, startTime);
+  await phone.openField('Room');
   await phone.choose('Room B');
   await phone.press('Book meeting');
 }
 
-async function openAgenda(phone) {
-  await phone.openTab('Calendar');
-  await phone.openTab('Agenda');
-  await expect(phone.getText('Records training')).toBeVisible();
+/** Opens a meeting of the director's on their phone and on that of its one invitee. */
+async function openMeetingOnBothPhones({ openPhone, connectApi }) {
+  const { userId } = await connectApi('member');
+  await createMeeting(await connectApi('director'), {
+    title: 'Survey design',
+    inviteeIds: [userId],
+  });
+  const phones = { organiser: await openPhone('director'), invitee: await openPhone('member') };
+  for (const phone of Object.values(phones)) {
+    await openAgenda(phone);
+    await phone.press('Survey design');
+    await expect(phone.getByRole('heading', 'Survey design')).toBeVisible();
+  }
+  return phones;
 }
 
 test('acceptance 8: a booking of 10:30–11:30 is rejected in a room booked 10:00–11:00', async ({
@@ -31,39 +49,69 @@ test('acceptance 8: a booking of 10:30–11:30 is rejected in a room booked 10:0
   await expect(member.getText('11:00–12:00')).toBeVisible();
 });
 
-test('an invitation, its reply, a change and the cancellation arrive live', async ({
+test('an end before the start is marked as soon as it is picked', async ({ openPhone }) => {
+  const phone = await openPhone('member');
+  await fillMeetingForm(phone, 'Survey design', '10:00');
+
+  await pickSlotValue(phone, 'endTime', '09:00');
+
+  await expect(phone.getText('The end must be after the start.')).toBeVisible();
+});
+
+test("an invitation to a unit reaches a member's agenda live, with its file", async ({
   openPhone,
 }) => {
   const member = await openPhone('member');
   await openAgenda(member);
+  await expect(member.getText('Records training')).toBeVisible();
   const director = await openPhone('director');
   await fillMeetingForm(director, 'Survey design', '10:00');
-  await director.choose('Room B');
   await director.openField('Whole units');
   await director.choose('Statistics');
   await director.press('Done');
   await director.pickFiles('Camera', await createPhoto('agenda.jpg'));
   await expect(director.page.getByText(/^1 page/)).toBeVisible();
+
   await director.press('Book meeting');
 
   await member.press('Survey design');
   await expect(member.getText('agenda.jpg')).toBeVisible();
-  await member.press('Accept');
-  await expect(director.getText('Attending: 1')).toBeVisible();
+});
 
-  await director.press('Edit meeting');
-  await pickSlotValue(director, 'startTime', '10:30');
-  await director.press('Save');
-  await expect(member.getText('10:30–11:30')).toBeVisible();
+test('a reply reaches the organiser live', async ({ openPhone, connectApi }) => {
+  const { organiser, invitee } = await openMeetingOnBothPhones({ openPhone, connectApi });
 
-  await director.press('Cancel meeting');
-  await director.press('Cancel meeting');
-  await expect(member.getText('Cancelled')).toBeVisible();
+  await invitee.press('Accept');
+
+  await expect(organiser.getText('Attending: 1')).toBeVisible();
+});
+
+test('a new time reaches the invitee live', async ({ openPhone, connectApi }) => {
+  const { organiser, invitee } = await openMeetingOnBothPhones({ openPhone, connectApi });
+
+  await organiser.press('Edit meeting');
+  await pickSlotValue(organiser, 'startTime', '10:30');
+  await organiser.press('Save');
+
+  await expect(invitee.getText('10:30–11:30')).toBeVisible();
+});
+
+test('a cancellation reaches the invitee live', async ({ openPhone, connectApi }) => {
+  const { organiser, invitee } = await openMeetingOnBothPhones({ openPhone, connectApi });
+
+  await organiser.press('Cancel meeting');
+  await organiser.press('Cancel meeting');
+
+  await expect(invitee.getText('Cancelled')).toBeVisible();
 });
 
 test("the month opens on the organisation's today on a phone in another zone", async ({
   openPhone,
+  connectApi,
+  server,
 }) => {
+  await server.run('setClock', getOfficeTime('07:00'));
+  await createMeeting(await connectApi('member'), { title: 'Survey design', date: getToday() });
   const member = await openPhone('member', { timezoneId: 'Pacific/Pago_Pago' });
 
   await member.openTab('Calendar');
@@ -71,25 +119,5 @@ test("the month opens on the organisation's today on a phone in another zone", a
   await expect(
     member.getByRole('radio', /Meeting/).and(member.page.getByRole('radio', { checked: true })),
   ).toBeVisible();
-  await expect(member.getButton('Budget plan review')).toContainText('09:00–10:30');
-});
-
-test('an admin adds, renames and deletes a room', async ({ openPhone }) => {
-  const admin = await openPhone('admin');
-  await admin.openAdministrationItem('Rooms');
-
-  await admin.press('Add room');
-  await admin.fill('Room name', 'Annex');
-  await admin.fill('Number of seats', '8');
-  await admin.press('Save');
-  await admin.press('Annex');
-  await admin.fill('Room name', 'Library');
-  await admin.press('Save');
-  await expect(admin.getButton('Library')).toContainText('8 seats');
-  await admin.press('Library');
-  await admin.press('Delete room');
-  await admin.press('Delete room');
-
-  await expect(admin.getText('Room deleted')).toBeVisible();
-  await expect(admin.getText('Library')).toBeHidden();
+  await expect(member.getButton('Survey design')).toContainText('10:00–11:00');
 });

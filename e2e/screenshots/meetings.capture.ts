@@ -1,101 +1,135 @@
-import { fillMeetingForm, getTomorrow } from '../support/meetings';
-import { defineCapture } from './capture';
+import { getOfficeTime } from '../support/attendance';
+import { expect } from '../support/fixtures';
+import {
+  createDeadlines,
+  createMeeting,
+  fillMeetingForm,
+  getToday,
+  openAgenda,
+  pickSlotValue,
+  pressShowAll,
+} from '../support/meetings';
+import { defineCapture, LONG_LAO_TITLE } from './capture';
 
-function pressShowAll(phone, key) {
-  return phone
-    .getByRole('button', new RegExp(phone.t(key, { total: '\\d+' })))
-    .first()
-    .click();
-}
-
-defineCapture('calendar', async ({ openPhone, connectApi, capture }) => {
-  const director = await connectApi('director');
-  for (const title of ['Quarterly figures', 'ບົດລາຍງານປະຈຳເດືອນ', 'Staff list', 'Travel plan'])
-    await director.call('POST', '/documents', {
-      direction: 'internal',
-      title,
-      dueDate: getTomorrow(),
-      isDraft: true,
+defineCapture(
+  'agenda and invitation',
+  async ({ openPhone, connectApi, server, capture, captureStates, captureFailedWrite }) => {
+    await server.run('setClock', getOfficeTime('07:00'));
+    const [member, director] = [await connectApi('member'), await connectApi('director')];
+    const fields = {
+      title: 'Survey design',
+      date: getToday(),
+      startTime: '08:00',
+      endTime: '09:00',
+    };
+    const { id, revision } = await createMeeting(member, {
+      ...fields,
+      inviteeIds: [director.userId],
     });
-  const phone = await openPhone('director');
-  const { t } = phone;
-  await phone.getButton(t('meetings.bookRoom')).scrollIntoViewIfNeeded();
-  await capture(phone, 'home', 'meetings');
-  await phone.openTab(t('tabs.Calendar'));
-  await capture(phone, 'calendar');
-  await phone.openTab(t('calendar.views.agenda'));
-  await capture(phone, 'agenda');
-  await pressShowAll(phone, 'calendar.allDeadlines');
-  await capture(phone, 'deadlines');
-  await phone.press(t('common.back'));
+    await createDeadlines(director, LONG_LAO_TITLE);
+    const phone = await openPhone('director');
+    const { t } = phone;
+    const acceptInvitation = () => phone.press(t('meetings.accept'));
+    await captureStates(phone, 'agenda', () => openAgenda(phone));
+    await captureStates(phone, 'deadlines', () => pressShowAll(phone, 'calendar.allDeadlines'));
+    await phone.press(t('common.back'));
 
-  await phone.press('Census fieldwork briefing');
-  await capture(phone, 'meeting', 'organiser');
-  await pressShowAll(phone, 'meetings.allInvitees');
-  await capture(phone, 'invitees-sheet');
-  await phone.press(t('common.close'));
-  await phone.press(t('meetings.edit'));
-  await capture(phone, 'edit-meeting');
-  await phone.press(t('common.close'));
-  await phone.press(t('meetings.cancel'));
-  await capture(phone, 'cancel-meeting-sheet');
-  await phone.press(t('common.close'));
-  await phone.press(t('common.back'));
-  await phone.press('Records training');
-  await capture(phone, 'meeting', 'invitee');
-  await phone.setNetwork('offline');
-  await capture(phone, 'meeting', 'offline');
-  await phone.press(t('common.back'));
+    await phone.press(fields.title);
+    await capture(phone, 'invitation');
+    await captureFailedWrite(phone, 'invitation', acceptInvitation);
+    await acceptInvitation();
+    await expect(phone.getText(t('meetings.canChangeResponse'))).toBeVisible();
+    await capture(phone, 'invitation', 'accepted');
+    await member.call('PUT', `/meetings/${id}`, { ...fields, revision });
+    await expect(phone.getText(t('common.noAccess'))).toBeVisible();
+    await capture(phone, 'meeting', 'no-permission');
+  },
+);
 
-  await phone.setNetwork('failing');
-  await phone.press(t('calendar.later'));
-  await capture(phone, 'agenda', 'error');
-  await phone.setNetwork('stalled');
-  await phone.openTab(t('calendar.views.month'));
-  await phone.press(t('calendar.later'));
-  await capture(phone, 'calendar', 'loading');
-});
+defineCapture(
+  'calendar and own meeting',
+  async ({
+    openPhone,
+    connectApi,
+    server,
+    capture,
+    captureStates,
+    captureOffline,
+    captureFailedWrite,
+  }) => {
+    await server.run('setClock', getOfficeTime('07:00'));
+    const director = await connectApi('director');
+    const rooms = await director.call('GET', '/rooms');
+    const units = await director.call('GET', '/units');
+    await createMeeting(director, {
+      title: LONG_LAO_TITLE,
+      date: getToday(),
+      startTime: '08:00',
+      endTime: '09:00',
+      roomId: rooms.find(room => room.name.includes('Room B')).id,
+      unitIds: units.map(unit => unit.id),
+    });
+    const phone = await openPhone('director');
+    const { t } = phone;
+    const cancelMeeting = () => phone.press(t('meetings.cancel'));
+    await captureStates(phone, 'calendar', () => phone.openTab(t('tabs.Calendar')));
+    await captureStates(phone, 'meeting', () => phone.press(LONG_LAO_TITLE));
+    await pressShowAll(phone, 'meetings.allInvitees');
+    await capture(phone, 'invitees-sheet');
+    await phone.press(t('common.close'));
 
-defineCapture('room booking', async ({ openPhone, connectApi, capture }) => {
-  const director = await connectApi('director');
-  const [room] = await director.call('GET', '/rooms');
-  await director.call('POST', '/meetings', {
-    title: 'First booking',
-    date: getTomorrow(),
-    startTime: '10:00',
-    endTime: '11:00',
-    roomId: room.id,
-  });
-  const phone = await openPhone('admin');
-  const { t } = phone;
-  await fillMeetingForm(phone, 'ຜູ້ຊີ້ນຳ ປຶ້ມ ຢູ່', '10:30');
-  await capture(phone, 'room-picker');
-  await phone.choose(room.name);
-  await phone.press(t('meetings.book'));
-  await capture(phone, 'new-meeting', 'clash');
-  await phone.press(t('common.close'));
+    await phone.press(t('meetings.edit'));
+    await capture(phone, 'edit-meeting');
+    await captureFailedWrite(phone, 'edit-meeting', () => phone.press(t('common.save')));
+    await captureOffline(phone, 'edit-meeting');
+    await phone.press(t('common.close'));
 
-  await phone.openAdministrationItem(t('rooms.title'));
-  await capture(phone, 'rooms');
-  await phone.press(room.name);
-  await capture(phone, 'room-sheet');
-  await phone.press(t('rooms.delete'));
-  await phone.press(t('rooms.delete'));
-  await capture(phone, 'room-sheet', 'in-use');
-});
+    await cancelMeeting();
+    await capture(phone, 'cancel-meeting-sheet');
+    await captureFailedWrite(phone, 'cancel-meeting-sheet', cancelMeeting);
+    await captureOffline(phone, 'cancel-meeting-sheet');
+    await cancelMeeting();
+    await expect(phone.page.getByRole('dialog')).toHaveCount(0);
+    await phone
+      .getByRole('heading', LONG_LAO_TITLE)
+      .evaluate(heading => heading.scrollIntoView({ block: 'end' }));
+    await capture(phone, 'meeting', 'cancelled');
+  },
+);
 
-defineCapture('no meetings', async ({ openPhone, server, capture }) => {
-  await server.run('createOrganisation', {
-    name: 'New Office',
-    email: 'founder@example.la',
-    adminName: 'Dao P.',
-  });
-  const phone = await openPhone('founder');
-  const { t } = phone;
-  await phone.openTab(t('tabs.Calendar'));
-  await capture(phone, 'calendar', 'empty');
-  await phone.openTab(t('calendar.views.agenda'));
-  await capture(phone, 'agenda', 'empty');
-  await phone.openAdministrationItem(t('rooms.title'));
-  await capture(phone, 'rooms', 'empty');
-});
+defineCapture(
+  'booking and rooms',
+  async ({ openPhone, connectApi, capture, captureStates, captureOffline, captureFailedWrite }) => {
+    const admin = await connectApi('admin');
+    const room = await admin.call('POST', '/rooms', { name: LONG_LAO_TITLE, capacity: 30 });
+    await createMeeting(admin, { title: 'First booking', roomId: room.id });
+    const phone = await openPhone('admin');
+    const { t } = phone;
+    const openRoomPicker = () => phone.openField(t('meetings.fields.room'));
+    await fillMeetingForm(phone, 'ຜູ້ຊີ້ນຳ ປຶ້ມ ຢູ່', '10:30');
+    await capture(phone, 'new-meeting');
+    await captureOffline(phone, 'new-meeting');
+    await captureStates(phone, 'room-picker', openRoomPicker);
+    await phone.choose(room.name);
+    await phone.press(t('meetings.book'));
+    await expect(phone.getText(t('common.checkFields'))).toBeVisible();
+    await capture(phone, 'new-meeting', 'error');
+    await pickSlotValue(phone, 'endTime', '09:00');
+    await openRoomPicker();
+    await capture(phone, 'room-picker', 'invalid-times');
+    await phone.press(t('rooms.changeTimes'));
+    await phone.press(t('common.close'));
+
+    await phone.openMenuItem(t('admin.title'));
+    await captureStates(phone, 'rooms', () => phone.press(t('rooms.title')));
+    await phone.press(room.name);
+    await capture(phone, 'room-sheet');
+    await captureFailedWrite(phone, 'room-sheet', () => phone.press(t('common.save')));
+    await captureOffline(phone, 'room-sheet');
+    await phone.press(t('rooms.delete'));
+    await capture(phone, 'delete-room-sheet');
+    await phone.press(t('rooms.delete'));
+    await expect(phone.getText(t('errors.ROOM_IN_USE', { meetingCount: 1 }))).toBeVisible();
+    await capture(phone, 'delete-room-sheet', 'error');
+  },
+);
