@@ -38,12 +38,6 @@ export function toFormFile({
   return { key: id, fileId: id, name, mime, sizeBytes, pageCount };
 }
 
-/** Returns the ids of the files, or null while any of them is not uploaded. */
-export function getUploadedFileIds(files: FormFile[]): string[] | null {
-  const fileIds = files.flatMap(file => file.fileId ?? []);
-  return fileIds.length === files.length ? fileIds : null;
-}
-
 /** Shows why a picker failed and, for a denied permission, the way to the phone's settings. */
 export function PickerErrorNotice({ error }: { error: unknown }) {
   const { t } = useTranslation();
@@ -74,38 +68,58 @@ function SourceTile({ source, onPress }: { source: FileSource; onPress(): void }
   );
 }
 
-interface FilesFieldProps extends FieldProps {
-  files: FormFile[];
-  /** Receives an updater, because uploads finish concurrently. */
-  onChange(update: (files: FormFile[]) => FormFile[]): void;
+interface FormFilesFieldProps<Values extends FieldValues> extends Omit<FieldProps, 'error'> {
+  form: UseFormReturn<Values>;
+  name: FieldPathByValue<Values, FormFile[]>;
   /** Replaces the Camera button's single photo. */
   onScan?(): void;
 }
 
-export function FilesField({ files, onChange, onScan, ...field }: FilesFieldProps) {
+/** The attachments of a react-hook-form form. The field is invalid until every file is uploaded. */
+export function FormFilesField<Values extends FieldValues>({
+  form,
+  name,
+  onScan,
+  ...fieldProps
+}: FormFilesFieldProps<Values>) {
   const { t } = useTranslation();
   const { files: fileStore } = useAccountServices();
+  const { field, fieldState } = useController({
+    control: form.control,
+    name,
+    rules: {
+      validate: (files: FormFile[]) =>
+        files.every(file => file.fileId) || t('files.uploadsUnfinished'),
+    },
+  });
+  const files: FormFile[] = field.value;
+
+  /** Reads the form's latest value, because uploads finish concurrently. */
+  function updateFiles(update: (current: FormFile[]) => FormFile[]): void {
+    field.onChange(update(form.getValues(name)));
+  }
+
   const pick = useMutation({
     mutationFn: fileStore.pick,
     onSuccess: pickedFiles =>
-      onChange(current => [...current, ...pickedFiles.map(file => ({ ...file, fileId: null }))]),
+      updateFiles(current => [...current, ...pickedFiles.map(file => ({ ...file, fileId: null }))]),
   });
 
   return (
-    <Field {...field}>
+    <Field {...fieldProps} error={fieldState.error?.message}>
       <Card>
         {files.map(file => (
           <UploadRow
             key={file.key}
             file={file}
             onUploaded={storedFile =>
-              onChange(current =>
+              updateFiles(current =>
                 current.map(other =>
                   other.key === file.key ? { ...toFormFile(storedFile), key: file.key } : other,
                 ),
               )
             }
-            onRemove={() => onChange(current => current.filter(other => other.key !== file.key))}
+            onRemove={() => updateFiles(current => current.filter(other => other.key !== file.key))}
           />
         ))}
         <PickerErrorNotice error={pick.error} />
@@ -120,39 +134,6 @@ export function FilesField({ files, onChange, onScan, ...field }: FilesFieldProp
         </Row>
       </Card>
     </Field>
-  );
-}
-
-interface FormFilesFieldProps<Values extends FieldValues> extends Pick<
-  FilesFieldProps,
-  'label' | 'hint' | 'onScan'
-> {
-  form: UseFormReturn<Values>;
-  name: FieldPathByValue<Values, FormFile[]>;
-}
-
-/** A `FilesField` bound to a field of a react-hook-form form, which is invalid until every file is uploaded. */
-export function FormFilesField<Values extends FieldValues>({
-  form,
-  name,
-  ...props
-}: FormFilesFieldProps<Values>) {
-  const { t } = useTranslation();
-  const { field, fieldState } = useController({
-    control: form.control,
-    name,
-    rules: {
-      validate: (files: FormFile[]) =>
-        files.every(file => file.fileId) || t('files.uploadsUnfinished'),
-    },
-  });
-  return (
-    <FilesField
-      {...props}
-      files={field.value}
-      onChange={update => field.onChange(update(form.getValues(name)))}
-      error={fieldState.error?.message}
-    />
   );
 }
 

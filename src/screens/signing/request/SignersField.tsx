@@ -8,7 +8,7 @@ import { Field } from '../../../components/Field';
 import { ListRow } from '../../../components/ListRow';
 import { ActingChip, PeoplePicker } from '../../../components/PeoplePicker';
 import { toggleItem } from '../../../components/PickerSheet';
-import { Row } from '../../../components/Stack';
+import { Column, Row } from '../../../components/Stack';
 import type { Schema } from '../../../types/api';
 
 export type ChosenSigner = Schema<'Person'> &
@@ -74,13 +74,15 @@ export function SignersField({ signers, isOrdered, error, onChange }: SignersFie
 
   return (
     <Field label={t('signing.signers')} error={error}>
-      {signers.length > 0 && <ListCard>{signers.map(renderSigner)}</ListCard>}
-      <Button
-        variant="outline"
-        icon="account-plus-outline"
-        label={t('signing.addSigners')}
-        onPress={() => setIsPicking(true)}
-      />
+      <Column gap="md">
+        {signers.length > 0 && <ListCard>{signers.map(renderSigner)}</ListCard>}
+        <Button
+          variant="outline"
+          icon="account-plus-outline"
+          label={t('signing.addSigners')}
+          onPress={() => setIsPicking(true)}
+        />
+      </Column>
       {isPicking && (
         <PeoplePicker
           isMultiple
