@@ -81,6 +81,8 @@ defineCapture(
     await capture(phone, 'file-viewer');
     await captureOffline(phone, 'file-viewer');
     await captureFailedWrite(phone, 'file-export', () => phone.press(t('common.save')));
+    await phone.press(t('common.close'));
+    await phone.press(t('files.open'));
     const fileRequests = await holdRequests(phone, /\/files\/[\w-]+$/);
     await phone.press(t('files.showOriginal'));
     await captureHeldStates(capture, phone, 'original-pdf', fileRequests);
@@ -113,6 +115,8 @@ defineCapture(
     await capture(phone, 'unit-picker');
     await phone.press(t('common.done'));
     await scrollToText(phone, t('documents.fields.urgency'));
+    await capture(phone, 'new-document', 'lower-fields');
+    await scrollToText(phone, t('documents.fields.attachments'));
     await capture(phone, 'new-document');
     await captureOffline(phone, 'new-document');
     await captureFailedWrite(phone, 'new-document', register);

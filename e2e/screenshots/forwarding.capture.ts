@@ -1,6 +1,6 @@
-import { holdRequests, LONG_TITLE, selectAction } from '../support/documents';
+import { holdRequests, selectAction } from '../support/documents';
 import { pickOption } from '../support/hierarchy';
-import { defineCapture } from './capture';
+import { defineCapture, LONG_LAO_TITLE } from './capture';
 import { captureHeldStates } from './documentSteps';
 
 defineCapture(
@@ -46,7 +46,7 @@ defineCapture(
     const secretariat = await connectApi('secretariat');
     const { id } = await secretariat.call('POST', '/documents', {
       direction: 'internal',
-      title: LONG_TITLE,
+      title: LONG_LAO_TITLE,
       urgency: 'urgent',
     });
     await secretariat.call('POST', `/documents/${id}/forward`, {
@@ -77,7 +77,7 @@ defineCapture(
     await captureOffline(phone, 'pass-on-sheet');
     await captureFailedWrite(phone, 'pass-on-sheet', passOn);
     await phone.press(t('common.close'));
-    await phone.press(LONG_TITLE);
+    await phone.press(LONG_LAO_TITLE);
     await capture(phone, 'document', 'to-act-on');
   },
 );

@@ -1,6 +1,6 @@
-import { holdRequests, LONG_TITLE, selectAction, SIGNING_TITLE } from '../support/documents';
+import { holdRequests, selectAction, SIGNING_TITLE } from '../support/documents';
 import { createLetter, dragBy, drawSignature, getVerificationUrl } from '../support/signing';
-import { defineCapture } from './capture';
+import { defineCapture, LONG_LAO_TITLE } from './capture';
 import { captureActionSheets, captureHeldStates, scrollToText } from './documentSteps';
 
 defineCapture('signing', async ({ openPhone, capture, connectApi, server }) => {
@@ -52,23 +52,22 @@ defineCapture(
   async ({ openPhone, capture, captureStates, captureFailedWrite }) => {
     const phone = await openPhone('minister');
     const { t } = phone;
+    await captureStates(phone, 'saved-signature', () =>
+      phone.openMenuItem(t('signing.savedTitle')),
+    );
+    await phone.press(t('signing.deleteSaved'));
+    await capture(phone, 'delete-signature-sheet');
+    await phone.press(t('signing.deleteSaved'));
+    await phone.getText(t('signing.noSavedTitle')).waitFor();
+    await capture(phone, 'saved-signature', 'empty');
+    await phone.press(t('signing.drawNew'));
+    await drawSignature(phone);
+    await capture(phone, 'signature-editor');
+    await captureFailedWrite(phone, 'signature-editor', () => phone.press(t('common.save')));
+    await phone.press(t('common.back'));
+    await phone.press(t('common.back'));
     await phone.openDocument('outgoing', SIGNING_TITLE);
     await capture(phone, 'document', 'sign-blocked');
-    await phone.press(t('common.back'));
-
-    const owner = await openPhone('finance');
-    await captureStates(owner, 'saved-signature', () =>
-      owner.openMenuItem(t('signing.savedTitle')),
-    );
-    await owner.press(t('signing.deleteSaved'));
-    await capture(owner, 'delete-signature-sheet');
-    await owner.press(t('signing.deleteSaved'));
-    await owner.getText(t('signing.noSavedTitle')).waitFor();
-    await capture(owner, 'saved-signature', 'empty');
-    await owner.press(t('signing.drawNew'));
-    await drawSignature(owner);
-    await capture(owner, 'signature-editor');
-    await captureFailedWrite(owner, 'signature-editor', () => owner.press(t('common.save')));
   },
 );
 
@@ -77,8 +76,7 @@ defineCapture(
   async ({ openPhone, connectApi, capture, captureOffline, captureFailedWrite }) => {
     const api = await connectApi('secretariat');
     await api.call('POST', '/documents', { direction: 'internal', title: 'Notice without a file' });
-    const title = `${LONG_TITLE} (ສະບັບແກ້ໄຂ)`;
-    const { id } = await createLetter(api, title);
+    const { id } = await createLetter(api, LONG_LAO_TITLE);
     const phone = await openPhone('secretariat');
     const { t } = phone;
     const sendRequest = () => phone.press(t('signing.sendRequest'));
@@ -89,7 +87,10 @@ defineCapture(
     await phone.press(t('common.close'));
     await phone.press(t('common.back'));
 
-    await phone.press(title);
+    await phone.press(LONG_LAO_TITLE);
+    await phone.press(t('scan.readText'));
+    await capture(phone, 'file-choice-sheet');
+    await phone.press(t('common.close'));
     await selectAction(phone, 'request_signatures');
     await sendRequest();
     await capture(phone, 'request-signatures', 'field-errors');

@@ -32,6 +32,7 @@ export function ForwardSteps({ forward }: { forward: Forward }) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormats();
   const { sender, recipientName, routeSnapshot, stepIndex, status, handlers, sentAt } = forward;
+  const handlerNames = formatHandlerNames(handlers);
   const steps: { icon: IconName; title: string; caption: string }[] = [
     ...routeSnapshot.map(({ label, unitName }) => ({
       icon: routeLabelIcons[label],
@@ -65,10 +66,8 @@ export function ForwardSteps({ forward }: { forward: Forward }) {
             }
             isLast={isLast}
           >
-            {handlers.length > 0 && (
-              <Caption weight="medium">
-                {t('forwarding.heldBy', { names: formatHandlerNames(handlers) })}
-              </Caption>
+            {handlers.length > 0 && handlerNames !== step.title && (
+              <Caption weight="medium">{t('forwarding.heldBy', { names: handlerNames })}</Caption>
             )}
           </Step>
         );

@@ -33,7 +33,7 @@ function useQuickActions(): QuickAction[] {
     },
     {
       icon: 'line-scan',
-      tone: 'warning',
+      tone: 'neutral',
       label: t('scan.title'),
       onPress: () => navigate('Scan', {}),
     },

@@ -83,6 +83,7 @@ export function DocumentScreen({ navigation, route }: RootScreenProps<'Document'
   return (
     <Screen
       title={document.refNo ?? t('documents.statuses.draft')}
+      subtitle={t(`documents.directions.${document.direction}`)}
       dataUpdatedAt={query.dataUpdatedAt}
       trailing={
         actions.length > 0 && (

@@ -39,7 +39,6 @@ export function OverviewCard({ document }: { document: Schema<'DocumentDetail'> 
           <Chip tone="warning" label={t('documents.tasks.register')} />
         )}
         <UrgencyChip urgency={document.urgency} />
-        <Chip label={t(`documents.directions.${direction}`)} />
         <DueChip document={document} />
       </Row>
       <Text role="heading" variant="title" selectable>
