@@ -1,7 +1,7 @@
 import { SIGNING_TITLE } from './support/documents';
 import { expect, test } from './support/fixtures';
+import { getMark } from './support/signing';
 
-const getMark = phone => phone.getByRole('img', 'Your signature on the page');
 const getMarkWidth = async phone => (await getMark(phone).boundingBox()).width;
 
 async function openPlacement(signer) {

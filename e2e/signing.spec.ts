@@ -6,6 +6,7 @@ import {
   createSignRequest,
   dragBy,
   drawSignature,
+  getMark,
   getVerificationUrl,
   interruptNextDownload,
 } from './support/signing';
@@ -13,7 +14,11 @@ import {
 const TITLE = 'Instruction on field allowances';
 
 const getSignerRow = (phone, name) => phone.getByRole('group', name);
-const getMark = phone => phone.getByRole('img', 'Your signature on the page');
+
+async function saveOpenFile(phone) {
+  const [download] = await Promise.all([phone.page.waitForEvent('download'), phone.press('Save')]);
+  return readFile(await download.path());
+}
 
 test('acceptance 4: the second signer cannot sign before the first', async ({
   openPhone,
@@ -39,20 +44,41 @@ test('acceptance 4: the second signer cannot sign before the first', async ({
   await expect(secondSigner.getText('Manivanh V. has not signed')).toBeVisible();
 });
 
-test('acceptance 5: the first signer draws, places and signs, and the second is pending', async ({
+test('acceptance 5: the first signer draws and signs, and the second is pending', async ({
   openPhone,
   connectApi,
 }) => {
-  const ownerApi = await connectApi('secretariat');
-  const documentId = await createSignRequest(ownerApi, TITLE, [
+  await createSignRequest(await connectApi('secretariat'), TITLE, [
     await connectApi('director'),
     await connectApi('member'),
   ]);
   const signer = await openPhone('director');
   await signer.press(TITLE);
+
   await signer.press('Sign');
   await drawSignature(signer);
   await signer.press('Continue');
+  await signer.press('Confirm with PIN');
+  await signer.enterPin();
+
+  await expect(
+    getSignerRow(signer, 'Manivanh V.').getByRole('img', { name: 'Signed' }),
+  ).toBeVisible();
+  await expect(getSignerRow(signer, 'Noy T.').getByText('Pending')).toBeVisible();
+});
+
+test('the server stores the mark where the signer dragged and resized it', async ({
+  openPhone,
+  connectApi,
+}) => {
+  const ownerApi = await connectApi('secretariat');
+  const documentId = await createSignRequest(ownerApi, TITLE, [
+    await connectApi('cabinet'),
+    await connectApi('member'),
+  ]);
+  const signer = await openPhone('cabinet');
+  await signer.press(TITLE);
+  await signer.press('Sign');
   await signer.press('Previous page');
   await expect(signer.getByRole('img', 'Page 1')).toBeVisible();
   const initialBox = await getMark(signer).boundingBox();
@@ -64,10 +90,7 @@ test('acceptance 5: the first signer draws, places and signs, and the second is 
   await signer.press('Confirm with PIN');
   await signer.enterPin();
 
-  await expect(
-    getSignerRow(signer, 'Manivanh V.').getByRole('img', { name: 'Signed' }),
-  ).toBeVisible();
-  await expect(getSignerRow(signer, 'Noy T.').getByText('Pending')).toBeVisible();
+  await expect(signer.getText('1 of 2 signed')).toBeVisible();
   expect(markBox.x).toBeLessThan(initialBox.x - 100);
   expect(markBox.width).toBeGreaterThan(initialBox.width + 30);
   const { signRequest } = await ownerApi.call('GET', `/documents/${documentId}`);
@@ -155,7 +178,26 @@ test('the viewer shows the new version after a signature, without the native PDF
   await expect(signer.getButton('Show the original PDF')).toHaveCount(0);
 });
 
-test('an interrupted download is not used, and the public page recognises the complete one', async ({
+test('an interrupted download is discarded, so the next attempt saves the whole file', async ({
+  openPhone,
+  connectApi,
+}) => {
+  const api = await connectApi('cabinet');
+  const [{ id }] = (await api.call('GET', '/documents?task=sign')).items;
+  const { attachments } = await api.call('GET', `/documents/${id}`);
+  const phone = await openPhone('cabinet');
+  await phone.press(SIGNING_TITLE);
+  await phone.press('Open the file');
+  await interruptNextDownload(phone.page);
+  await phone.press('Save');
+  await expect(phone.getText('The server cannot be reached. Check your connection.')).toBeVisible();
+
+  const buffer = await saveOpenFile(phone);
+
+  expect(buffer.length).toBe(attachments.find(file => !file.isSuperseded).sizeBytes);
+});
+
+test('the public page tells a signed file from an altered copy', async ({
   openPhone,
   connectApi,
   server,
@@ -163,11 +205,7 @@ test('an interrupted download is not used, and the public page recognises the co
   const phone = await openPhone('cabinet');
   await phone.press(SIGNING_TITLE);
   await phone.press('Open the file');
-  await interruptNextDownload(phone.page);
-  await phone.press('Save');
-  await expect(phone.getText('The server cannot be reached. Check your connection.')).toBeVisible();
-  const [download] = await Promise.all([phone.page.waitForEvent('download'), phone.press('Save')]);
-  const buffer = await readFile(await download.path());
+  const buffer = await saveOpenFile(phone);
   const api = await connectApi('cabinet');
   const [{ id }] = (await api.call('GET', '/documents?task=sign')).items;
   const { page } = phone;

@@ -1,5 +1,11 @@
 import { holdRequests, selectAction, SIGNING_TITLE } from '../support/documents';
-import { createLetter, dragBy, drawSignature, getVerificationUrl } from '../support/signing';
+import {
+  createLetter,
+  dragBy,
+  drawSignature,
+  getMark,
+  getVerificationUrl,
+} from '../support/signing';
 import { defineCapture, LONG_LAO_TITLE } from './capture';
 import { captureActionSheets, captureHeldStates, scrollToText } from './documentSteps';
 
@@ -15,7 +21,7 @@ defineCapture('signing', async ({ openPhone, capture, connectApi, server }) => {
   await phone.press(t('documents.actions.sign'));
   await captureHeldStates(capture, phone, 'place-signature', pageRequests);
   await capture(phone, 'place-signature');
-  const mark = phone.getByRole('img', t('signing.yourMark'));
+  const mark = getMark(phone);
   await dragBy(page, mark, 70, 0);
   await capture(phone, 'place-signature', 'overlap');
   await dragBy(page, mark, -70, 0);

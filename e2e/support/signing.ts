@@ -27,6 +27,10 @@ export async function createSignRequest(ownerApi, title, signerApis) {
   return id;
 }
 
+export function getMark({ getByRole, t }) {
+  return getByRole('img', t('signing.yourMark'));
+}
+
 /** Draws a wave on the pad with pointer events. */
 export async function drawSignature({ page, getByRole, t }) {
   const pad = getByRole('img', t('signing.pad'));

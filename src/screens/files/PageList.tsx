@@ -20,7 +20,7 @@ const MAXIMUM_ZOOM = 3;
 const ZOOM_STEP = 1.5;
 const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 40 };
 
-/** The pages of a file. The page on screen has the link to itself, and its neighbours follow. */
+/** The pages of a file. The other pages download only once the visible one has loaded. */
 export function PageList({ file }: { file: Schema<'LinkedFile'> }) {
   const { t } = useTranslation();
   const { width } = useWindowDimensions();

@@ -40,11 +40,12 @@ export function ActionBar({ actions, onSelect }: ActionControlsProps) {
   const buttonActions = [secondary, primary ?? commentAction].filter(
     action => action !== undefined,
   );
-  const hint = buttonActions.map(getBlockedText).findLast(Boolean);
+  // The last button is the primary one, so its reason takes precedence.
+  const hint = buttonActions.map(getBlockedText).filter(Boolean).at(-1);
 
   function renderButton(action: OfferedAction) {
     const { icon, variant } = actionAppearances[action.name];
-    const quietVariant = variant === 'danger' ? 'dangerOutline' : 'outline';
+    const outlineVariant = variant === 'danger' ? 'dangerOutline' : 'outline';
     const isProminent = action === primary && variant !== 'danger';
     const label = t(`documents.actions.${action.name}`);
     return (
@@ -52,7 +53,7 @@ export function ActionBar({ actions, onSelect }: ActionControlsProps) {
         key={action.name}
         fill
         icon={label.length > MAXIMUM_ICON_LABEL_LENGTH ? undefined : icon}
-        variant={isProminent ? variant : quietVariant}
+        variant={isProminent ? variant : outlineVariant}
         label={label}
         disabled={getBlockedText(action) !== undefined}
         onPress={() => onSelect(action.name)}
