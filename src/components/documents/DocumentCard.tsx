@@ -64,8 +64,8 @@ export function DocumentCard({ document, children }: DocumentCardProps) {
         </MatchableField>
         {due && (
           <Caption
-            weight={due.isPressing ? 'bold' : 'regular'}
-            color={due.isPressing ? tones.danger.text : colors.textSecondary}
+            weight={due.isDueOrOverdue ? 'bold' : 'regular'}
+            color={due.isDueOrOverdue ? tones.danger.text : colors.textSecondary}
           >
             {due.text}
           </Caption>

@@ -40,21 +40,21 @@ export function UrgencyChip({ urgency }: { urgency: Schema<'Urgency'> }) {
   return <Chip label={t(`documents.urgencies.${urgency}`)} tone="danger" icon="lightning-bolt" />;
 }
 
-/** The due date in words. `isPressing` means that an open document is due today or overdue. */
+/** The due date in words. `isDueOrOverdue` means that an open document is due today or overdue. */
 export function useDueText({
   dueDate,
   isOpen,
-}: Schema<'DocumentSummary'>): { text: string; isPressing: boolean } | null {
+}: Schema<'DocumentSummary'>): { text: string; isDueOrOverdue: boolean } | null {
   const { t } = useTranslation();
   const { getDate, formatDate } = useFormats();
   if (!dueDate) return null;
   const overdueDays = countDaysBetween(dueDate, getDate());
   if (!isOpen || overdueDays < 0)
-    return { text: t('documents.dueOn', { date: formatDate(dueDate) }), isPressing: false };
+    return { text: t('documents.dueOn', { date: formatDate(dueDate) }), isDueOrOverdue: false };
   return {
     text:
       overdueDays === 0 ? t('documents.dueToday') : t('documents.overdue', { count: overdueDays }),
-    isPressing: true,
+    isDueOrOverdue: true,
   };
 }
 
@@ -62,7 +62,11 @@ export function DueChip({ document }: { document: Schema<'DocumentSummary'> }) {
   const due = useDueText(document);
   return (
     due && (
-      <Chip label={due.text} icon="clock-outline" tone={due.isPressing ? 'danger' : 'neutral'} />
+      <Chip
+        label={due.text}
+        icon="clock-outline"
+        tone={due.isDueOrOverdue ? 'danger' : 'neutral'}
+      />
     )
   );
 }

@@ -27,7 +27,7 @@ function TaskRow({ kind, document }: { kind: TaskKind; document: Schema<'Documen
   const isWaitingToSend = useWaitingActions(document.id).length > 0;
   const warning = joinCaption(
     document.urgency !== 'normal' && t(`documents.urgencies.${document.urgency}`),
-    due?.isPressing && due.text,
+    due?.isDueOrOverdue && due.text,
   );
   return (
     <ListRow
