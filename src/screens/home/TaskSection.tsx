@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { FigureCard, ListCard } from '../../components/Card';
+import { Chip } from '../../components/Chip';
 import { useDueText } from '../../components/documents/DocumentChips';
 import { taskAppearances } from '../../components/documents/taskAppearances';
 import { ListRow } from '../../components/ListRow';
 import { Row } from '../../components/Stack';
 import { Caption, Heading } from '../../components/Text';
+import { useWaitingActions } from '../../hooks/useQueue';
 import { joinCaption } from '../../i18n/formats';
 import { useOpenTab } from '../../navigation/useOpenTab';
 import { tones } from '../../theme';
@@ -15,14 +17,17 @@ type TaskKind = Schema<'DocumentTaskKind'>;
 
 /** These figure cards are shown even at zero. */
 const PERMANENT_KINDS: TaskKind[] = ['sign', 'approve'];
+/** Keeps today's meetings and the quick actions within reach. The figure cards list the rest. */
+const MAXIMUM_TASK_ROWS = 6;
 
 function TaskRow({ kind, document }: { kind: TaskKind; document: Schema<'DocumentSummary'> }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const due = useDueText(document);
+  const isWaitingToSend = useWaitingActions(document.id).length > 0;
   const warning = joinCaption(
     document.urgency !== 'normal' && t(`documents.urgencies.${document.urgency}`),
-    due?.isPressing && due.text,
+    due?.isDueOrOverdue && due.text,
   );
   return (
     <ListRow
@@ -35,6 +40,11 @@ function TaskRow({ kind, document }: { kind: TaskKind; document: Schema<'Documen
         <Caption weight="medium" color={tones.danger.text}>
           {warning}
         </Caption>
+      )}
+      {isWaitingToSend && (
+        <Row>
+          <Chip tone="warning" icon="progress-upload" label={t('queue.waiting')} />
+        </Row>
       )}
     </ListRow>
   );
@@ -85,7 +95,7 @@ export function TaskList({ taskGroups }: Pick<Schema<'Home'>, 'taskGroups'>) {
   return (
     <>
       <Heading>{t('home.waitingForYou')}</Heading>
-      <ListCard>{rows}</ListCard>
+      <ListCard>{rows.slice(0, MAXIMUM_TASK_ROWS)}</ListCard>
     </>
   );
 }
