@@ -2,6 +2,7 @@ import type { RequestBody, Schema } from '../types/api';
 import { useOrganisationMutation } from './useAdministration';
 import { useApiQuery, usePagedQuery } from './useApi';
 import { useMembership } from './useMembership';
+import { useAccountServices } from './useServices';
 
 export function useAppointments() {
   const { orgId } = useMembership();
@@ -17,6 +18,14 @@ export function useActiveAppointments(): Schema<'Appointment'>[] {
     api.GET('/orgs/{orgId}/appointments/active', { params: { path: { orgId } } }),
   );
   return query.data ?? [];
+}
+
+/** The active appointments in which the user is the principal or the deputy. */
+export function useOwnAppointments(): Schema<'Appointment'>[] {
+  const { userId } = useAccountServices();
+  return useActiveAppointments().filter(
+    ({ principal, deputy }) => principal.id === userId || deputy.id === userId,
+  );
 }
 
 export function useCreateAppointment() {

@@ -1,10 +1,8 @@
-import { useTranslation } from 'react-i18next';
-import { Chip } from '../../components/Chip';
 import { ActingChip } from '../../components/PeoplePicker';
 import { Column, Row } from '../../components/Stack';
-import { useAccount } from '../../hooks/useAccount';
-import { useActiveAppointments } from '../../hooks/useAppointments';
-import { useFormats } from '../../hooks/useFormats';
+import { useActiveAppointments, useOwnAppointments } from '../../hooks/useAppointments';
+import { useAccountServices } from '../../hooks/useServices';
+import { ActingForChip } from '../approvals/ActingForChip';
 
 /** Names the deputy who acts for `principalId` today, if there is one. */
 export function DeputyChip({ principalId }: { principalId: string }) {
@@ -14,12 +12,8 @@ export function DeputyChip({ principalId }: { principalId: string }) {
 
 /** The user's own deputy, and the heads for whom the user acts today. */
 export function OwnActingStatus() {
-  const { t } = useTranslation();
-  const { formatDate } = useFormats();
-  const userId = useAccount().data?.user.id;
-  const appointments = useActiveAppointments().filter(
-    ({ principal, deputy }) => principal.id === userId || deputy.id === userId,
-  );
+  const { userId } = useAccountServices();
+  const appointments = useOwnAppointments();
   if (appointments.length === 0) return null;
   return (
     <Column gap="xs">
@@ -28,14 +22,7 @@ export function OwnActingStatus() {
           <ActingChip key={appointment.id} acting={appointment} />
         ) : (
           <Row key={appointment.id}>
-            <Chip
-              tone="violet"
-              icon="account-switch-outline"
-              label={t('approvals.actingForUntil', {
-                name: appointment.principal.displayName,
-                date: formatDate(appointment.endDate),
-              })}
-            />
+            <ActingForChip principal={appointment.principal} endDate={appointment.endDate} />
           </Row>
         ),
       )}
