@@ -7,7 +7,7 @@ const LAO_HONORIFIC = /^(ທ່ານ|ທ້າວ|ນາງ)\s+/;
 /** Lao and Thai write these vowels before the consonant that starts a name. */
 const LEADING_VOWEL = /^[ເ-ໄเ-ไ]/;
 
-export function getInitials(name: string): string {
+function getInitials(name: string): string {
   const words = name.replace(LAO_HONORIFIC, '').trim().split(/\s+/).slice(0, 2);
   return words
     .map(word => [...word.replace(LEADING_VOWEL, '')][0] ?? '')

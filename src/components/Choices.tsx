@@ -4,7 +4,7 @@ import { colors, MINIMUM_TARGET_SIZE, radii, spacing, tones } from '../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export interface ChoicesProps<Value> {
+interface ChoicesProps<Value> {
   options: { value: Value; label: string }[];
   value: Value;
   onChange(value: Value): void;

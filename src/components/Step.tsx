@@ -5,7 +5,7 @@ import { IconTile, type IconName } from './Icon';
 import { Column, Row } from './Stack';
 import { Caption, Text } from './Text';
 
-export interface StepProps {
+interface StepProps {
   icon: IconName;
   tone: Tone;
   title: string;

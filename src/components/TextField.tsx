@@ -14,7 +14,7 @@ import { Icon, type IconName } from './Icon';
 import { Row } from './Stack';
 import { MAXIMUM_FONT_SCALE, useFontStyle } from './Text';
 
-export interface TextFieldProps extends FieldProps, TextInputProps {
+interface TextFieldProps extends FieldProps, TextInputProps {
   icon?: IconName;
   trailing?: ReactNode;
   ref?: Ref<TextInput>;

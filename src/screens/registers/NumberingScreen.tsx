@@ -14,6 +14,7 @@ import { showToast } from '../../components/Toast';
 import { useNumberings, useUpdateNumbering } from '../../hooks/useAdministration';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { useMembership } from '../../hooks/useMembership';
+import { joinCaption } from '../../i18n/formats';
 import type { Schema } from '../../types/api';
 
 type Numbering = Schema<'RegisterNumbering'>;
@@ -46,7 +47,10 @@ function NumberingSheet({ numbering, onClose }: { numbering: Numbering; onClose(
   }
 
   return (
-    <Sheet title={`${t(`documents.directions.${direction}`)} ${year}`} onClose={onClose}>
+    <Sheet
+      title={joinCaption(t(`documents.directions.${direction}`), String(year))}
+      onClose={onClose}
+    >
       <RestoredDraftNotice {...draftForm} />
       <FormTextField
         control={control}
