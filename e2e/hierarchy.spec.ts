@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { expect, test } from './support/fixtures';
-import { getLocalDate, openAdministration, pickDate, pickOption } from './support/hierarchy';
+import { getLocalDate, pickDate, pickOption } from './support/hierarchy';
 
 const SAMPLE_TITLE = 'Training plan for district staff';
 
@@ -66,7 +66,7 @@ test('the forward sheet shows the new route if the rule changed after it opened'
 
 test('an admin removes a member and hands over their documents', async ({ openPhone }) => {
   const [admin, member] = await Promise.all([openPhone('admin'), openPhone('member')]);
-  await openAdministration(admin, 'members.title');
+  await admin.openAdministrationItem('Members');
   await admin.press('Noy T.');
 
   await admin.press('Remove member');
@@ -91,4 +91,36 @@ test('the secretariat saves the register book', async ({ openPhone }) => {
     `register-incoming-${getLocalDate(-30)}-${getLocalDate(0)}.xlsx`,
   );
   expect((await readFile(await download.path())).toString('latin1')).toContain('xl/workbook.xml');
+});
+
+test('the forward sheet keeps Send in view on a small phone', async ({ openPhone }) => {
+  const director = await openPhone('director', { viewport: { width: 360, height: 640 } });
+  await director.openDocument('incoming', SAMPLE_TITLE);
+
+  await director.press('Forward');
+
+  await expect(director.getButton('Send')).toBeInViewport({ ratio: 1 });
+});
+
+test('the Members screen leads to the join code', async ({ openPhone }) => {
+  const admin = await openPhone('admin');
+  await admin.openAdministrationItem('Members');
+
+  await admin.press('Invite');
+
+  await expect(admin.getText('CHAMPA27')).toBeVisible();
+});
+
+test("a member's unsaved position title is restored when their sheet reopens", async ({
+  openPhone,
+}) => {
+  const admin = await openPhone('admin');
+  await admin.openAdministrationItem('Members');
+  await admin.press('Noy T.');
+  await admin.fill('Position title (optional)', 'Senior statistician');
+
+  await admin.press('Close');
+  await admin.press('Noy T.');
+
+  await expect(admin.getField('Position title (optional)')).toHaveValue('Senior statistician');
 });

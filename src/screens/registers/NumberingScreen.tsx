@@ -14,9 +14,13 @@ import { showToast } from '../../components/Toast';
 import { useNumberings, useUpdateNumbering } from '../../hooks/useAdministration';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { useMembership } from '../../hooks/useMembership';
+import { joinCaption } from '../../i18n/formats';
 import type { Schema } from '../../types/api';
 
 type Numbering = Schema<'RegisterNumbering'>;
+
+/** 1 to 999999, with the leading zeros of a paper register if the user types them. */
+const NEXT_NUMBER_PATTERN = /^0*[1-9]\d{0,5}$/;
 
 const directionIcons: Record<Schema<'Direction'>, IconName> = {
   internal: 'swap-horizontal',
@@ -43,7 +47,10 @@ function NumberingSheet({ numbering, onClose }: { numbering: Numbering; onClose(
   }
 
   return (
-    <Sheet title={`${t(`documents.directions.${direction}`)} ${year}`} onClose={onClose}>
+    <Sheet
+      title={joinCaption(t(`documents.directions.${direction}`), String(year))}
+      onClose={onClose}
+    >
       <RestoredDraftNotice {...draftForm} />
       <FormTextField
         control={control}
@@ -51,7 +58,9 @@ function NumberingSheet({ numbering, onClose }: { numbering: Numbering; onClose(
         label={t('registers.nextNumber')}
         hint={t('registers.nextNumberHint')}
         keyboardType="number-pad"
-        isRequired
+        getError={text =>
+          NEXT_NUMBER_PATTERN.test(text.trim()) ? undefined : t('registers.nextNumberInvalid')
+        }
       />
       <FormTextField
         control={control}
