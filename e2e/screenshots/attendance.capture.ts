@@ -36,8 +36,8 @@ defineCapture(
     await captureStates(phone, 'attendance-review', () => phone.openTab(t('attendance.forReview')));
     await rejectRecord();
     await capture(phone, 'attendance-review-sheet');
-    await captureFailedWrite(phone, 'attendance-review-sheet', rejectRecord);
     await captureOffline(phone, 'attendance-review-sheet');
+    await captureFailedWrite(phone, 'attendance-review-sheet', rejectRecord);
   },
 );
 
@@ -68,8 +68,8 @@ defineCapture(
     await captureStates(phone, 'holidays', () => phone.press(t('holidays.title')));
     await phone.press(holiday.name);
     await capture(phone, 'holiday-sheet');
-    await captureFailedWrite(phone, 'holiday-sheet', () => phone.press(t('common.save')));
     await captureOffline(phone, 'holiday-sheet');
+    await captureFailedWrite(phone, 'holiday-sheet', () => phone.press(t('common.save')));
     await phone.press(t('holidays.delete'));
     await capture(phone, 'delete-holiday-sheet');
     await captureFailedWrite(phone, 'delete-holiday-sheet', () =>

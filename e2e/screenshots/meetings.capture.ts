@@ -34,6 +34,11 @@ defineCapture(
     await captureStates(phone, 'deadlines', () => pressShowAll(phone, 'calendar.allDeadlines'));
     await phone.press(t('common.back'));
 
+    await phone.press('Census fieldwork briefing');
+    await phone.getText(t('meetings.fields.files')).evaluate(heading => heading.scrollIntoView());
+    await capture(phone, 'meeting', 'files-and-replies');
+    await phone.press(t('common.back'));
+
     await phone.press(fields.title);
     await capture(phone, 'invitation');
     await captureFailedWrite(phone, 'invitation', acceptInvitation);
@@ -42,6 +47,7 @@ defineCapture(
     await capture(phone, 'invitation', 'accepted');
     await member.call('PUT', `/meetings/${id}`, { ...fields, revision });
     await expect(phone.getText(t('common.noAccess'))).toBeVisible();
+    await expect(phone.getText(t('meetings.responseSent'))).toBeHidden();
     await capture(phone, 'meeting', 'no-permission');
   },
 );
@@ -80,14 +86,17 @@ defineCapture(
 
     await phone.press(t('meetings.edit'));
     await capture(phone, 'edit-meeting');
-    await captureFailedWrite(phone, 'edit-meeting', () => phone.press(t('common.save')));
     await captureOffline(phone, 'edit-meeting');
+    await captureFailedWrite(phone, 'edit-meeting', () => phone.press(t('common.save')));
+    await phone.openField(t('meetings.fields.invitees'));
+    await capture(phone, 'invitee-picker');
+    await phone.press(t('common.done'));
     await phone.press(t('common.close'));
 
     await cancelMeeting();
     await capture(phone, 'cancel-meeting-sheet');
-    await captureFailedWrite(phone, 'cancel-meeting-sheet', cancelMeeting);
     await captureOffline(phone, 'cancel-meeting-sheet');
+    await captureFailedWrite(phone, 'cancel-meeting-sheet', cancelMeeting);
     await cancelMeeting();
     await expect(phone.page.getByRole('dialog')).toHaveCount(0);
     await phone
@@ -124,8 +133,8 @@ defineCapture(
     await captureStates(phone, 'rooms', () => phone.press(t('rooms.title')));
     await phone.press(room.name);
     await capture(phone, 'room-sheet');
-    await captureFailedWrite(phone, 'room-sheet', () => phone.press(t('common.save')));
     await captureOffline(phone, 'room-sheet');
+    await captureFailedWrite(phone, 'room-sheet', () => phone.press(t('common.save')));
     await phone.press(t('rooms.delete'));
     await capture(phone, 'delete-room-sheet');
     await phone.press(t('rooms.delete'));

@@ -29,8 +29,8 @@ defineCapture(
 
     await phone.press(t('reports.export'));
     await capture(phone, 'report-export-sheet');
-    await captureFailedWrite(phone, 'report-export-sheet', () => phone.press(t('common.save')));
     await captureOffline(phone, 'report-export-sheet');
+    await captureFailedWrite(phone, 'report-export-sheet', () => phone.press(t('common.save')));
     await phone.press(t('common.close'));
 
     await captureStates(phone, 'report-unit-picker', () => phone.openField(t('reports.unit')));

@@ -32,15 +32,18 @@ interface ViewProps {
 
 function MonthView({ query, date, onChange }: ViewProps) {
   const refreshControl = useRefreshControl(query.refetch);
+  const days = getVisibleData(query);
+  // After a failed load, a grid without markers would read as a month without entries.
+  const showsGrid = days !== undefined || !query.error;
   return (
     <ScrollBody refreshControl={refreshControl}>
-      <Card style={styles.monthCard}>
+      <Card style={styles.periodCard}>
         <PeriodHeader view="month" date={date} onChange={onChange} />
-        <MonthGrid days={getVisibleData(query) ?? []} selectedDate={date} onSelect={onChange} />
+        {showsGrid && <MonthGrid days={days ?? []} selectedDate={date} onSelect={onChange} />}
       </Card>
       <View style={styles.aboveButton}>
         <QueryView query={query} skeletonCardCount={2}>
-          {days => <DaySection date={date} day={days.find(day => day.date === date)} />}
+          {loadedDays => <DaySection date={date} day={loadedDays.find(day => day.date === date)} />}
         </QueryView>
       </View>
     </ScrollBody>
@@ -54,7 +57,7 @@ function AgendaView({ query, date, onChange }: ViewProps) {
     <QueryList
       query={{ data: data?.map(day => ({ ...day, id: day.date })), error, refetch }}
       ListHeaderComponent={
-        <Card style={styles.agendaHeader}>
+        <Card style={styles.periodCard}>
           <PeriodHeader view="agenda" date={date} onChange={onChange} />
         </Card>
       }
@@ -105,7 +108,6 @@ export function CalendarScreen() {
 }
 
 const styles = StyleSheet.create({
-  monthCard: { gap: spacing.xs, paddingTop: spacing.xs },
-  agendaHeader: { paddingVertical: spacing.xs, paddingRight: spacing.xs },
-  aboveButton: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
+  periodCard: { gap: 0, paddingVertical: spacing.xs },
+  aboveButton: { flexGrow: 1, paddingBottom: FLOATING_BUTTON_CLEARANCE },
 });

@@ -22,7 +22,7 @@ type EntryKind = keyof typeof entryColors;
 const entryKinds = Object.keys(entryColors) as EntryKind[];
 
 const MONDAY = 1;
-const DAY_SIZE = 32;
+const DAY_SIZE = 42;
 const MARKER_SIZE = 6;
 const MAXIMUM_GRID_FONT_SCALE = 1.2;
 const theme: CalendarProps['theme'] = { calendarBackground: colors.surface, weekVerticalMargin: 0 };
@@ -40,8 +40,9 @@ function listEntryKinds({
   return entryKinds.filter(kind => counts[kind] > 0);
 }
 
-function Marker({ kind }: { kind: EntryKind }) {
-  return <View style={[styles.marker, styles[kind], { borderColor: entryColors[kind] }]} />;
+function Marker({ kind, isSelected }: { kind: EntryKind; isSelected?: boolean }) {
+  const borderColor = isSelected ? colors.onPrimary : entryColors[kind];
+  return <View style={[styles.marker, styles[kind], { borderColor }]} />;
 }
 
 function DayCell({
@@ -69,13 +70,13 @@ function DayCell({
         >
           {date.day}
         </Text>
-      </View>
-      <View style={styles.markers}>
-        {entryKinds
-          .filter(kind => marking?.dots?.some(dot => dot.key === kind))
-          .map(kind => (
-            <Marker key={kind} kind={kind} />
-          ))}
+        <View style={styles.markers}>
+          {entryKinds
+            .filter(kind => marking?.dots?.some(dot => dot.key === kind))
+            .map(kind => (
+              <Marker key={kind} kind={kind} isSelected={isSelected} />
+            ))}
+        </View>
       </View>
     </Touchable>
   );
@@ -138,7 +139,7 @@ export function MonthGrid({ days, selectedDate, onSelect }: MonthGridProps) {
           style={styles.calendar}
         />
       </View>
-      <Row aria-hidden wrap gap="lg" justify="center">
+      <Row aria-hidden wrap gap="lg" justify="center" style={styles.legend}>
         {entryKinds.map(kind => (
           <Row key={kind} gap="xs">
             <Marker kind={kind} />
@@ -152,14 +153,15 @@ export function MonthGrid({ days, selectedDate, onSelect }: MonthGridProps) {
 
 const styles = StyleSheet.create({
   grid: { marginHorizontal: -spacing.md },
+  legend: { paddingVertical: spacing.sm },
   calendar: { paddingLeft: 0, paddingRight: 0 },
-  weekdays: { flexDirection: 'row', paddingBottom: spacing.xs },
+  weekdays: { flexDirection: 'row' },
   weekday: { flex: 1 },
   cell: {
     alignSelf: 'stretch',
     minHeight: MINIMUM_TARGET_SIZE,
     alignItems: 'center',
-    gap: 1,
+    justifyContent: 'center',
   },
   day: {
     width: DAY_SIZE,
@@ -172,7 +174,7 @@ const styles = StyleSheet.create({
   },
   today: { borderColor: colors.primary },
   selectedDay: { backgroundColor: colors.primary },
-  markers: { flexDirection: 'row', gap: spacing.xs },
+  markers: { position: 'absolute', bottom: 3, flexDirection: 'row', gap: 3 },
   // A disc, a diamond and a ring, so that the kinds do not differ in colour alone.
   marker: { width: MARKER_SIZE, height: MARKER_SIZE, borderWidth: MARKER_SIZE / 2 },
   meeting: { borderRadius: radii.chip },

@@ -51,7 +51,8 @@ function StuckList({ name, list }: { name: ListName; list: Schema<'StuckList'> }
             disabled={!document}
             title={document?.title ?? t('reports.stuck.restricted')}
             caption={joinCaption(document?.refNo, approver?.displayName, unitName)}
-            trailing={
+            trailing={null}
+            chip={
               <Chip
                 tone={tone}
                 icon={document ? icon : 'lock-outline'}

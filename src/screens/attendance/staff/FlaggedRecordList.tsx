@@ -32,7 +32,7 @@ function RecordSummary({ record }: Pick<PendingReview, 'record'>) {
         leading={<Avatar name={displayName} />}
         title={displayName}
         caption={joinCaption(formatDay(record.checkIn), formatTimes(record))}
-        trailing={<DayStatusChip status={getRecordStatus(record)} />}
+        chip={<DayStatusChip status={getRecordStatus(record)} />}
       />
       <FlagList record={record} />
     </Column>
@@ -73,7 +73,7 @@ export function FlaggedRecordList() {
         query={query}
         emptyState={
           <EmptyState
-            icon="flag-checkered"
+            icon="check-all"
             tone="success"
             title={t('attendance.review.emptyTitle')}
             text={t('attendance.review.emptyText')}

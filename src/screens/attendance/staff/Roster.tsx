@@ -46,11 +46,17 @@ export function Roster() {
       }}
       contentContainerStyle={styles.list}
       ListHeaderComponent={
-        <Column gap="sm">
+        <Column gap="md">
           {isDayOff && <Notice text={t('attendance.staff.dayOffText')} />}
           {summary && !isDayOff && <StatusCounts counts={summary.counts} />}
-          <SearchField value={search} onChange={setSearch} placeholder={t('common.searchPeople')} />
-          <FilterPills options={statusOptions} value={status} onChange={setStatus} />
+          <Column gap="xs">
+            <SearchField
+              value={search}
+              onChange={setSearch}
+              placeholder={t('common.searchPeople')}
+            />
+            <FilterPills options={statusOptions} value={status} onChange={setStatus} />
+          </Column>
         </Column>
       }
       emptyState={<NoResultsState />}

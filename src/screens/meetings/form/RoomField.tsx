@@ -86,7 +86,8 @@ export function RoomField(props: RoomFieldProps) {
       <SelectField
         label={t('meetings.fields.room')}
         icon="door-open"
-        value={value && joinCaption(value.name, t('rooms.seats', { count: value.capacity }))}
+        value={value?.name}
+        hint={value ? t('rooms.seats', { count: value.capacity }) : undefined}
         placeholder={t('meetings.noRoom')}
         error={error}
         onPress={() => setIsOpen(true)}

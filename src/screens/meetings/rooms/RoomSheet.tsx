@@ -49,6 +49,11 @@ function RoomForm({ room, onClose }: RoomSheetProps) {
         isRequired
         inputMode="numeric"
         label={t('rooms.capacity')}
+        getError={text =>
+          Number.isInteger(Number(text)) && Number(text) > 0
+            ? undefined
+            : t('rooms.capacityInvalid')
+        }
       />
       <SubmitButton draftForm={draftForm} label={t('common.save')} onSubmit={saveValues} />
     </>
