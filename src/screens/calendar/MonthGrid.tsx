@@ -168,7 +168,7 @@ const styles = StyleSheet.create({
     height: DAY_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radii.chip,
+    borderRadius: radii.control,
     borderWidth: 1.5,
     borderColor: colors.transparent,
   },

@@ -5,6 +5,7 @@ import { SelectField } from '../../../components/Field';
 import { PeoplePicker } from '../../../components/PeoplePicker';
 import { toggleItem } from '../../../components/PickerSheet';
 import { UnitPicker } from '../../../components/UnitPicker';
+import { useAccount } from '../../../hooks/useAccount';
 import type { MeetingFormValues } from './formValues';
 
 interface InviteeFieldProps {
@@ -13,12 +14,15 @@ interface InviteeFieldProps {
 
 export function InvitedPeopleField({ control }: InviteeFieldProps) {
   const { t } = useTranslation();
+  const { data: account } = useAccount();
   const [isOpen, setIsOpen] = useState(false);
   const {
     field: { value: people, onChange },
     fieldState,
   } = useController({ control, name: 'inviteeIds' });
   const label = t('meetings.fields.invitees');
+  // The organiser always attends.
+  const organiserIds = account ? [account.user.id] : [];
   return (
     <>
       <SelectField
@@ -34,7 +38,8 @@ export function InvitedPeopleField({ control }: InviteeFieldProps) {
         <PeoplePicker
           title={label}
           isMultiple
-          selectedIds={people.map(person => person.id)}
+          selectedIds={[...organiserIds, ...people.map(person => person.id)]}
+          disabledIds={organiserIds}
           onSelect={({ id, displayName }) => onChange(toggleItem(people, { id, displayName }))}
           onClose={() => setIsOpen(false)}
         />
