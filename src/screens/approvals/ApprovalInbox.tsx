@@ -4,6 +4,7 @@ import { QueryList } from '../../components/QueryView';
 import { Sheet } from '../../components/Sheet';
 import { EmptyState } from '../../components/States';
 import type { PagedQuery } from '../../hooks/useApi';
+import { useOwnAppointments } from '../../hooks/useAppointments';
 import type { InboxView } from '../../hooks/useApprovals';
 import type { Schema } from '../../types/api';
 import { OwnActingStatus } from '../appointments/ActingStatus';
@@ -18,12 +19,13 @@ interface ApprovalInboxProps {
 /** The approval steps that wait for the user, or those that the user has decided. */
 export function ApprovalInbox({ view, query }: ApprovalInboxProps) {
   const { t } = useTranslation();
+  const hasAppointments = useOwnAppointments().length > 0;
   const [pendingDecision, setPendingDecision] = useState<PendingDecision | null>(null);
   const closeSheet = (): void => setPendingDecision(null);
   return (
     <>
       <QueryList
-        ListHeaderComponent={<OwnActingStatus />}
+        ListHeaderComponent={hasAppointments ? <OwnActingStatus /> : null}
         query={query}
         renderItem={item => <ApprovalCard item={item} onDecide={setPendingDecision} />}
         emptyState={

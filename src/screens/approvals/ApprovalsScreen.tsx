@@ -38,7 +38,7 @@ export function ApprovalsScreen() {
       {tab === 'forwarded' ? (
         <ForwardInbox query={forwardQuery} />
       ) : (
-        <ApprovalInbox view={view} query={approvalQuery} />
+        <ApprovalInbox key={view} view={view} query={approvalQuery} />
       )}
     </TabScreen>
   );

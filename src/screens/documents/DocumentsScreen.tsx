@@ -98,6 +98,8 @@ export function DocumentsScreen() {
         <FilterPills options={statusOptions} value={status} onChange={setStatus} />
       </Column>
       <QueryList
+        // Each tab and status starts at the top of its list.
+        key={`${listedDirection}:${status}`}
         query={query}
         renderItem={document => <DocumentCard document={document} />}
         contentContainerStyle={styles.list}
