@@ -48,8 +48,8 @@ export function useSaveUnit(unitId: string | undefined) {
   );
 }
 
-export function useDeleteUnit(unitId: string) {
-  return useOrganisationMutation((api, orgId) =>
+export function useDeleteUnit() {
+  return useOrganisationMutation((api, orgId, unitId: string) =>
     api.DELETE('/orgs/{orgId}/units/{unitId}', { params: { path: { orgId, unitId } } }),
   );
 }

@@ -71,10 +71,12 @@ export function getMomentLocale(language: Language): string {
 
 /** Formats a YYYY-MM-DD date in the Gregorian calendar. */
 export function formatCalendarDate(date: string, style: DateStyle, language: Language): string {
-  return moment
+  const text = moment
     .utc(date, ISO_DATE)
     .locale(getMomentLocale(language))
     .format(patterns[language][style]);
+  // moment writes Vietnamese weekdays in lower case.
+  return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
 export function countDaysBetween(startDate: string, endDate: string): number {

@@ -1,11 +1,8 @@
-import { useState } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { IconButton } from '../../../components/Button';
+import { EditorSheet } from '../../../components/EditorSheet';
 import { PersonField } from '../../../components/PersonField';
-import { ConfirmPrompt } from '../../../components/Prompts';
 import { RestoredDraftNotice } from '../../../components/RestoredDraftNotice';
-import { Sheet } from '../../../components/Sheet';
 import { SubmitButton } from '../../../components/SubmitButton';
 import { FormTextField } from '../../../components/TextField';
 import { showToast } from '../../../components/Toast';
@@ -83,46 +80,21 @@ function UnitForm({ unit, parentUnitId, onClose }: UnitSheetProps) {
   );
 }
 
-function DeletionPrompt({ unit, onClose }: { unit: Schema<'Unit'>; onClose(): void }) {
-  const { t } = useTranslation();
-  const deleteUnit = useDeleteUnit(unit.id);
-  return (
-    <ConfirmPrompt
-      text={t('units.deleteText', { name: unit.name })}
-      button={{ label: t('units.delete'), icon: 'delete-outline', variant: 'danger' }}
-      doneText={t('units.deleted')}
-      onConfirm={deleteUnit.mutateAsync}
-      onDone={onClose}
-    />
-  );
-}
-
 export function UnitSheet(props: UnitSheetProps) {
   const { t } = useTranslation();
   const { unit, onClose } = props;
-  const [isDeleting, setIsDeleting] = useState(false);
-  const canDelete = Boolean(unit?.parentUnitId);
-  return (
-    <Sheet
-      title={isDeleting ? t('units.delete') : (unit?.name ?? t('units.add'))}
-      trailing={
-        canDelete &&
-        !isDeleting && (
-          <IconButton
-            icon="delete-outline"
-            variant="plain"
-            label={t('units.delete')}
-            onPress={() => setIsDeleting(true)}
-          />
-        )
+  const deleteUnit = useDeleteUnit();
+  const deletion = unit?.parentUnitId
+    ? {
+        label: t('units.delete'),
+        text: t('units.deleteText', { name: unit.name }),
+        doneText: t('units.deleted'),
+        onConfirm: () => deleteUnit.mutateAsync(unit.id),
       }
-      onClose={onClose}
-    >
-      {unit && isDeleting ? (
-        <DeletionPrompt unit={unit} onClose={onClose} />
-      ) : (
-        <UnitForm {...props} />
-      )}
-    </Sheet>
+    : undefined;
+  return (
+    <EditorSheet title={unit?.name ?? t('units.add')} deletion={deletion} onClose={onClose}>
+      <UnitForm {...props} />
+    </EditorSheet>
   );
 }

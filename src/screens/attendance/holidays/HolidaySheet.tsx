@@ -1,12 +1,9 @@
-import { useState } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { IconButton } from '../../../components/Button';
 import { DateField } from '../../../components/DateField';
+import { EditorSheet } from '../../../components/EditorSheet';
 import { SwitchRow } from '../../../components/ListRow';
-import { ConfirmPrompt } from '../../../components/Prompts';
 import { RestoredDraftNotice } from '../../../components/RestoredDraftNotice';
-import { Sheet } from '../../../components/Sheet';
 import { SubmitButton } from '../../../components/SubmitButton';
 import { FormTextField } from '../../../components/TextField';
 import { showToast } from '../../../components/Toast';
@@ -77,35 +74,19 @@ function HolidayForm({ holiday, onClose }: HolidaySheetProps) {
 export function HolidaySheet({ holiday, onClose }: HolidaySheetProps) {
   const { t } = useTranslation();
   const deleteHoliday = useDeleteHoliday();
-  const [isDeleting, setIsDeleting] = useState(false);
-  if (holiday && isDeleting)
-    return (
-      <Sheet title={t('holidays.delete')} onClose={onClose}>
-        <ConfirmPrompt
-          text={t('holidays.deleteText', { name: holiday.name })}
-          button={{ label: t('holidays.delete'), variant: 'danger' }}
-          doneText={t('holidays.deleted')}
-          onConfirm={() => deleteHoliday.mutateAsync(holiday.id)}
-          onDone={onClose}
-        />
-      </Sheet>
-    );
-
-  const deleteButton = (
-    <IconButton
-      variant="plain"
-      icon="delete-outline"
-      label={t('holidays.delete')}
-      onPress={() => setIsDeleting(true)}
-    />
-  );
+  const deletion = holiday && {
+    label: t('holidays.delete'),
+    text: t('holidays.deleteText', { name: holiday.name }),
+    doneText: t('holidays.deleted'),
+    onConfirm: () => deleteHoliday.mutateAsync(holiday.id),
+  };
   return (
-    <Sheet
+    <EditorSheet
       title={holiday ? t('holidays.edit') : t('holidays.add')}
-      trailing={holiday && deleteButton}
+      deletion={deletion}
       onClose={onClose}
     >
       <HolidayForm holiday={holiday} onClose={onClose} />
-    </Sheet>
+    </EditorSheet>
   );
 }

@@ -1,9 +1,6 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton } from '../../../components/Button';
-import { ConfirmPrompt } from '../../../components/Prompts';
+import { EditorSheet } from '../../../components/EditorSheet';
 import { RestoredDraftNotice } from '../../../components/RestoredDraftNotice';
-import { Sheet } from '../../../components/Sheet';
 import { SubmitButton } from '../../../components/SubmitButton';
 import { FormTextField } from '../../../components/TextField';
 import { showToast } from '../../../components/Toast';
@@ -63,35 +60,19 @@ function RoomForm({ room, onClose }: RoomSheetProps) {
 export function RoomSheet({ room, onClose }: RoomSheetProps) {
   const { t } = useTranslation();
   const deleteRoom = useDeleteRoom();
-  const [isDeleting, setIsDeleting] = useState(false);
-  if (room && isDeleting)
-    return (
-      <Sheet title={t('rooms.delete')} onClose={onClose}>
-        <ConfirmPrompt
-          text={t('rooms.deleteText', { name: room.name })}
-          button={{ label: t('rooms.delete'), variant: 'danger' }}
-          doneText={t('rooms.deleted')}
-          onConfirm={() => deleteRoom.mutateAsync(room.id)}
-          onDone={onClose}
-        />
-      </Sheet>
-    );
-
-  const deleteButton = (
-    <IconButton
-      variant="plain"
-      icon="delete-outline"
-      label={t('rooms.delete')}
-      onPress={() => setIsDeleting(true)}
-    />
-  );
+  const deletion = room && {
+    label: t('rooms.delete'),
+    text: t('rooms.deleteText', { name: room.name }),
+    doneText: t('rooms.deleted'),
+    onConfirm: () => deleteRoom.mutateAsync(room.id),
+  };
   return (
-    <Sheet
+    <EditorSheet
       title={room ? t('rooms.edit') : t('rooms.add')}
-      trailing={room && deleteButton}
+      deletion={deletion}
       onClose={onClose}
     >
       <RoomForm room={room} onClose={onClose} />
-    </Sheet>
+    </EditorSheet>
   );
 }
