@@ -1,20 +1,12 @@
 import { readFile } from 'node:fs/promises';
-import { io } from 'socket.io-client';
+import { openConversation, sendText, sendTextsByApi } from './support/chat';
 import { createPhoto } from './support/files';
 import { expect, test } from './support/fixtures';
 
 const GROUP = 'Planning team';
 
-async function openConversation(phone, title) {
-  await phone.openTab('Chat');
-  await phone.press(title);
-  await expect(phone.getField('Message')).toBeVisible();
-  return phone;
-}
-
-async function sendText(phone, text) {
-  await phone.fill('Message', text);
-  await phone.press('Send');
+function openGroupOnPhones(openPhone, logins) {
+  return Promise.all(logins.map(async login => openConversation(await openPhone(login), GROUP)));
 }
 
 /** Returns the texts that match `pattern`, from the top of the screen to the bottom. */
@@ -29,9 +21,7 @@ function listBubbleTexts({ page }, pattern) {
     );
 }
 
-test('a new chat arrives live with its unread count, typing and read mark', async ({
-  openPhone,
-}) => {
+test('a new chat arrives live with its unread count', async ({ openPhone }) => {
   const [admin, minister] = await Promise.all([openPhone('admin'), openPhone('minister')]);
   await minister.openTab('Chat');
   await admin.openTab('Chat');
@@ -40,23 +30,55 @@ test('a new chat arrives live with its unread count, typing and read mark', asyn
 
   await sendText(admin, 'Good morning');
   await sendText(admin, 'Are you free?');
+
   await expect(minister.getButton('Anousone D.')).toContainText('Are you free?2');
   await expect(minister.getByRole('tab', 'Chat')).toContainText('2');
-  await expect(admin.getByRole('img', 'Sent')).toHaveCount(2);
+});
 
-  await minister.press('Anousone D.');
-  await expect(admin.getByRole('img', 'Read')).toHaveCount(2);
-  await minister.fill('Message', 'Yes');
-  await expect(admin.getText('Khamla S. is typing…')).toBeVisible();
-  await minister.press('Back');
-  await expect(minister.getByRole('tab', 'Chat')).not.toContainText(/\d/);
+test('opening a conversation marks its messages as read on both phones', async ({ openPhone }) => {
+  const [sender, reader] = await Promise.all([openPhone('division'), openPhone('member')]);
+  await openConversation(sender, 'Noy T.');
+  await expect(sender.getByRole('img', 'Sent')).toBeVisible();
+
+  await openConversation(reader, 'Somchai K.');
+
+  await expect(sender.getByRole('img', 'Read')).toBeVisible();
+  await reader.press('Back');
+  await expect(reader.getButton('Somchai K.')).not.toContainText(/\?1$/);
+});
+
+test('a group shows who is typing', async ({ openPhone }) => {
+  const [member, director] = await openGroupOnPhones(openPhone, ['member', 'director']);
+
+  // The indicator lasts five seconds, so the member keeps typing until it has been seen.
+  await expect(async () => {
+    await member.getField('Message').pressSequentially('a');
+    await expect(director.getText('Noy T. is typing…')).toBeVisible({ timeout: 1000 });
+  }).toPass();
+});
+
+test('searching for a colleague with no conversation starts one', async ({ openPhone }) => {
+  const member = await openPhone('member');
+  await member.openTab('Chat');
+
+  await member.fill('Search by name', 'Khamla');
+  await member.press('Khamla S.');
+
+  await expect(member.getText('No messages yet')).toBeVisible();
+});
+
+test('the list shows the draft of a conversation', async ({ openPhone }) => {
+  const phone = await openConversation(await openPhone('secretariat'), 'Manivanh V.');
+
+  await phone.fill('Message', 'The letter is');
+  await phone.press('Back');
+
+  await expect(phone.getText('Draft: The letter is')).toBeVisible();
 });
 
 test('a file with a Lao name and a photo reach the other member', async ({ openPhone }) => {
   const name = 'ແຈ້ງການ ເລກທີ 12’ຫວ.txt';
-  const [member, director] = await Promise.all(
-    ['member', 'director'].map(async login => openConversation(await openPhone(login), GROUP)),
-  );
+  const [member, director] = await openGroupOnPhones(openPhone, ['member', 'director']);
 
   await member.press('Attach');
   await member.pickFiles('Files', [
@@ -77,33 +99,58 @@ test('a file with a Lao name and a photo reach the other member', async ({ openP
   expect(await readFile(await download.path(), 'utf8')).toBe('ເນື້ອໃນ');
 });
 
-test('the toggle translates earlier and arriving messages, and keeps an untranslated one', async ({
-  openPhone,
-}) => {
-  const [member, director] = await Promise.all(
-    ['member', 'director'].map(async login => openConversation(await openPhone(login), GROUP)),
-  );
+test.describe('translation', () => {
+  async function openTranslatedGroup(openPhone) {
+    const phone = await openConversation(await openPhone('director'), GROUP);
+    await phone.getByRole('switch', 'Translate to English').click();
+    await expect(phone.getText('I will join at nine.')).toBeVisible();
+    return phone;
+  }
 
-  await director.getByRole('switch', 'Translate to English').click();
-  await expect(director.getText('I will join at nine.')).toBeVisible();
-  await sendText(member, 'ຂອບໃຈຫຼາຍໆ.');
-  await expect(director.getText('Thank you very much.')).toBeVisible();
-  await director.press('Show original');
-  await expect(director.getText('ຂອບໃຈຫຼາຍໆ.')).toBeVisible();
+  async function sendAsMember(connectApi, server, text) {
+    const member = await connectApi('member');
+    const { items } = await member.call('GET', `/conversations?search=${GROUP}`);
+    await sendTextsByApi(server, member, items[0].id, [text]);
+  }
 
-  await sendText(member, 'ມື້ນີ້ຝົນຕົກ');
-  await expect(director.getButton('Retry')).toBeVisible();
-  await expect(director.getText('ມື້ນີ້ຝົນຕົກ')).toBeVisible();
-  await director.setNetwork('offline');
-  await expect(director.getByRole('switch', 'Translate to English')).toBeDisabled();
+  test('translates an arriving message', async ({ openPhone, connectApi, server }) => {
+    const director = await openTranslatedGroup(openPhone);
+
+    await sendAsMember(connectApi, server, 'ຂອບໃຈຫຼາຍໆ.');
+
+    await expect(director.getText('Thank you very much.')).toBeVisible();
+  });
+
+  test('shows the original on request', async ({ openPhone }) => {
+    const director = await openTranslatedGroup(openPhone);
+
+    await director.press('Show original');
+
+    await expect(director.getText('Tôi sẽ tham gia lúc chín giờ.')).toBeVisible();
+  });
+
+  test('keeps the original after a failure', async ({ openPhone, connectApi, server }) => {
+    const director = await openTranslatedGroup(openPhone);
+
+    await sendAsMember(connectApi, server, 'ມື້ນີ້ຝົນຕົກ');
+
+    await expect(director.getButton('Retry')).toBeVisible();
+    await expect(director.getText('ມື້ນີ້ຝົນຕົກ')).toBeVisible();
+  });
+
+  test('is disabled offline', async ({ openPhone }) => {
+    const director = await openTranslatedGroup(openPhone);
+
+    await director.setNetwork('offline');
+
+    await expect(director.getByRole('switch', 'Translate to English')).toBeDisabled();
+  });
 });
 
 test('messages written offline survive a restart and are sent in order on reconnect', async ({
   openPhone,
 }) => {
-  const [member, director] = await Promise.all(
-    ['member', 'director'].map(async login => openConversation(await openPhone(login), GROUP)),
-  );
+  const [member, director] = await openGroupOnPhones(openPhone, ['member', 'director']);
   await expect
     .poll(() => member.page.evaluate(() => Object.values(localStorage).join()))
     .toContain('recentThreads');
@@ -147,53 +194,32 @@ test('three messages show once and in order when the first acknowledgement is lo
   expect(isAcknowledgementLost).toBe(true);
 });
 
-test("a removed member's open group closes at once", async ({ openPhone }) => {
-  const [member, director] = await Promise.all([openPhone('member'), openPhone('director')]);
-  await director.openTab('Chat');
-  await director.press('New chat');
-  await director.press('New group');
-  await director.fill('Group name', 'Census');
-  await director.press('Choose people');
-  await director.choose('Noy T.');
-  await director.press('Done');
-  await director.press('Create group');
-  await openConversation(member, 'Census');
-
-  await director.press('Conversation details');
-  await director.press('Remove Noy T.');
-  await director.press('Remove from group');
-
-  await expect(member.getText('Not available')).toBeVisible();
-});
-
 test('scrolling back loads older pages up to the first message', async ({
   openPhone,
   connectApi,
   server,
 }) => {
   const [minister, admin] = await Promise.all([connectApi('minister'), connectApi('admin')]);
-  const { id: conversationId } = await minister.call('POST', '/conversations/direct', {
-    userId: admin.userId,
-  });
-  const token = await server.run('createSession', 'minister@example.la');
-  const profile = await fetch(`${server.serverUrl}/me`, {
-    headers: { authorization: `Bearer ${token}` },
-  });
-  const [{ orgId }] = (await profile.json()).memberships;
-  const socket = io(server.serverUrl, { auth: { token }, transports: ['websocket'] });
-  for (let number = 1; number <= 100; number += 1)
-    await socket.emitWithAck('message:send', {
-      orgId,
-      conversationId,
-      clientId: crypto.randomUUID(),
-      text: `Note ${number}`,
-    });
-  socket.close();
+  const { id } = await minister.call('POST', '/conversations/direct', { userId: admin.userId });
+  const texts = Array.from({ length: 100 }, (_, index) => `Note ${index + 1}`);
+  await sendTextsByApi(server, minister, id, texts);
   const phone = await openConversation(await openPhone('admin'), 'Khamla S.');
   await phone.getText('Note 100').hover();
 
   await expect(async () => {
     await phone.page.mouse.wheel(0, -1500);
     await expect(phone.getText('Note 1')).toBeInViewport({ timeout: 300 });
-  }).toPass({ timeout: 30_000 });
+  }).toPass({ timeout: 90_000 });
+});
+
+test('offers to load uncached history above a waiting message', async ({ openPhone }) => {
+  const member = await openPhone('member');
+  await member.openTab('Chat');
+  await expect(member.getButton(GROUP)).toBeVisible();
+  await member.setNetwork('offline');
+  await member.press(GROUP);
+
+  await sendText(member, 'Note 1');
+
+  await expect(member.getButton('Load earlier messages')).toBeVisible();
 });

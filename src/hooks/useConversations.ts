@@ -16,8 +16,6 @@ import { useServerEvent } from './useLiveUpdates';
 import { useMembership } from './useMembership';
 import { useAccountServices } from './useServices';
 
-export type NewGroup = RequestBody<'/orgs/{orgId}/conversations/groups', 'post'>;
-
 export function useConversationRef(conversationId: string): ConversationRef {
   const { orgId } = useMembership();
   return useMemo(() => ({ orgId, conversationId }), [orgId, conversationId]);
@@ -62,25 +60,39 @@ export function useConversation(conversationId: string) {
   };
 }
 
-export function useConversationMembers(conversationId: string) {
+export function useConversationMembers(conversationId: string, enabled = true) {
   const path = useConversationRef(conversationId);
   return useApiQuery(
     chatKeys.members(path),
     api => api.GET('/orgs/{orgId}/conversations/{conversationId}/members', { params: { path } }),
-    { isTransient: true },
+    { isTransient: true, enabled },
   );
 }
 
-/** Opens the one-to-one conversation with a user, or creates a group. */
-export function useStartConversation() {
+/** Returns the other user of a one-to-one conversation. */
+export function usePeer({ id, isGroup }: Schema<'Conversation'>) {
+  const { userId } = useAccountServices();
+  const members = useConversationMembers(id, !isGroup).data;
+  return isGroup ? undefined : members?.find(member => member.id !== userId);
+}
+
+/** Gets the one-to-one conversation with a user, which the server creates if necessary. */
+export function useOpenDirectConversation() {
+  const { orgId } = useMembership();
+  return useApiMutation((api, userId: string) =>
+    api.POST('/orgs/{orgId}/conversations/direct', {
+      params: { path: { orgId } },
+      body: { userId },
+    }),
+  );
+}
+
+export function useCreateGroup() {
   const { orgId } = useMembership();
   const queryClient = useQueryClient();
-  const params = { path: { orgId } };
-  return useApiMutation<Schema<'Conversation'>, { userId: string } | NewGroup>(
-    (api, body) =>
-      'userId' in body
-        ? api.POST('/orgs/{orgId}/conversations/direct', { params, body })
-        : api.POST('/orgs/{orgId}/conversations/groups', { params, body }),
+  return useApiMutation(
+    (api, body: RequestBody<'/orgs/{orgId}/conversations/groups', 'post'>) =>
+      api.POST('/orgs/{orgId}/conversations/groups', { params: { path: { orgId } }, body }),
     { onSuccess: () => queryClient.invalidateQueries({ queryKey: chatKeys.list(orgId) }) },
   );
 }

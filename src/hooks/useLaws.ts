@@ -17,6 +17,10 @@ function useLawScope() {
   return { orgId, keyPrefix: [orgId ?? 'national', 'laws'] };
 }
 
+export function useCanManageLaws(): boolean {
+  return useOptionalMembership()?.role === 'admin';
+}
+
 export function useLawList(search: string) {
   const { orgId, keyPrefix } = useLawScope();
   return usePagedQuery(
@@ -51,7 +55,7 @@ export function useArticle(lawId: string, articleId: string) {
   );
 }
 
-export interface LawExchange {
+interface LawExchange {
   id: number;
   question: string;
   answer: Schema<'LawAnswer'>;

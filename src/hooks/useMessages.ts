@@ -12,7 +12,7 @@ import type { Schema } from '../types/api';
 import { getCacheOptions, useApiQuery } from './useApi';
 import { useConversationRef } from './useConversations';
 import { isActionOfType, useEnqueueAction, useQueueItems } from './useQueue';
-import { useAccountServices, useIsOnline, useSessionState } from './useServices';
+import { useAccountServices, useIsOnline, useServices, useSessionState } from './useServices';
 
 /** Messages never change, so a refresh loads only the newest page and merges it. */
 export function useThread(conversationId: string) {
@@ -48,6 +48,23 @@ export function useThread(conversationId: string) {
     mutationFn: () => loadPage(query.data?.messages.at(-1)?.sequence),
   });
   return { query, olderPage };
+}
+
+export type LoadedThread = ReturnType<typeof useThread>;
+
+export function getTextDraftName(conversationId: string): string {
+  return `message:${conversationId}`;
+}
+
+/** Returns the URI of a picked file, which stays on the phone until its message is sent. */
+export function usePickedFileUri(key: string): string | null | undefined {
+  const { device } = useServices();
+  return useQuery({
+    queryKey: ['pickedFile', key],
+    queryFn: () => device.files.getUri(key),
+    staleTime: 'static',
+    ...getCacheOptions({ isTransient: true }),
+  }).data;
 }
 
 /** The conversation's waiting and refused messages, oldest first. */

@@ -1,4 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { Schema } from '../types/api';
 import { useConversationRef } from './useConversations';
 import { useServerEvent } from './useLiveUpdates';
@@ -8,7 +9,7 @@ const REPORT_INTERVAL_MS = 3000;
 const DISPLAY_DURATION_MS = 5000;
 
 /** Returns the member who typed most recently, until they send or pause. */
-export function useTypingMember(conversationId: string): Schema<'Person'> | null {
+function useTypingMember(conversationId: string): Schema<'Person'> | null {
   const [member, setMember] = useState<Schema<'Person'> | null>(null);
 
   useServerEvent('typing', event => {
@@ -25,6 +26,13 @@ export function useTypingMember(conversationId: string): Schema<'Person'> | null
     return () => clearTimeout(timer);
   }, [member]);
   return member;
+}
+
+export function useTypingText({ id, isGroup }: Schema<'Conversation'>): string | null {
+  const { t } = useTranslation();
+  const member = useTypingMember(id);
+  if (!member) return null;
+  return isGroup ? t('chat.memberTyping', { name: member.displayName }) : t('chat.typing');
 }
 
 /** Returns a function to call on each keystroke. It emits at most once per REPORT_INTERVAL_MS. */

@@ -4,38 +4,51 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, FLOATING_BUTTON_CLEARANCE, FloatingButton } from '../../components/Button';
 import { QueryList } from '../../components/QueryView';
-import { EmptyState, NoResultsState } from '../../components/States';
+import { EmptyState } from '../../components/States';
 import { TabScreen } from '../../components/TabScreen';
+import { Heading } from '../../components/Text';
 import { SearchField } from '../../components/TextField';
 import { useConversationList } from '../../hooks/useConversations';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { spacing } from '../../theme';
+import { ContactList } from './ContactList';
 import { ConversationRow } from './ConversationRow';
 
 export function ChatScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [typedSearch, setTypedSearch] = useState('');
-  const search = useDebouncedValue(typedSearch.trim());
+  const [searchText, setSearchText] = useState('');
+  const search = useDebouncedValue(searchText.trim());
   const query = useConversationList(search);
-  const isEmpty = search === '' && query.data?.length === 0;
+  const isEmpty = query.data?.length === 0;
   const newChatButton = {
     label: t('chat.newChat'),
     icon: 'message-plus-outline' as const,
     onPress: () => navigation.navigate('NewChat'),
   };
 
+  function openNewConversation(conversationId: string): void {
+    setSearchText('');
+    navigation.navigate('Conversation', { conversationId });
+  }
+
   return (
     <TabScreen title={t('tabs.Chat')} dataUpdatedAt={query.dataUpdatedAt}>
       <View style={styles.search}>
-        <SearchField value={typedSearch} onChange={setTypedSearch} placeholder={t('chat.search')} />
+        <SearchField value={searchText} onChange={setSearchText} placeholder={t('chat.search')} />
       </View>
-      <QueryList
-        query={query}
-        renderItem={conversation => <ConversationRow conversation={conversation} />}
-        contentContainerStyle={styles.list}
-        emptyState={
-          isEmpty ? (
+      {isEmpty && search !== '' ? (
+        <ContactList
+          search={search}
+          header={<Heading>{t('chat.startChat')}</Heading>}
+          onOpen={openNewConversation}
+        />
+      ) : (
+        <QueryList
+          query={query}
+          renderItem={conversation => <ConversationRow conversation={conversation} />}
+          contentContainerStyle={styles.list}
+          emptyState={
             <EmptyState
               icon="forum-outline"
               title={t('chat.emptyTitle')}
@@ -43,11 +56,9 @@ export function ChatScreen() {
             >
               <Button {...newChatButton} />
             </EmptyState>
-          ) : (
-            <NoResultsState />
-          )
-        }
-      />
+          }
+        />
+      )}
       {!isEmpty && <FloatingButton {...newChatButton} />}
     </TabScreen>
   );

@@ -1,60 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import type { TFunction } from 'i18next';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
 import { Badge } from '../../components/Chip';
-import { Icon, type IconName } from '../../components/Icon';
+import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Stack';
 import { Caption, Text } from '../../components/Text';
 import { useFormats } from '../../hooks/useFormats';
-import { useUnsentMessages } from '../../hooks/useMessages';
-import { useAccountServices } from '../../hooks/useServices';
-import { useTypingMember } from '../../hooks/useTyping';
-import { colors, spacing, tones } from '../../theme';
+import { colors, spacing } from '../../theme';
 import type { Schema } from '../../types/api';
 import { ConversationAvatar } from './ConversationAvatar';
-
-interface Preview {
-  text: string;
-  icon?: IconName;
-  color?: string;
-}
-
-function describeContent(t: TFunction, { text, file }: Schema<'Message'>): string {
-  if (text) return text.replace(/\s+/g, ' ');
-  if (!file) return t('chat.document');
-  return file.mime.startsWith('image/') ? t('chat.photo') : file.name;
-}
-
-function usePreview({
-  id,
-  isGroup,
-  lastMessage,
-  peerReadSequence,
-}: Schema<'Conversation'>): Preview {
-  const { t } = useTranslation();
-  const { userId } = useAccountServices();
-  const unsentMessages = useUnsentMessages(id);
-  const typingMember = useTypingMember(id);
-
-  if (unsentMessages.some(item => item.refusal))
-    return { text: t('chat.notSent'), icon: 'alert-circle-outline', color: tones.danger.text };
-  if (unsentMessages.length > 0)
-    return { text: t('queue.waiting'), icon: 'clock-outline', color: tones.warning.text };
-  if (typingMember)
-    return {
-      text: t('chat.typing', { name: typingMember.displayName }),
-      color: tones.success.text,
-    };
-  if (!lastMessage) return { text: t('chat.noMessages') };
-
-  const { sender, sequence } = lastMessage;
-  const text = describeContent(t, lastMessage);
-  if (sender.id === userId)
-    return { text, icon: sequence <= peerReadSequence ? 'check-all' : 'check' };
-  return { text: isGroup ? `${sender.displayName}: ${text}` : text };
-}
+import { useConversationPreview } from './useConversationPreview';
 
 export function ConversationRow({ conversation }: { conversation: Schema<'Conversation'> }) {
   const navigation = useNavigation();
@@ -63,9 +18,10 @@ export function ConversationRow({ conversation }: { conversation: Schema<'Conver
   const isUnread = unreadCount > 0;
   const {
     text,
+    mark,
     icon,
     color = isUnread ? colors.text : colors.textSecondary,
-  } = usePreview(conversation);
+  } = useConversationPreview(conversation);
 
   return (
     <Card
@@ -91,9 +47,10 @@ export function ConversationRow({ conversation }: { conversation: Schema<'Conver
           </Caption>
         </Row>
         <Row gap="xs">
+          {mark && <Icon name={mark.icon} size={16} color={mark.color} />}
           {icon && <Icon name={icon} size={16} color={color} />}
           <Text variant="small" color={color} numberOfLines={1} style={styles.text}>
-            {text}
+            {text.replace(/\s+/g, ' ')}
           </Text>
           <Badge count={unreadCount} />
         </Row>

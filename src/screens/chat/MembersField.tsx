@@ -12,12 +12,10 @@ import type { Schema } from '../../types/api';
 interface MembersFieldProps {
   people: Schema<'Person'>[];
   onChange(people: Schema<'Person'>[]): void;
-  /** Users who are members already. */
   disabledIds: string[];
   error?: string;
 }
 
-/** The people to add to a group. */
 export function MembersField({ people, onChange, disabledIds, error }: MembersFieldProps) {
   const { t } = useTranslation();
   const [isPicking, setIsPicking] = useState(false);

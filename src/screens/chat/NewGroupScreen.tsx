@@ -1,15 +1,14 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { FormStatus } from '../../components/FormStatus';
 import { ScrollBody } from '../../components/QueryView';
 import { RestoredDraftNotice } from '../../components/RestoredDraftNotice';
 import { Screen } from '../../components/Screen';
+import { SubmitButton } from '../../components/SubmitButton';
 import { FormTextField } from '../../components/TextField';
-import { useStartConversation } from '../../hooks/useConversations';
+import { useCreateGroup } from '../../hooks/useConversations';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { useMembership } from '../../hooks/useMembership';
-import { useAccountServices, useIsOnline } from '../../hooks/useServices';
+import { useAccountServices } from '../../hooks/useServices';
 import type { RootScreenProps } from '../../navigation/routes';
 import type { Schema } from '../../types/api';
 import { MembersField } from './MembersField';
@@ -23,8 +22,7 @@ export function NewGroupScreen({ navigation }: RootScreenProps<'NewGroup'>) {
   const { t } = useTranslation();
   const { orgId } = useMembership();
   const { userId } = useAccountServices();
-  const isOnline = useIsOnline();
-  const start = useStartConversation();
+  const creation = useCreateGroup();
   const draftForm = useDraftForm<GroupValues>(`newGroup:${orgId}`, { name: '', members: [] });
   const { control } = draftForm.form;
   const { field, fieldState } = useController({
@@ -34,7 +32,10 @@ export function NewGroupScreen({ navigation }: RootScreenProps<'NewGroup'>) {
   });
 
   async function createGroup({ name, members }: GroupValues): Promise<void> {
-    const { id } = await start.mutateAsync({ name, memberIds: members.map(member => member.id) });
+    const { id } = await creation.mutateAsync({
+      name,
+      memberIds: members.map(member => member.id),
+    });
     navigation.replace('Conversation', { conversationId: id });
   }
 
@@ -43,15 +44,7 @@ export function NewGroupScreen({ navigation }: RootScreenProps<'NewGroup'>) {
       title={t('chat.newGroup')}
       leading="close"
       footer={
-        <>
-          <FormStatus draftForm={draftForm} />
-          <Button
-            label={t('chat.createGroup')}
-            disabled={!isOnline}
-            isLoading={start.isPending}
-            onPress={() => draftForm.submit(createGroup)}
-          />
-        </>
+        <SubmitButton draftForm={draftForm} label={t('chat.createGroup')} onSubmit={createGroup} />
       }
     >
       <ScrollBody>

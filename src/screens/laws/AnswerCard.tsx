@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
+import { HighlightedText } from '../../components/HighlightedText';
 import { Icon, IconTile } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { Column, Row } from '../../components/Stack';
 import { Caption, Text } from '../../components/Text';
 import { colors, radii, spacing } from '../../theme';
 import type { Schema } from '../../types/api';
-import { HighlightedText } from '../../components/HighlightedText';
 import { formatArticleLabel, formatLawLabel } from './labels';
 
 export function AnswerCard({ answer: { passage, citations } }: { answer: Schema<'LawAnswer'> }) {

@@ -1,36 +1,31 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
 import { Card, Divider } from '../../components/Card';
 import { Notice } from '../../components/Notice';
 import { getVisibleData, QueryBody } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
-import { Row } from '../../components/Stack';
 import { Caption, Heading, Text } from '../../components/Text';
 import { useArticle } from '../../hooks/useLaws';
 import type { RootScreenProps } from '../../navigation/routes';
+import { ArticlePager, type ArticleLinks, type Direction } from './ArticlePager';
 import { formatArticleLabel } from './labels';
 import { LawCard } from './LawCard';
-
-const directions = [
-  { name: 'previous', opposite: 'next', icon: 'chevron-left' },
-  { name: 'next', opposite: 'previous', icon: 'chevron-right' },
-] as const;
-
-type Links = Partial<Record<'previous' | 'next', { id: string } | null>>;
 
 export function LawArticleScreen({ navigation, route }: RootScreenProps<'LawArticle'>) {
   const { t } = useTranslation();
   const { lawId, articleId } = route.params;
   const query = useArticle(lawId, articleId);
   const shownArticle = getVisibleData(query);
-  // While an article cannot be loaded, one button still returns to the article before it on screen.
-  const [returnLinks, setReturnLinks] = useState<Links>({});
-  const links: Links = shownArticle ?? returnLinks;
+  // While an article cannot be loaded, one button still returns to the article that led to it.
+  const [returnLinks, setReturnLinks] = useState<ArticleLinks | null>(null);
+  const links = shownArticle ?? returnLinks;
 
-  function openNeighbour({ name, opposite }: (typeof directions)[number]): void {
-    setReturnLinks({ [opposite]: { id: articleId } });
-    navigation.setParams({ articleId: links[name]?.id });
+  function openArticle(newArticleId: string, direction: Direction): void {
+    const origin = shownArticle ? { id: articleId, articleNo: shownArticle.articleNo } : null;
+    setReturnLinks(
+      direction === 'next' ? { previous: origin, next: null } : { previous: null, next: origin },
+    );
+    navigation.setParams({ articleId: newArticleId });
   }
 
   return (
@@ -41,19 +36,8 @@ export function LawArticleScreen({ navigation, route }: RootScreenProps<'LawArti
       subtitle={shownArticle?.law.lawTitle}
       dataUpdatedAt={query.dataUpdatedAt}
       footer={
-        <Row align="stretch">
-          {directions.map(direction => (
-            <Button
-              key={direction.name}
-              fill
-              variant="outline"
-              icon={direction.icon}
-              label={t(`laws.navigation.${direction.name}`)}
-              disabled={!links[direction.name]}
-              onPress={() => openNeighbour(direction)}
-            />
-          ))}
-        </Row>
+        links &&
+        (links.previous ?? links.next) && <ArticlePager links={links} onOpen={openArticle} />
       }
     >
       {/* The key returns the scroll position to the top for each article. */}

@@ -3,24 +3,27 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Button, IconButton } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { Bubble } from '../../components/chat/Bubble';
 import { ErrorNotice } from '../../components/Notice';
-import { OnlineButton } from '../../components/OnlineButton';
 import { Screen } from '../../components/Screen';
 import { Column } from '../../components/Stack';
 import { EmptyState, Skeleton } from '../../components/States';
 import { Caption, Text } from '../../components/Text';
-import { useLawConversation, useLawList } from '../../hooks/useLaws';
+import { useCanManageLaws, useLawConversation, useLawList } from '../../hooks/useLaws';
+import { useIsOnline } from '../../hooks/useServices';
 import type { RootScreenProps } from '../../navigation/routes';
-import { colors, radii, spacing } from '../../theme';
+import { colors, spacing } from '../../theme';
 import { AnswerCard } from './AnswerCard';
 import { QuestionComposer } from './QuestionComposer';
 
 function Exchange({ question, children }: { question: string; children: ReactNode }) {
   return (
     <Column gap="sm">
-      <View style={styles.question}>
-        <Text color={colors.onPrimary}>{question}</Text>
-      </View>
+      <Bubble isOwn>
+        <Text selectable color={colors.onPrimary}>
+          {question}
+        </Text>
+      </Bubble>
       <View aria-live="polite">{children}</View>
     </Column>
   );
@@ -28,12 +31,15 @@ function Exchange({ question, children }: { question: string; children: ReactNod
 
 function Introduction({ onBrowse }: { onBrowse(): void }) {
   const { t } = useTranslation();
+  const emptyHint = useCanManageLaws()
+    ? t('laws.library.emptyAdminHint')
+    : t('laws.library.emptyHint');
   const isLibraryEmpty = useLawList('').data?.length === 0;
   return (
     <EmptyState
       icon="scale-balance"
       title={isLibraryEmpty ? t('laws.library.empty') : t('laws.ask.introTitle')}
-      text={isLibraryEmpty ? t('laws.library.emptyHint') : t('laws.ask.introText')}
+      text={isLibraryEmpty ? emptyHint : t('laws.ask.introText')}
     >
       <Column gap="md">
         <Button
@@ -51,6 +57,7 @@ function Introduction({ onBrowse }: { onBrowse(): void }) {
 export function LawAssistantScreen({ navigation }: RootScreenProps<'LawAssistant'>) {
   const { t } = useTranslation();
   const { exchanges, ask } = useLawConversation();
+  const isOnline = useIsOnline();
   const list = useRef<FlatList>(null);
   const [contentHeight, setContentHeight] = useState(0);
   const [latestExchangeHeight, setLatestExchangeHeight] = useState(0);
@@ -95,7 +102,8 @@ export function LawAssistantScreen({ navigation }: RootScreenProps<'LawAssistant
               ) : (
                 <Card>
                   <ErrorNotice error={ask.error} />
-                  <OnlineButton
+                  <Button
+                    disabled={!isOnline}
                     variant="tinted"
                     icon="refresh"
                     label={t('common.tryAgain')}
@@ -121,14 +129,5 @@ const styles = StyleSheet.create({
     gap: spacing.lg,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
-  },
-  question: {
-    maxWidth: '82%',
-    alignSelf: 'flex-end',
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
-    borderRadius: radii.card,
-    borderBottomRightRadius: spacing.xs,
-    backgroundColor: colors.primary,
   },
 });

@@ -18,7 +18,7 @@ export function LawCard({ law, onPress }: { law: Omit<Schema<'Law'>, 'id'>; onPr
       <Row gap="md">
         <IconTile name="book-open-variant" tone={law.isSuperseded ? 'neutral' : 'primary'} />
         <Column fill>
-          <Text variant="label" numberOfLines={onPress && 3}>
+          <Text variant="label" numberOfLines={onPress ? 3 : undefined}>
             {law.lawTitle}
           </Text>
           <Caption>

@@ -7,14 +7,13 @@ import { Screen } from '../../components/Screen';
 import { EmptyState, NoResultsState } from '../../components/States';
 import { SearchField } from '../../components/TextField';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { useLawList } from '../../hooks/useLaws';
-import { useOptionalMembership } from '../../hooks/useMembership';
+import { useCanManageLaws, useLawList } from '../../hooks/useLaws';
 import type { RootScreenProps } from '../../navigation/routes';
 import { LawCard } from './LawCard';
 
 export function LawLibraryScreen({ navigation }: RootScreenProps<'LawLibrary'>) {
   const { t } = useTranslation();
-  const isAdmin = useOptionalMembership()?.role === 'admin';
+  const canManage = useCanManageLaws();
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedValue(searchText.trim());
   const query = useLawList(search);
@@ -40,13 +39,13 @@ export function LawLibraryScreen({ navigation }: RootScreenProps<'LawLibrary'>) 
             <EmptyState
               icon="bookshelf"
               title={t('laws.library.empty')}
-              text={t('laws.library.emptyHint')}
+              text={canManage ? t('laws.library.emptyAdminHint') : t('laws.library.emptyHint')}
             />
           )
         }
-        contentContainerStyle={isAdmin && styles.list}
+        contentContainerStyle={canManage && styles.list}
       />
-      {isAdmin && (
+      {canManage && (
         <FloatingButton
           icon="plus"
           label={t('laws.import.title')}

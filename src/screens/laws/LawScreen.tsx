@@ -5,8 +5,7 @@ import { Notice } from '../../components/Notice';
 import { getVisibleData, QueryList } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { Column } from '../../components/Stack';
-import { useArticleList, useLaw } from '../../hooks/useLaws';
-import { useOptionalMembership } from '../../hooks/useMembership';
+import { useArticleList, useCanManageLaws, useLaw } from '../../hooks/useLaws';
 import type { RootScreenProps } from '../../navigation/routes';
 import { ArticleRow } from './ArticleRow';
 import { LawCard } from './LawCard';
@@ -18,7 +17,7 @@ export function LawScreen({ navigation, route }: RootScreenProps<'Law'>) {
   const lawQuery = useLaw(lawId);
   const law = getVisibleData(lawQuery);
   const articles = useArticleList(lawId);
-  const canManage = useOptionalMembership()?.role === 'admin' && law?.isNational === false;
+  const canManage = useCanManageLaws() && law?.isNational === false;
   const [isManaging, setIsManaging] = useState(false);
 
   return (

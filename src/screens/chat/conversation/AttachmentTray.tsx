@@ -1,22 +1,17 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
-import { IconButton } from '../../../components/Button';
-import { FileRow } from '../../../components/files/FileRow';
+import { StyleSheet } from 'react-native';
 import { fileSourceIcons, PickerErrorNotice } from '../../../components/files/FilesField';
 import { IconTile, type IconName } from '../../../components/Icon';
-import { ListRow } from '../../../components/ListRow';
 import { Row } from '../../../components/Stack';
 import { Caption } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import type { FileSource } from '../../../device/types';
 import { useAccountServices } from '../../../hooks/useServices';
-import type { MessagePayload } from '../../../services/queue/sendMessage';
 import { colors, spacing, type Tone } from '../../../theme';
+import type { Attachment } from './AttachmentList';
 import { DocumentPicker } from './DocumentPicker';
-
-export type Attachment = Omit<MessagePayload, 'text'>;
 
 const sourceTones: Record<FileSource, Tone> = {
   camera: 'success',
@@ -85,39 +80,6 @@ export function AttachmentTray({ onAdd }: { onAdd(attachments: Attachment[]): vo
   );
 }
 
-/** Attachments wait here until Send, because a sent message cannot be recalled. */
-export function AttachmentList({
-  attachments,
-  onRemove,
-}: {
-  attachments: Attachment[];
-  onRemove(attachment: Attachment): void;
-}) {
-  const { t } = useTranslation();
-  return (
-    <ScrollView style={styles.list} keyboardShouldPersistTaps="handled">
-      {attachments.map((attachment, index) => {
-        const { file, document } = attachment;
-        const name = file?.name ?? document?.title ?? '';
-        const trailing = (
-          <IconButton
-            icon="close"
-            variant="plain"
-            label={t('files.remove', { name })}
-            onPress={() => onRemove(attachment)}
-          />
-        );
-        return file ? (
-          <FileRow key={index} file={file} trailing={trailing} />
-        ) : (
-          <ListRow key={index} icon="file-document-outline" title={name} trailing={trailing} />
-        );
-      })}
-    </ScrollView>
-  );
-}
-
 const styles = StyleSheet.create({
   source: { flex: 1, alignItems: 'center', gap: spacing.xs },
-  list: { maxHeight: 140 },
 });

@@ -1,20 +1,17 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput } from 'react-native';
+import { Keyboard } from 'react-native';
 import { IconButton } from '../../../components/Button';
-import { Icon } from '../../../components/Icon';
+import { MessageInput } from '../../../components/chat/MessageInput';
 import { ErrorNotice } from '../../../components/Notice';
-import { Row } from '../../../components/Stack';
-import { MAXIMUM_FONT_SCALE, useFontStyle } from '../../../components/Text';
-import { Touchable } from '../../../components/Touchable';
 import { limits } from '../../../config/limits';
 import { AppError } from '../../../errors';
 import { useDraftState } from '../../../hooks/useDraftState';
-import { useSendMessages } from '../../../hooks/useMessages';
+import { getTextDraftName, useSendMessages } from '../../../hooks/useMessages';
 import { useReportTyping } from '../../../hooks/useTyping';
-import { colors, MINIMUM_TARGET_SIZE, radii, spacing, textVariants } from '../../../theme';
 import type { Schema } from '../../../types/api';
-import { AttachmentList, AttachmentTray, type Attachment } from './AttachmentTray';
+import { AttachmentList, type Attachment } from './AttachmentList';
+import { AttachmentTray } from './AttachmentTray';
 
 const NO_ATTACHMENTS: Attachment[] = [];
 
@@ -31,8 +28,7 @@ function findLimitError(text: string, attachments: Attachment[]): AppError | nul
 
 export function Composer({ conversation }: { conversation: Schema<'Conversation'> }) {
   const { t } = useTranslation();
-  const fontStyle = useFontStyle('regular');
-  const [text, setText] = useDraftState(`message:${conversation.id}`, '');
+  const [text, setText] = useDraftState(getTextDraftName(conversation.id), '');
   const [attachments, setAttachments] = useDraftState(
     `attachments:${conversation.id}`,
     NO_ATTACHMENTS,
@@ -46,6 +42,12 @@ export function Composer({ conversation }: { conversation: Schema<'Conversation'
   function changeText(newText: string): void {
     setText(newText);
     if (newText !== '') reportTyping();
+  }
+
+  /** The tray and the keyboard together would leave no room for the messages. */
+  function toggleTray(): void {
+    Keyboard.dismiss();
+    setIsTrayOpen(!isTrayOpen);
   }
 
   function addAttachments(added: Attachment[]): void {
@@ -77,58 +79,22 @@ export function Composer({ conversation }: { conversation: Schema<'Conversation'
         />
       )}
       {isTrayOpen && <AttachmentTray onAdd={addAttachments} />}
-      <Row align="flex-end">
-        <IconButton
-          icon={isTrayOpen ? 'close' : 'paperclip'}
-          label={isTrayOpen ? t('common.close') : t('chat.attach')}
-          onPress={() => setIsTrayOpen(!isTrayOpen)}
-        />
-        <TextInput
-          multiline
-          value={text}
-          onChangeText={changeText}
-          aria-label={t('chat.message')}
-          placeholder={t('chat.message')}
-          placeholderTextColor={colors.textSecondary}
-          maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
-          // A grown input does not always shrink when its value is cleared.
-          numberOfLines={text === '' ? 1 : undefined}
-          style={[styles.input, fontStyle]}
-        />
-        <Touchable
-          aria-label={t('common.send')}
-          disabled={!canSend}
-          onPress={sendDraft}
-          style={[styles.send, !canSend && styles.disabledSend]}
-        >
-          <Icon name="send" color={canSend ? colors.onPrimary : colors.textSecondary} />
-        </Touchable>
-      </Row>
+      <MessageInput
+        leading={
+          <IconButton
+            icon={isTrayOpen ? 'close' : 'paperclip'}
+            label={isTrayOpen ? t('common.close') : t('chat.attach')}
+            onPress={toggleTray}
+          />
+        }
+        placeholder={t('chat.message')}
+        value={text}
+        onChangeText={changeText}
+        onFocus={() => setIsTrayOpen(false)}
+        sendLabel={t('common.send')}
+        canSend={canSend}
+        onSend={sendDraft}
+      />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  input: {
-    flex: 1,
-    minHeight: MINIMUM_TARGET_SIZE,
-    maxHeight: 140,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: 9,
-    borderWidth: 1,
-    borderColor: colors.inputBorder,
-    borderRadius: MINIMUM_TARGET_SIZE / 2,
-    fontSize: textVariants.body.fontSize,
-    lineHeight: textVariants.body.lineHeight,
-    color: colors.text,
-  },
-  send: {
-    width: MINIMUM_TARGET_SIZE,
-    height: MINIMUM_TARGET_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.chip,
-    backgroundColor: colors.primary,
-  },
-  disabledSend: { backgroundColor: colors.border },
-});

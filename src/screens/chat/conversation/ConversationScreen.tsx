@@ -4,34 +4,48 @@ import { IconButton } from '../../../components/Button';
 import { Hint } from '../../../components/Notice';
 import { QueryBody } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
-import { useConversation } from '../../../hooks/useConversations';
+import { useConversation, usePeer } from '../../../hooks/useConversations';
 import { useDraftState } from '../../../hooks/useDraftState';
 import { useReadReceipts, useThread } from '../../../hooks/useMessages';
+import { useQueueItems } from '../../../hooks/useQueue';
 import { useCapabilities } from '../../../hooks/useSignIn';
-import { useTypingMember } from '../../../hooks/useTyping';
+import { useTypingText } from '../../../hooks/useTyping';
 import type { RootScreenProps } from '../../../navigation/routes';
 import type { Schema } from '../../../types/api';
 import { Composer } from './Composer';
 import { MessageList } from './MessageList';
 import { TranslateToggle } from './TranslateToggle';
 
-function ConversationView({ conversation }: { conversation: Schema<'Conversation'> }) {
+function useSubtitle(conversation: Schema<'Conversation'>): string | undefined {
   const { t } = useTranslation();
+  const typingText = useTypingText(conversation);
+  const peer = usePeer(conversation);
+  if (typingText) return typingText;
+  if (conversation.isGroup) return t('chat.memberCount', { count: conversation.memberCount });
+  return peer?.position ?? peer?.unitName;
+}
+
+function ConversationView({ conversation }: { conversation: Schema<'Conversation'> }) {
+  const { t, i18n } = useTranslation();
   const navigation = useNavigation();
-  const { id, title, isGroup, memberCount, canSend } = conversation;
+  const { id, title, canSend } = conversation;
+  const subtitle = useSubtitle(conversation);
   const thread = useThread(id);
-  const typingMember = useTypingMember(id);
+  const messages = thread.query.data?.messages;
+  useReadReceipts(conversation, messages);
+
   const canTranslate = useCapabilities().data?.canTranslate ?? true;
   const [isTranslationChosen, setIsTranslationChosen] = useDraftState(`translate:${id}`, false);
   const isTranslating = canTranslate && isTranslationChosen;
-  useReadReceipts(conversation, thread.query.data?.messages);
+  const hasOtherLanguage = messages?.some(({ lang }) => lang && lang !== i18n.language);
+  const hasRefusalsElsewhere = useQueueItems().some(item => item.refusal && item.subjectId !== id);
 
-  const groupSubtitle = isGroup ? t('chat.memberCount', { count: memberCount }) : undefined;
   return (
     <Screen
       title={title}
-      subtitle={typingMember ? t('chat.typing', { name: typingMember.displayName }) : groupSubtitle}
+      subtitle={subtitle}
       dataUpdatedAt={thread.query.dataUpdatedAt}
+      hidesRefusals={!hasRefusalsElsewhere}
       trailing={
         <IconButton
           icon="dots-vertical"
@@ -47,11 +61,13 @@ function ConversationView({ conversation }: { conversation: Schema<'Conversation
         )
       }
     >
-      <TranslateToggle
-        isOn={isTranslating}
-        isConfigured={canTranslate}
-        onChange={setIsTranslationChosen}
-      />
+      {(hasOtherLanguage || isTranslating) && (
+        <TranslateToggle
+          isOn={isTranslating}
+          isConfigured={canTranslate}
+          onChange={setIsTranslationChosen}
+        />
+      )}
       <MessageList conversation={conversation} thread={thread} isTranslating={isTranslating} />
     </Screen>
   );

@@ -15,13 +15,17 @@ interface DocumentPickerProps {
 
 export function DocumentPicker({ onSelect, onClose }: DocumentPickerProps) {
   const { t } = useTranslation();
-  const [search, setSearch] = useState('');
-  const query = useDocumentList({ search: useDebouncedValue(search.trim()) });
+  const [searchText, setSearchText] = useState('');
+  const query = useDocumentList({ search: useDebouncedValue(searchText.trim()) });
 
   return (
     <PickerSheet
       title={t('chat.shareDocument')}
-      search={{ value: search, onChange: setSearch, placeholder: t('documents.searchPlaceholder') }}
+      search={{
+        value: searchText,
+        onChange: setSearchText,
+        placeholder: t('documents.searchPlaceholder'),
+      }}
       query={query}
       onClose={onClose}
       ListHeaderComponent={<Notice icon="lock-outline" text={t('chat.shareDocumentHint')} />}

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Image, StyleSheet } from 'react-native';
+import { BubblePanel, bubbleStyles } from '../../../components/chat/Bubble';
 import { StatusChip } from '../../../components/documents/DocumentChips';
 import { FileRow } from '../../../components/files/FileRow';
 import { Icon } from '../../../components/Icon';
@@ -11,12 +12,15 @@ import { useErrorText } from '../../../hooks/useErrorText';
 import { useCachedFile } from '../../../hooks/useFiles';
 import { useSharedDocument } from '../../../hooks/useMessages';
 import { getPageImagePath } from '../../../services/files/fileStore';
-import { colors, radii, spacing } from '../../../theme';
+import { colors, spacing } from '../../../theme';
 import type { Schema } from '../../../types/api';
-import { BubblePanel } from './Bubble';
+import { isImage } from './PickedPhoto';
 
-export function isPhoto({ mime, pageCount }: Schema<'LinkedFile'>): boolean {
-  return mime.startsWith('image/') && pageCount > 0;
+export const PHOTO_SIZE = { minWidth: 230, height: 210 };
+
+/** An image that the server can render. */
+export function isPhoto(file: Schema<'LinkedFile'>): boolean {
+  return isImage(file) && file.pageCount > 0;
 }
 
 /** The thumbnail is cropped to a fixed size, so that loading it does not move the list. */
@@ -32,7 +36,7 @@ function Photo({ file, onPress }: { file: Schema<'LinkedFile'>; onPress(): void 
     <Touchable
       aria-label={`${t('chat.photo')}: ${file.name}`}
       onPress={onPress}
-      style={styles.photo}
+      style={[bubbleStyles.inset, PHOTO_SIZE, styles.photo]}
     >
       {uri ? (
         <Image source={{ uri }} resizeMode="cover" style={StyleSheet.absoluteFill} />
@@ -101,13 +105,8 @@ export function SharedDocument({ message }: { message: Schema<'Message'> }) {
 
 const styles = StyleSheet.create({
   photo: {
-    minWidth: 220,
-    height: 200,
     alignItems: 'center',
     justifyContent: 'center',
-    marginHorizontal: -6,
-    marginBottom: 2,
-    borderRadius: radii.control,
     backgroundColor: colors.surfaceMuted,
     overflow: 'hidden',
   },

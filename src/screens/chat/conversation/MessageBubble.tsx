@@ -1,12 +1,14 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { getNameTone } from '../../../components/Avatar';
+import { Bubble } from '../../../components/chat/Bubble';
 import { Text } from '../../../components/Text';
 import { useFormats } from '../../../hooks/useFormats';
-import { tones } from '../../../theme';
+import { colors, spacing, tones } from '../../../theme';
 import type { Schema } from '../../../types/api';
-import { Bubble, BubbleStatus, getBubbleColors } from './Bubble';
 import { isPhoto, MessageFile, SharedDocument } from './MessageAttachments';
+import { MessageText, StatusLine, type StatusMark } from './MessageText';
 import { TranslatedText } from './TranslatedText';
 
 interface MessageBubbleProps {
@@ -27,13 +29,10 @@ export const MessageBubble = memo(function MessageBubble({
   const { t, i18n } = useTranslation();
   const { formatTime } = useFormats();
   const { sender, text, lang, file, hasDocument, sentAt } = message;
-  const mark = isRead
-    ? { icon: 'check-all' as const, label: t('chat.read') }
-    : { icon: 'check' as const, label: t('chat.sent') };
-
-  const status = (
-    <BubbleStatus isOwn={isOwn} text={formatTime(sentAt)} mark={isOwn ? mark : undefined} />
-  );
+  const mark: StatusMark = isRead
+    ? { icon: 'check-all', label: t('chat.read'), color: colors.gold }
+    : { icon: 'check', label: t('chat.sent') };
+  const statusLine = { isOwn, status: formatTime(sentAt), mark: isOwn ? mark : undefined };
 
   return (
     <Bubble isOwn={isOwn} isWide={hasDocument || (file !== null && !isPhoto(file))}>
@@ -43,6 +42,7 @@ export const MessageBubble = memo(function MessageBubble({
           weight="bold"
           color={tones[getNameTone(sender.displayName)].text}
           numberOfLines={1}
+          style={(hasDocument || file !== null) && styles.aboveAttachment}
         >
           {sender.displayName}
         </Text>
@@ -50,17 +50,14 @@ export const MessageBubble = memo(function MessageBubble({
       {file && <MessageFile file={file} />}
       {hasDocument && <SharedDocument message={message} />}
       {isTranslating && lang && lang !== i18n.language ? (
-        <TranslatedText message={message} sourceLanguage={lang} isOwn={isOwn} status={status} />
+        <TranslatedText message={message} sourceLanguage={lang} {...statusLine} />
       ) : (
-        <>
-          {text ? (
-            <Text selectable color={getBubbleColors(isOwn).text}>
-              {text}
-            </Text>
-          ) : null}
-          {status}
-        </>
+        <StatusLine {...statusLine}>
+          {text ? <MessageText text={text} isOwn={isOwn} /> : null}
+        </StatusLine>
       )}
     </Bubble>
   );
 });
+
+const styles = StyleSheet.create({ aboveAttachment: { marginBottom: spacing.xs } });

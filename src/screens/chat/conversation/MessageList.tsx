@@ -1,122 +1,106 @@
-import { useMemo, useRef, useState, useEffect } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
 import { Button, IconButton } from '../../../components/Button';
-import { Chip } from '../../../components/Chip';
-import { QueryView, ScrollBody } from '../../../components/QueryView';
-import { Row } from '../../../components/Stack';
-import { EmptyState } from '../../../components/States';
-import { Caption } from '../../../components/Text';
+import { ScrollBody } from '../../../components/QueryView';
+import { EmptyState, ErrorState } from '../../../components/States';
 import { useFormats } from '../../../hooks/useFormats';
-import { useUnsentMessages, type useThread } from '../../../hooks/useMessages';
+import { useUnsentMessages, type LoadedThread } from '../../../hooks/useMessages';
 import { useAccountServices } from '../../../hooks/useServices';
+import {
+  buildMessageRows,
+  findFirstUnread,
+  type MessageRow,
+} from '../../../services/chat/messageRows';
 import type { QueueItem } from '../../../services/queue/actionQueue';
 import { colors, radii, shadows, spacing } from '../../../theme';
 import type { Schema } from '../../../types/api';
-import { MessageBubble } from './MessageBubble';
-import { UnsentBubble } from './UnsentBubble';
+import { MessageSkeleton } from './MessageSkeleton';
+import { StoredMessage } from './StoredMessage';
+import { UnsentMessage } from './UnsentMessage';
 
-type Entry = Schema<'Message'> | QueueItem<'message'>;
-
-interface MessageListProps {
-  conversation: Schema<'Conversation'>;
-  thread: ReturnType<typeof useThread>;
-  isTranslating: boolean;
-}
+type Entry = MessageRow | QueueItem<'message'>;
 
 /** Within this distance of the newest message, the list follows new ones. */
 const FOLLOW_DISTANCE = 240;
 const SCROLL_ANCHOR = { minIndexForVisible: 0, autoscrollToTopThreshold: FOLLOW_DISTANCE };
 
-export function MessageList({
-  conversation,
-  thread: { query, olderPage },
-  isTranslating,
-}: MessageListProps) {
-  const { t } = useTranslation();
+/** The unsent and the stored messages, newest first. */
+function useEntries(
+  conversation: Schema<'Conversation'>,
+  messages: Schema<'Message'>[] | undefined,
+): Entry[] {
   const { userId } = useAccountServices();
-  const { getDate, formatDay } = useFormats();
+  const { getDate } = useFormats();
   const unsentMessages = useUnsentMessages(conversation.id);
-  const list = useRef<FlatList<Entry>>(null);
-  const [isScrolledBack, setIsScrolledBack] = useState(false);
-  const [opened] = useState(conversation);
-  const { messages, hasOlder } = query.data ?? {};
+  // The unread separator stays where it was on opening, although the read position advances.
+  const [initialConversation] = useState(conversation);
 
-  const entries = useMemo<Entry[]>(() => {
+  return useMemo(() => {
+    const stored = messages ?? [];
     // A message whose acknowledgement was lost is both stored and still queued.
-    const waiting = unsentMessages.filter(item => !messages?.some(({ id }) => id === item.id));
-    return [...waiting.reverse(), ...(messages ?? [])];
-  }, [unsentMessages, messages]);
-  const firstUnreadId = messages
-    ?.filter(
-      ({ sender, sequence }) =>
-        sender.id !== userId &&
-        sequence > opened.readSequence &&
-        sequence <= (opened.lastMessage?.sequence ?? 0),
-    )
-    .at(-1)?.id;
+    const unsent = unsentMessages.filter(item => !stored.some(({ id }) => id === item.id));
+    const firstUnread = findFirstUnread(stored, initialConversation, userId);
+    return [...unsent.reverse(), ...buildMessageRows(stored, firstUnread, getDate)];
+  }, [unsentMessages, messages, initialConversation, userId, getDate]);
+}
 
-  const lastUnsentId = unsentMessages.at(-1)?.id;
-  useEffect(() => {
-    if (lastUnsentId) list.current?.scrollToOffset({ offset: 0 });
-  }, [lastUnsentId]);
-
-  function renderEntry(entry: Entry, index: number) {
-    if ('payload' in entry) return <UnsentBubble item={entry} />;
-    const olderEntry = entries[index + 1];
-    const previous = olderEntry && 'sentAt' in olderEntry ? olderEntry : undefined;
-    const startsDay = !previous || getDate(previous.sentAt) !== getDate(entry.sentAt);
-    const isOwn = entry.sender.id === userId;
-    return (
-      <>
-        {startsDay && (
-          <Caption role="heading" weight="bold" align="center" style={styles.separator}>
-            {formatDay(entry.sentAt)}
-          </Caption>
-        )}
-        {entry.id === firstUnreadId && (
-          <Row justify="center" style={styles.separator}>
-            <Chip tone="primary" icon="arrow-down" label={t('chat.newMessages')} />
-          </Row>
-        )}
-        <MessageBubble
-          message={entry}
-          isOwn={isOwn}
-          isRead={entry.sequence <= conversation.peerReadSequence}
-          showsSender={
-            conversation.isGroup && !isOwn && (startsDay || previous.sender.id !== entry.sender.id)
-          }
-          isTranslating={isTranslating}
+function EmptyThread({ query }: Pick<LoadedThread, 'query'>) {
+  const { t } = useTranslation();
+  if (query.isPending) return <MessageSkeleton />;
+  return (
+    <ScrollBody>
+      {query.data ? (
+        <EmptyState
+          icon="message-text-outline"
+          title={t('chat.noMessages')}
+          text={t('chat.noMessagesText')}
         />
-      </>
-    );
-  }
+      ) : (
+        <ErrorState error={query.error} onRetry={query.refetch} />
+      )}
+    </ScrollBody>
+  );
+}
 
-  if (entries.length === 0)
-    return (
-      <ScrollBody>
-        <QueryView query={query}>
-          {() => (
-            <EmptyState
-              icon="message-text-outline"
-              title={t('chat.noMessages')}
-              text={t('chat.noMessagesText')}
-            />
-          )}
-        </QueryView>
-      </ScrollBody>
-    );
-
-  const olderPageStatus = olderPage.isError ? (
+/** Above the oldest entry, while earlier messages are missing. */
+function HistoryStatus({ query, olderPage }: LoadedThread) {
+  const { t } = useTranslation();
+  if (query.data?.hasOlder === false) return null;
+  if (!(query.data ? olderPage : query).isError)
+    return <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} />;
+  return (
     <Button
       label={t('chat.loadEarlier')}
       variant="plain"
       icon="refresh"
-      onPress={olderPage.mutate}
+      onPress={query.data ? olderPage.mutate : query.refetch}
     />
-  ) : (
-    <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} />
   );
+}
+
+interface MessageListProps {
+  conversation: Schema<'Conversation'>;
+  thread: LoadedThread;
+  isTranslating: boolean;
+}
+
+export function MessageList({ conversation, thread, isTranslating }: MessageListProps) {
+  const { t } = useTranslation();
+  const { query, olderPage } = thread;
+  const entries = useEntries(conversation, query.data?.messages);
+  const list = useRef<FlatList<Entry>>(null);
+  const latestSequence = query.data?.messages[0]?.sequence ?? 0;
+  // The latest sequence at the moment the user scrolled back. Null while the list follows new messages.
+  const [seenSequence, setSeenSequence] = useState<number | null>(null);
+  const canLoadOlder = query.data?.hasOlder && !olderPage.isPending && !olderPage.isError;
+
+  const lastUnsentId = useUnsentMessages(conversation.id).at(-1)?.id;
+  useEffect(() => {
+    if (lastUnsentId) list.current?.scrollToOffset({ offset: 0 });
+  }, [lastUnsentId]);
+
+  if (entries.length === 0) return <EmptyThread query={query} />;
   return (
     <View style={styles.container}>
       <FlatList
@@ -124,15 +108,20 @@ export function MessageList({
         inverted
         data={entries}
         keyExtractor={entry => entry.id}
-        // The wrapper keeps an entry's parts in order inside the inverted cell.
-        renderItem={({ item, index }) => <View>{renderEntry(item, index)}</View>}
-        ListFooterComponent={hasOlder ? olderPageStatus : null}
-        onEndReached={
-          hasOlder && !olderPage.isPending && !olderPage.isError
-            ? () => olderPage.mutate()
-            : undefined
+        renderItem={({ item }) =>
+          'payload' in item ? (
+            <UnsentMessage item={item} />
+          ) : (
+            <StoredMessage row={item} conversation={conversation} isTranslating={isTranslating} />
+          )
         }
-        onScroll={event => setIsScrolledBack(event.nativeEvent.contentOffset.y > FOLLOW_DISTANCE)}
+        ListFooterComponent={<HistoryStatus {...thread} />}
+        onEndReached={canLoadOlder ? () => olderPage.mutate() : undefined}
+        onScroll={({ nativeEvent: { contentOffset } }) =>
+          setSeenSequence(
+            contentOffset.y > FOLLOW_DISTANCE ? (seenSequence ?? latestSequence) : null,
+          )
+        }
         scrollEventThrottle={100}
         maintainVisibleContentPosition={SCROLL_ANCHOR}
         // Only mounted messages are translated, so the window also bounds the model's work.
@@ -141,12 +130,13 @@ export function MessageList({
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />
-      {isScrolledBack && (
+      {seenSequence !== null && (
         <View style={styles.jump}>
           <IconButton
             icon="chevron-double-down"
             variant="plain"
             label={t('chat.goToLatest')}
+            badgeCount={latestSequence - seenSequence}
             onPress={() => list.current?.scrollToOffset({ offset: 0 })}
           />
         </View>
@@ -157,8 +147,7 @@ export function MessageList({
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
-  content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  separator: { marginTop: spacing.md },
+  content: { padding: spacing.md },
   jump: {
     position: 'absolute',
     right: spacing.lg,

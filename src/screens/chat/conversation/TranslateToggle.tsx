@@ -43,5 +43,5 @@ export function TranslateToggle({ isOn, isConfigured, onChange }: TranslateToggl
 }
 
 const styles = StyleSheet.create({
-  card: { marginHorizontal: spacing.lg, marginVertical: spacing.sm, paddingVertical: 0 },
+  card: { marginHorizontal: spacing.md, marginVertical: spacing.sm, paddingVertical: 0 },
 });

@@ -1,28 +1,27 @@
-import { useState, type ReactNode } from 'react';
+import { useState, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Caption, Text } from '../../../components/Text';
+import { getBubbleColors } from '../../../components/chat/Bubble';
+import { Caption } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useMessageTranslation } from '../../../hooks/useMessageTranslation';
 import type { Language } from '../../../i18n';
-import { MINIMUM_TARGET_SIZE, spacing, textVariants } from '../../../theme';
+import { MINIMUM_TARGET_SIZE, textVariants } from '../../../theme';
 import type { Schema } from '../../../types/api';
-import { getBubbleColors } from './Bubble';
+import { MessageText, StatusLine } from './MessageText';
 
-interface TranslatedTextProps {
+const HIT_SLOP = (MINIMUM_TARGET_SIZE - textVariants.caption.lineHeight) / 2;
+
+interface TranslatedTextProps extends ComponentProps<typeof StatusLine> {
   message: Schema<'Message'>;
   sourceLanguage: Language;
-  isOwn: boolean;
-  /** The time and mark, which share the line of the translation's caption. */
-  status: ReactNode;
 }
 
 /** The original stays on screen until its translation arrives, and after a failure. */
-export function TranslatedText({ message, sourceLanguage, isOwn, status }: TranslatedTextProps) {
+export function TranslatedText({ message, sourceLanguage, ...statusLine }: TranslatedTextProps) {
   const { t } = useTranslation();
   const { data, isError, isFetching, isEnabled, refetch } = useMessageTranslation(message);
   const [showsOriginal, setShowsOriginal] = useState(false);
-  const bubbleColors = getBubbleColors(isOwn);
+  const bubbleColors = getBubbleColors(statusLine.isOwn);
 
   function describeState(): { caption: string; action?: { label: string; onPress(): void } } {
     if (data && showsOriginal)
@@ -44,13 +43,12 @@ export function TranslatedText({ message, sourceLanguage, isOwn, status }: Trans
     return { caption: t('chat.translating') };
   }
   const { caption, action } = describeState();
+  const text = data && !showsOriginal ? data.text : message.text;
 
   return (
     <>
-      <Text selectable color={bubbleColors.text}>
-        {data && !showsOriginal ? data.text : message.text}
-      </Text>
-      <View style={styles.footer}>
+      <MessageText text={text ?? ''} isOwn={statusLine.isOwn} />
+      <StatusLine {...statusLine}>
         <Caption color={bubbleColors.muted}>{caption}</Caption>
         {action && (
           <Touchable onPress={action.onPress} hitSlop={HIT_SLOP}>
@@ -59,14 +57,7 @@ export function TranslatedText({ message, sourceLanguage, isOwn, status }: Trans
             </Caption>
           </Touchable>
         )}
-        {status}
-      </View>
+      </StatusLine>
     </>
   );
 }
-
-const HIT_SLOP = (MINIMUM_TARGET_SIZE - textVariants.caption.lineHeight) / 2;
-
-const styles = StyleSheet.create({
-  footer: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-});

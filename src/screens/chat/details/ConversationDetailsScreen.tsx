@@ -1,8 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Avatar } from '../../../components/Avatar';
-import { IconButton } from '../../../components/Button';
 import { Card, ListCard } from '../../../components/Card';
 import { Chip } from '../../../components/Chip';
 import { ListRow } from '../../../components/ListRow';
@@ -12,50 +10,52 @@ import { Column } from '../../../components/Stack';
 import { Caption, Heading, Text } from '../../../components/Text';
 import { useConversation, useConversationMembers } from '../../../hooks/useConversations';
 import { useAccountServices } from '../../../hooks/useServices';
-import { joinCaption } from '../../../i18n/formats';
 import type { RootScreenProps } from '../../../navigation/routes';
 import { spacing } from '../../../theme';
 import type { Schema } from '../../../types/api';
 import { ConversationAvatar } from '../ConversationAvatar';
-import { GroupSheet, type GroupAction } from './GroupSheet';
+import { PersonCard } from '../PersonCard';
+import { AddMembersSheet } from './AddMembersSheet';
+import { LeaveGroupSheet } from './LeaveGroupSheet';
+import { MemberSheet } from './MemberSheet';
+import { RenameGroupSheet } from './RenameGroupSheet';
 
-function Overview({
-  conversation,
-  onAction,
-}: {
+const groupActions = [
+  { name: 'add', icon: 'account-plus-outline', tone: 'primary' },
+  { name: 'rename', icon: 'pencil-outline', tone: 'primary' },
+  { name: 'leave', icon: 'logout', tone: 'danger' },
+] as const;
+type GroupAction = (typeof groupActions)[number]['name'];
+
+interface OverviewProps {
   conversation: Schema<'Conversation'>;
   onAction(action: GroupAction): void;
-}) {
+}
+
+function Overview({ conversation, onAction }: OverviewProps) {
   const { t } = useTranslation();
+  const { title, isGroup, memberCount } = conversation;
   return (
     <Column gap="md">
       <Card style={styles.identity}>
         <ConversationAvatar conversation={conversation} size={72} />
         <Text variant="title" align="center">
-          {conversation.title}
+          {title}
         </Text>
-        {conversation.isGroup && (
-          <Caption>{t('chat.memberCount', { count: conversation.memberCount })}</Caption>
-        )}
+        <Caption align="center">
+          {isGroup ? t('chat.memberCount', { count: memberCount }) : t('chat.directPrivacy')}
+        </Caption>
       </Card>
-      {conversation.isGroup && (
+      {isGroup && (
         <ListCard>
-          <ListRow
-            icon="account-plus-outline"
-            title={t('chat.groupActions.add')}
-            onPress={() => onAction({ name: 'add' })}
-          />
-          <ListRow
-            icon="pencil-outline"
-            title={t('chat.groupActions.rename')}
-            onPress={() => onAction({ name: 'rename' })}
-          />
-          <ListRow
-            icon="logout"
-            tone="danger"
-            title={t('chat.groupActions.leave')}
-            onPress={() => onAction({ name: 'leave' })}
-          />
+          {groupActions.map(({ name, ...appearance }) => (
+            <ListRow
+              key={name}
+              {...appearance}
+              title={t(`chat.groupActions.${name}`)}
+              onPress={() => onAction(name)}
+            />
+          ))}
         </ListCard>
       )}
       <Heading>{t('chat.members')}</Heading>
@@ -69,22 +69,19 @@ export function ConversationDetailsScreen({ route }: RootScreenProps<'Conversati
   const { userId } = useAccountServices();
   const conversation = useConversation(conversationId).data;
   const members = useConversationMembers(conversationId);
-  // The sheet keeps its own copy of the group, which stops being readable once the user leaves it.
-  const [sheet, setSheet] = useState<{ action: GroupAction; group: Schema<'Conversation'> } | null>(
-    null,
-  );
-  const openSheet = (action: GroupAction): void =>
-    setSheet(conversation ? { action, group: conversation } : null);
+  const [action, setAction] = useState<GroupAction | null>(null);
+  const [selectedMember, setSelectedMember] = useState<Schema<'ConversationMember'> | null>(null);
+  const actionSheet = { groupId: conversationId, onClose: () => setAction(null) };
 
-  function renderTrailing(member: Schema<'Person'>) {
-    if (member.id === conversation?.ownerId) return <Chip tone="primary" label={t('chat.owner')} />;
-    if (conversation?.ownerId !== userId) return null;
+  function renderMember(member: Schema<'ConversationMember'>) {
+    const isSelf = member.id === userId;
+    const isOwner = member.id === conversation?.ownerId;
     return (
-      <IconButton
-        icon="account-minus-outline"
-        variant="plain"
-        label={t('chat.removeName', { name: member.displayName })}
-        onPress={() => openSheet({ name: 'remove', member })}
+      <PersonCard
+        person={member}
+        title={isSelf ? t('chat.you', { name: member.displayName }) : undefined}
+        trailing={isOwner && <Chip tone="primary" label={t('chat.owner')} />}
+        onPress={conversation?.isGroup && !isSelf ? () => setSelectedMember(member) : undefined}
       />
     );
   }
@@ -94,26 +91,25 @@ export function ConversationDetailsScreen({ route }: RootScreenProps<'Conversati
       <QueryList
         query={members}
         ListHeaderComponent={
-          conversation && <Overview conversation={conversation} onAction={openSheet} />
+          conversation && <Overview conversation={conversation} onAction={setAction} />
         }
         contentContainerStyle={styles.list}
         emptyState={null}
-        renderItem={member => (
-          <Card style={styles.row}>
-            <ListRow
-              leading={<Avatar name={member.displayName} />}
-              title={member.displayName}
-              caption={joinCaption(member.position, member.unitName)}
-              trailing={renderTrailing(member)}
-            />
-          </Card>
-        )}
+        renderItem={renderMember}
       />
-      {sheet && (
-        <GroupSheet
-          {...sheet}
-          memberIds={members.data?.map(member => member.id) ?? []}
-          onClose={() => setSheet(null)}
+      {action === 'add' && (
+        <AddMembersSheet {...actionSheet} memberIds={members.data?.map(({ id }) => id) ?? []} />
+      )}
+      {action === 'rename' && conversation && (
+        <RenameGroupSheet {...actionSheet} currentName={conversation.title} />
+      )}
+      {action === 'leave' && <LeaveGroupSheet {...actionSheet} />}
+      {selectedMember && (
+        <MemberSheet
+          groupId={conversationId}
+          member={selectedMember}
+          canRemove={conversation?.ownerId === userId}
+          onClose={() => setSelectedMember(null)}
         />
       )}
     </Screen>
@@ -123,5 +119,4 @@ export function ConversationDetailsScreen({ route }: RootScreenProps<'Conversati
 const styles = StyleSheet.create({
   identity: { alignItems: 'center', gap: spacing.xs },
   list: { gap: spacing.sm },
-  row: { paddingVertical: 0 },
 });

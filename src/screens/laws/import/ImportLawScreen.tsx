@@ -1,15 +1,13 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { Controller, useWatch, type Control } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button';
-import { DateField } from '../../../components/DateField';
+import { Button, ButtonRow } from '../../../components/Button';
 import { FormStatus } from '../../../components/FormStatus';
 import { Hint } from '../../../components/Notice';
 import { ScrollBody } from '../../../components/QueryView';
 import { RestoredDraftNotice } from '../../../components/RestoredDraftNotice';
 import { Screen } from '../../../components/Screen';
-import { Row } from '../../../components/Stack';
-import { FormTextField } from '../../../components/TextField';
 import { showToast } from '../../../components/Toast';
 import { useDraftForm } from '../../../hooks/useDraftForm';
 import { useImportLaw, useLawPreview } from '../../../hooks/useLaws';
@@ -18,56 +16,10 @@ import { useIsOnline } from '../../../hooks/useServices';
 import type { RootScreenProps } from '../../../navigation/routes';
 import { ArticleReview } from './ArticleReview';
 import { blankValues, type LawFormValues } from './formValues';
+import { LawDetailFields } from './LawDetailFields';
 import { LawFileField } from './LawFileField';
-import { ReplacedLawField } from './ReplacedLawField';
 
 const detailNames = ['lawTitle', 'lawNo', 'effectiveDate'] as const;
-
-function DetailFields({
-  control,
-  unclearDate,
-}: {
-  control: Control<LawFormValues>;
-  unclearDate?: string | null;
-}) {
-  const { t } = useTranslation();
-  return (
-    <>
-      <FormTextField
-        control={control}
-        name="lawTitle"
-        label={t('laws.import.lawTitle')}
-        isRequired
-      />
-      <FormTextField
-        control={control}
-        name="lawNo"
-        label={t('laws.import.lawNo')}
-        autoCorrect={false}
-        isRequired
-      />
-      <Controller
-        control={control}
-        name="effectiveDate"
-        rules={{ required: t('errors.FIELD_REQUIRED') }}
-        render={({ field, fieldState }) => (
-          <DateField
-            label={t('laws.import.effectiveDate')}
-            value={field.value || null}
-            onChange={field.onChange}
-            hint={unclearDate ? t('laws.import.unclearDate', { value: unclearDate }) : undefined}
-            error={fieldState.error?.message}
-          />
-        )}
-      />
-      <Controller
-        control={control}
-        name="replacedLaw"
-        render={({ field }) => <ReplacedLawField value={field.value} onChange={field.onChange} />}
-      />
-    </>
-  );
-}
 
 export function ImportLawScreen({ navigation }: RootScreenProps<'ImportLaw'>) {
   const { t } = useTranslation();
@@ -86,6 +38,12 @@ export function ImportLawScreen({ navigation }: RootScreenProps<'ImportLaw'>) {
       if (details?.[name] && !form.getValues(name))
         form.setValue(name, details[name], { shouldValidate: true });
   }, [details, form]);
+
+  // Going back from the review returns to the form.
+  usePreventRemove(reviewedValues !== null, ({ data: { action } }) => {
+    if (action.type === 'GO_BACK' || action.type === 'POP') setReviewedValues(null);
+    else navigation.dispatch(action);
+  });
 
   async function saveLaw(fileId: string): Promise<void> {
     await draftForm.submit(async ({ lawTitle, lawNo, effectiveDate, replacedLaw }) => {
@@ -107,11 +65,10 @@ export function ImportLawScreen({ navigation }: RootScreenProps<'ImportLaw'>) {
     return (
       <Screen
         title={t('laws.import.review')}
-        leading="close"
         footer={
           <>
             <FormStatus draftForm={draftForm} />
-            <Row align="stretch">
+            <ButtonRow>
               <Button
                 fill
                 variant="outline"
@@ -125,7 +82,7 @@ export function ImportLawScreen({ navigation }: RootScreenProps<'ImportLaw'>) {
                 isLoading={importLaw.isPending}
                 onPress={() => saveLaw(fileId)}
               />
-            </Row>
+            </ButtonRow>
           </>
         }
       >
@@ -153,7 +110,7 @@ export function ImportLawScreen({ navigation }: RootScreenProps<'ImportLaw'>) {
       <ScrollBody>
         <RestoredDraftNotice {...draftForm} />
         <LawFileField control={form.control} preview={preview} />
-        <DetailFields control={form.control} unclearDate={details?.unclearDate} />
+        <LawDetailFields control={form.control} unclearDate={details?.unclearDate} />
       </ScrollBody>
     </Screen>
   );

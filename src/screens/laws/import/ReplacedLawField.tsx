@@ -43,9 +43,13 @@ function OwnLawPicker({ value, onChange, onClose }: ReplacedLawFieldProps & { on
   );
 }
 
+/** Hidden while the organisation has no law of its own to replace. */
 export function ReplacedLawField({ value, onChange }: ReplacedLawFieldProps) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
+  const hasOnlyNationalLaws = useLawList('').data?.every(law => law.isNational);
+  if (hasOnlyNationalLaws && !value) return null;
+
   return (
     <>
       <SelectField

@@ -2,40 +2,49 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '../../../components/Button';
+import { Bubble, BubblePanel, bubbleStyles } from '../../../components/chat/Bubble';
 import { FileRow } from '../../../components/files/FileRow';
 import { ListRow } from '../../../components/ListRow';
-import { ProgressBar } from '../../../components/ProgressBar';
 import { Column, Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { useAccountServices, useIsOnline } from '../../../hooks/useServices';
 import { translateError } from '../../../i18n';
+import { joinCaption } from '../../../i18n/formats';
 import type { QueueItem } from '../../../services/queue/actionQueue';
 import { messageUploads } from '../../../services/queue/sendMessage';
-import { colors, spacing, tones } from '../../../theme';
-import { Bubble, BubblePanel, BubbleStatus } from './Bubble';
+import { spacing, tones } from '../../../theme';
+import { PHOTO_SIZE } from './MessageAttachments';
+import { MessageText, StatusLine } from './MessageText';
+import { isImage, PickedPhoto } from './PickedPhoto';
+
+function useStatusText({ id, refusal }: QueueItem<'message'>): string {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const upload = useStore(messageUploads, uploads => uploads[id]);
+  if (refusal) return t('chat.notSent');
+  if (!isOnline) return t('queue.waiting');
+  return joinCaption(t('chat.sending'), upload && `${Math.round(upload.fraction * 100)}%`);
+}
 
 /** A message in the offline queue: waiting, uploading or refused. */
-export function UnsentBubble({ item }: { item: QueueItem<'message'> }) {
+export function UnsentMessage({ item }: { item: QueueItem<'message'> }) {
   const { t } = useTranslation();
   const { queue } = useAccountServices();
-  const isOnline = useIsOnline();
-  const upload = useStore(messageUploads, uploads => uploads[item.id]);
+  const status = useStatusText(item);
   const {
     refusal,
     payload: { text, file, document },
   } = item;
-  const waitingText = isOnline ? t('chat.sending') : t('queue.waiting');
+  // A refused image may be undecodable, so it is shown by name.
+  const showsPhoto = file !== undefined && isImage(file) && !refusal;
 
   return (
-    <>
-      <Bubble isOwn isWide={Boolean(file ?? document)}>
-        {file && (
+    <Column gap="xs" style={styles.container}>
+      <Bubble isOwn isWide={!showsPhoto && Boolean(file ?? document)}>
+        {showsPhoto && <PickedPhoto file={file} style={[bubbleStyles.inset, PHOTO_SIZE]} />}
+        {file && !showsPhoto && (
           <BubblePanel>
-            <FileRow file={file}>
-              {isOnline && !refusal && (
-                <ProgressBar fraction={upload?.fraction ?? 0} label={t('files.uploading')} />
-              )}
-            </FileRow>
+            <FileRow file={file} />
           </BubblePanel>
         )}
         {document && (
@@ -43,19 +52,16 @@ export function UnsentBubble({ item }: { item: QueueItem<'message'> }) {
             <ListRow icon="file-document-outline" title={document.title} />
           </BubblePanel>
         )}
-        {text ? (
-          <Text selectable color={colors.onPrimary}>
-            {text}
-          </Text>
-        ) : null}
-        <BubbleStatus
+        <StatusLine
           isOwn
-          text={refusal ? t('chat.notSent') : waitingText}
+          status={status}
           mark={{ icon: refusal ? 'alert-circle-outline' : 'clock-outline' }}
-        />
+        >
+          {text ? <MessageText text={text} isOwn /> : null}
+        </StatusLine>
       </Bubble>
       {refusal && (
-        <Row justify="flex-end" style={styles.refusal}>
+        <Row justify="flex-end">
           <Column fill>
             <Text role="alert" variant="small" color={tones.danger.text} align="right">
               {translateError(t, refusal)}
@@ -68,8 +74,8 @@ export function UnsentBubble({ item }: { item: QueueItem<'message'> }) {
           />
         </Row>
       )}
-    </>
+    </Column>
   );
 }
 
-const styles = StyleSheet.create({ refusal: { marginTop: spacing.xs } });
+const styles = StyleSheet.create({ container: { marginTop: spacing.xs } });

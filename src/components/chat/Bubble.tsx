@@ -1,9 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, type IconName } from '../../../components/Icon';
-import { Row } from '../../../components/Stack';
-import { Caption } from '../../../components/Text';
-import { colors, radii, shadows, spacing } from '../../../theme';
+import { colors, radii, shadows, spacing } from '../../theme';
 
 export function getBubbleColors(isOwn: boolean) {
   return isOwn
@@ -28,39 +25,27 @@ export function Bubble({ isOwn, isWide, children }: BubbleProps) {
 
 /** A white panel inside a bubble, for a file or a document. */
 export function BubblePanel({ children }: { children: ReactNode }) {
-  return <View style={styles.panel}>{children}</View>;
+  return <View style={[bubbleStyles.inset, styles.panel]}>{children}</View>;
 }
 
-interface BubbleStatusProps {
-  isOwn: boolean;
-  text: string;
-  mark?: { icon: IconName; label?: string };
-}
+const PADDING_VERTICAL = 6;
+const INSET_MARGIN = 3;
 
-export function BubbleStatus({ isOwn, text, mark }: BubbleStatusProps) {
-  const { muted } = getBubbleColors(isOwn);
-  return (
-    <Row gap="xs" style={styles.status}>
-      <Caption color={muted}>{text}</Caption>
-      {mark && (
-        <View
-          role={mark.label ? 'img' : undefined}
-          aria-label={mark.label}
-          accessible={Boolean(mark.label)}
-        >
-          <Icon name={mark.icon} size={16} color={muted} />
-        </View>
-      )}
-    </Row>
-  );
-}
+export const bubbleStyles = StyleSheet.create({
+  /** Extends a panel or a photo to INSET_MARGIN from the bubble's edges. */
+  inset: {
+    marginHorizontal: INSET_MARGIN - spacing.md,
+    marginTop: INSET_MARGIN - PADDING_VERTICAL,
+    marginBottom: INSET_MARGIN,
+    borderRadius: radii.card - INSET_MARGIN,
+  },
+});
 
 const styles = StyleSheet.create({
   bubble: {
     maxWidth: '86%',
-    marginTop: 6,
     paddingHorizontal: spacing.md,
-    paddingVertical: 6,
+    paddingVertical: PADDING_VERTICAL,
     borderRadius: radii.card,
   },
   own: {
@@ -74,13 +59,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
     boxShadow: shadows.card,
   },
-  status: { marginLeft: 'auto' },
   wide: { width: '86%' },
-  panel: {
-    marginHorizontal: -6,
-    marginBottom: 2,
-    paddingHorizontal: 6,
-    borderRadius: radii.control,
-    backgroundColor: colors.surface,
-  },
+  panel: { paddingHorizontal: spacing.sm, backgroundColor: colors.surface },
 });
