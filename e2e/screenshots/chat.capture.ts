@@ -38,7 +38,7 @@ defineCapture('chat list', async tools => {
     await phone.page.mouse.wheel(0, -150);
     await expect(phone.getButton(t('chat.goToLatest'))).toBeVisible({ timeout: 500 });
   }).toPass();
-  await sendTextsByApi(server, assistant, group.id, ['OK']);
+  await sendTextsByApi(server, assistant, group.id, [LONG_LAO_TITLE]);
   await capture(phone, 'conversation', 'scrolled-back');
   await assistant.call('DELETE', `/conversations/${group.id}/members/${director.userId}`);
   await expect(phone.getText(t('common.noAccess'))).toBeVisible();
@@ -53,6 +53,7 @@ defineCapture('conversation', async tools => {
   await expect(phone.getButton('Planning team')).toBeVisible();
   await captureStates(phone, 'conversation', () => phone.press('Planning team'));
   await phone.getByRole('switch').click();
+  await expect(phone.getButton(t('chat.showOriginal'))).toBeVisible();
   await expect(phone.getText(t('chat.translating'))).toBeHidden();
   await capture(phone, 'conversation', 'translated');
   await phone.getByRole('switch').click();
@@ -72,8 +73,11 @@ defineCapture('conversation', async tools => {
 });
 
 defineCapture('unsent messages', async ({ openPhone, capture }) => {
-  const phone = await openConversation(await openPhone('director'), 'Malaythong P.');
+  const phone = await openConversation(await openPhone('director'), 'Somchai K.');
   const { t } = phone;
+  await phone.fill(t('chat.message'), 'ຜູ້ຊີ້ນຳ ປຶ້ມ ຢູ່');
+  await phone.press(t('common.back'));
+  await phone.press('Malaythong P.');
   await sendText(phone, 'https://meet.example.la/budget');
   await expect(phone.getByRole('link')).toBeVisible();
   await capture(phone, 'conversation', 'direct');
@@ -86,13 +90,11 @@ defineCapture('unsent messages', async ({ openPhone, capture }) => {
   await expect(phone.getButton(t('chat.discard'))).toBeVisible();
   await capture(phone, 'conversation', 'refused');
   await phone.press(t('chat.discard'));
+  await expect(phone.getText(t('errors.FILE_EMPTY'))).toBeHidden();
   await phone.setNetwork('offline');
   await attachFile(phone, 'photos', await createPhoto());
   await sendText(phone, 'See you in Room A.');
   await capture(phone, 'conversation', 'waiting');
-  await phone.press(t('common.back'));
-  await phone.press('Planning team');
-  await phone.fill(t('chat.message'), 'ຜູ້ຊີ້ນຳ ປຶ້ມ ຢູ່');
   await phone.press(t('common.back'));
   await capture(phone, 'chat', 'waiting');
 });
@@ -159,7 +161,11 @@ defineCapture('group details', async tools => {
 
   await captureStates(phone, 'group-add-sheet', () => phone.press(t('chat.groupActions.add')));
   await phone.choose('Bounmy P.');
-  await capture(phone, 'group-add-sheet', 'chosen');
+  await capture(phone, 'group-add-choice');
+  await captureOffline(phone, 'group-add-choice');
+  await captureFailedWrite(phone, 'group-add-choice', () =>
+    phone.press(t('chat.addToGroup', { count: 1 })),
+  );
   await phone.press(t('common.close'));
 
   const [rename, remove, leave] = ['rename', 'remove', 'leave'].map(action =>

@@ -41,6 +41,7 @@ defineCapture('law assistant', async ({ openPhone, capture, captureStates }) => 
   await capture(phone, 'law-assistant', 'error');
   await phone.setNetwork('online');
   await phone.press(t('common.tryAgain'));
+  await expect(phone.getText(t('laws.ask.noMatch'))).toBeVisible();
   await capture(phone, 'law-assistant', 'no-match');
   await phone.setNetwork('offline');
   await expect(phone.getText(t('laws.ask.offline'))).toBeVisible();
@@ -74,6 +75,7 @@ defineCapture('law library', async tools => {
     await phone.press(action === 'remove' ? t('common.close') : label);
   }
   await expect(phone.getText(t('laws.supersededNotice'))).toBeVisible();
+  await expect(phone.getText(t('common.saved'))).toBeHidden();
   await capture(phone, 'law', 'superseded');
   await phone.getByRole('button', 'Bicycles').click();
   await capture(phone, 'law-article', 'superseded');
@@ -99,16 +101,16 @@ defineCapture('missing laws', async ({ openPhone, connectApi, capture }) => {
   await capture(member, 'law-library', 'no-results');
 
   // The sample server has a national library, so an empty one is simulated.
-  const applicant = await openPhone('applicant');
-  await applicant.page.route(
+  const phone = await openPhone('admin');
+  await phone.page.route(
     url => url.pathname === '/api/laws',
     route => route.fulfill({ json: { items: [], nextCursor: null } }),
   );
-  await applicant.openMenuItem(t('laws.ask.title'));
-  await expect(applicant.getText(t('laws.library.empty'))).toBeVisible();
-  await capture(applicant, 'law-assistant', 'no-laws');
-  await applicant.press(t('laws.library.title'));
-  await capture(applicant, 'law-library', 'empty');
+  await phone.openMenuItem(t('laws.ask.title'));
+  await expect(phone.getText(t('laws.library.empty'))).toBeVisible();
+  await capture(phone, 'law-assistant', 'no-laws');
+  await phone.press(t('laws.library.title'));
+  await capture(phone, 'law-library', 'empty');
 });
 
 defineCapture('law import', async ({ openPhone, capture, captureOffline, captureFailedWrite }) => {
@@ -117,12 +119,12 @@ defineCapture('law import', async ({ openPhone, capture, captureOffline, capture
   await phone.press(t('laws.library.title'));
   await phone.press(t('laws.import.title'));
   await capture(phone, 'import-law', 'empty');
-  await phone.press(t('laws.import.review'));
-  await capture(phone, 'import-law', 'invalid');
   await phone.pickFiles(t('laws.import.chooseFile'), await createPhoto('scan.jpg'));
   await expect(phone.getText(t('errors.LAW_FILE_IS_SCAN'))).toBeVisible();
   await capture(phone, 'import-law', 'error');
   await phone.press(t('files.remove', { name: 'scan.jpg' }));
+  await phone.press(t('laws.import.review'));
+  await capture(phone, 'import-law', 'invalid');
 
   await phone.pickFiles(t('laws.import.chooseFile'), createLawFile());
   await expect(phone.getText(t('laws.import.found', { count: 3 }))).toBeVisible();

@@ -60,5 +60,10 @@ const styles = StyleSheet.create({
     boxShadow: shadows.card,
   },
   wide: { width: '86%' },
-  panel: { paddingHorizontal: spacing.sm, backgroundColor: colors.surface },
+  panel: {
+    paddingHorizontal: spacing.sm,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
 });

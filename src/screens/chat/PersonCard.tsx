@@ -5,7 +5,7 @@ import { ListRow, type ListRowProps } from '../../components/ListRow';
 import { joinCaption } from '../../i18n/formats';
 import type { Schema } from '../../types/api';
 
-interface PersonCardProps extends Pick<ListRowProps, 'onPress' | 'disabled' | 'trailing'> {
+interface PersonCardProps extends Pick<ListRowProps, 'onPress' | 'disabled' | 'trailing' | 'chip'> {
   person: Schema<'ConversationMember'>;
   /** Replaces the person's name. */
   title?: string;

@@ -7,13 +7,14 @@ import { Bubble } from '../../components/chat/Bubble';
 import { ErrorNotice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Column } from '../../components/Stack';
-import { EmptyState, Skeleton } from '../../components/States';
-import { Caption, Text } from '../../components/Text';
-import { useCanManageLaws, useLawConversation, useLawList } from '../../hooks/useLaws';
+import { Skeleton } from '../../components/States';
+import { Text } from '../../components/Text';
+import { useLawConversation } from '../../hooks/useLaws';
 import { useIsOnline } from '../../hooks/useServices';
 import type { RootScreenProps } from '../../navigation/routes';
 import { colors, spacing } from '../../theme';
 import { AnswerCard } from './AnswerCard';
+import { Introduction } from './Introduction';
 import { QuestionComposer } from './QuestionComposer';
 
 function Exchange({ question, children }: { question: string; children: ReactNode }) {
@@ -29,31 +30,6 @@ function Exchange({ question, children }: { question: string; children: ReactNod
   );
 }
 
-function Introduction({ onBrowse }: { onBrowse(): void }) {
-  const { t } = useTranslation();
-  const emptyHint = useCanManageLaws()
-    ? t('laws.library.emptyAdminHint')
-    : t('laws.library.emptyHint');
-  const isLibraryEmpty = useLawList('').data?.length === 0;
-  return (
-    <EmptyState
-      icon="scale-balance"
-      title={isLibraryEmpty ? t('laws.library.empty') : t('laws.ask.introTitle')}
-      text={isLibraryEmpty ? emptyHint : t('laws.ask.introText')}
-    >
-      <Column gap="md">
-        <Button
-          variant="outline"
-          icon="bookshelf"
-          label={t('laws.ask.browse')}
-          onPress={onBrowse}
-        />
-        <Caption align="center">{t('laws.ask.disclaimer')}</Caption>
-      </Column>
-    </EmptyState>
-  );
-}
-
 export function LawAssistantScreen({ navigation }: RootScreenProps<'LawAssistant'>) {
   const { t } = useTranslation();
   const { exchanges, ask } = useLawConversation();
@@ -61,7 +37,6 @@ export function LawAssistantScreen({ navigation }: RootScreenProps<'LawAssistant
   const list = useRef<FlatList>(null);
   const [contentHeight, setContentHeight] = useState(0);
   const [latestExchangeHeight, setLatestExchangeHeight] = useState(0);
-  const openLibrary = () => navigation.navigate('LawLibrary');
   const unansweredQuestion = ask.isSuccess ? undefined : ask.variables;
 
   // Shows the latest answer from its start, since it can be taller than the screen.
@@ -75,7 +50,11 @@ export function LawAssistantScreen({ navigation }: RootScreenProps<'LawAssistant
     <Screen
       title={t('laws.ask.title')}
       trailing={
-        <IconButton icon="bookshelf" label={t('laws.library.title')} onPress={openLibrary} />
+        <IconButton
+          icon="bookshelf"
+          label={t('laws.library.title')}
+          onPress={() => navigation.navigate('LawLibrary')}
+        />
       }
       footer={<QuestionComposer isBusy={ask.isPending} onAsk={ask.mutate} />}
     >
@@ -93,7 +72,7 @@ export function LawAssistantScreen({ navigation }: RootScreenProps<'LawAssistant
             </Exchange>
           </View>
         )}
-        ListEmptyComponent={unansweredQuestion ? null : <Introduction onBrowse={openLibrary} />}
+        ListEmptyComponent={unansweredQuestion ? null : <Introduction />}
         ListFooterComponent={
           unansweredQuestion ? (
             <Exchange question={unansweredQuestion}>

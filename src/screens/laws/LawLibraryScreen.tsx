@@ -4,11 +4,12 @@ import { StyleSheet } from 'react-native';
 import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from '../../components/Button';
 import { QueryList } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
-import { EmptyState, NoResultsState } from '../../components/States';
+import { NoResultsState } from '../../components/States';
 import { SearchField } from '../../components/TextField';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useCanManageLaws, useLawList } from '../../hooks/useLaws';
 import type { RootScreenProps } from '../../navigation/routes';
+import { EmptyLibrary } from './EmptyLibrary';
 import { LawCard } from './LawCard';
 
 export function LawLibraryScreen({ navigation }: RootScreenProps<'LawLibrary'>) {
@@ -17,6 +18,7 @@ export function LawLibraryScreen({ navigation }: RootScreenProps<'LawLibrary'>) 
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedValue(searchText.trim());
   const query = useLawList(search);
+  const isEmpty = search === '' && query.data?.length === 0;
 
   return (
     <Screen title={t('laws.library.title')} dataUpdatedAt={query.dataUpdatedAt}>
@@ -32,20 +34,10 @@ export function LawLibraryScreen({ navigation }: RootScreenProps<'LawLibrary'>) 
         renderItem={law => (
           <LawCard law={law} onPress={() => navigation.navigate('Law', { lawId: law.id })} />
         )}
-        emptyState={
-          search ? (
-            <NoResultsState />
-          ) : (
-            <EmptyState
-              icon="bookshelf"
-              title={t('laws.library.empty')}
-              text={canManage ? t('laws.library.emptyAdminHint') : t('laws.library.emptyHint')}
-            />
-          )
-        }
+        emptyState={isEmpty ? <EmptyLibrary /> : <NoResultsState />}
         contentContainerStyle={canManage && styles.list}
       />
-      {canManage && (
+      {canManage && !isEmpty && (
         <FloatingButton
           icon="plus"
           label={t('laws.import.title')}

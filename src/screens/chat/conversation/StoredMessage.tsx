@@ -6,11 +6,12 @@ import { Caption } from '../../../components/Text';
 import { useFormats } from '../../../hooks/useFormats';
 import { useAccountServices } from '../../../hooks/useServices';
 import type { MessageRow } from '../../../services/chat/messageRows';
-import { colors, spacing } from '../../../theme';
+import { colors, radii, spacing } from '../../../theme';
 import type { Schema } from '../../../types/api';
 import { MessageBubble } from './MessageBubble';
 
-const AVATAR_SIZE = 32;
+const AVATAR_SIZE = 30;
+const AVATAR_RING_WIDTH = 2;
 
 function UnreadSeparator() {
   const { t } = useTranslation();
@@ -52,7 +53,7 @@ export function StoredMessage({
       {startsUnread && <UnreadSeparator />}
       <Row gap="xs" align="flex-end" style={startsRun ? styles.runStart : styles.runContinuation}>
         {identifiesSender && (
-          <View style={styles.avatar}>
+          <View style={[styles.avatar, endsRun && styles.avatarRing]}>
             {endsRun && <Avatar name={message.sender.displayName} size={AVATAR_SIZE} />}
           </View>
         )}
@@ -75,5 +76,6 @@ const styles = StyleSheet.create({
   rule: { flex: 1, height: 1, backgroundColor: colors.onPrimaryMuted },
   runStart: { marginTop: spacing.sm },
   runContinuation: { marginTop: 3 },
-  avatar: { width: AVATAR_SIZE },
+  avatar: { width: AVATAR_SIZE + 2 * AVATAR_RING_WIDTH, padding: AVATAR_RING_WIDTH },
+  avatarRing: { borderRadius: radii.chip, backgroundColor: colors.surface },
 });

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../../components/Avatar';
-import { OptionRow } from '../../../components/ListRow';
+import { ListRow, OptionRow } from '../../../components/ListRow';
 import { Notice } from '../../../components/Notice';
 import { PickerSheet, toggleItem } from '../../../components/PickerSheet';
 import { ConfirmPrompt } from '../../../components/Prompts';
@@ -47,15 +47,15 @@ export function AddMembersSheet({ groupId, memberIds, onClose }: AddMembersSheet
       }
       renderItem={colleague => {
         const { id, displayName, position, unitName } = colleague;
-        const isMember = memberIds.includes(id);
-        return (
+        const person = { leading: <Avatar name={displayName} />, title: displayName };
+        return memberIds.includes(id) ? (
+          <ListRow {...person} caption={t('chat.alreadyMember')} disabled />
+        ) : (
           <OptionRow
+            {...person}
             role="checkbox"
-            leading={<Avatar name={displayName} />}
-            title={displayName}
-            caption={isMember ? t('chat.alreadyMember') : joinCaption(position, unitName)}
-            isSelected={isMember || chosenIds.includes(id)}
-            disabled={isMember}
+            caption={joinCaption(position, unitName)}
+            isSelected={chosenIds.includes(id)}
             onPress={() => setChosenPeople(toggleItem(chosenPeople, colleague))}
           />
         );

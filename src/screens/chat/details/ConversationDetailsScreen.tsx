@@ -80,7 +80,7 @@ export function ConversationDetailsScreen({ route }: RootScreenProps<'Conversati
       <PersonCard
         person={member}
         title={isSelf ? t('chat.you', { name: member.displayName }) : undefined}
-        trailing={isOwner && <Chip tone="primary" label={t('chat.owner')} />}
+        chip={isOwner && <Chip tone="primary" label={t('chat.owner')} />}
         onPress={conversation?.isGroup && !isSelf ? () => setSelectedMember(member) : undefined}
       />
     );

@@ -19,6 +19,9 @@ export function LawDetailFields({
         control={control}
         name="lawTitle"
         label={t('laws.import.lawTitle')}
+        multiline
+        submitBehavior="blurAndSubmit"
+        returnKeyType="done"
         isRequired
       />
       <FormTextField

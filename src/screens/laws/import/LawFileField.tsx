@@ -32,7 +32,7 @@ export function LawFileField({ control, preview }: LawFileFieldProps) {
   return (
     <Field
       label={t('laws.import.file')}
-      hint={t('laws.import.fileHint')}
+      hint={preview.data ? undefined : t('laws.import.fileHint')}
       error={fieldState.error?.message}
     >
       <Card>
