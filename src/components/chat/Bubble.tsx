@@ -43,7 +43,7 @@ export const bubbleStyles = StyleSheet.create({
 
 const styles = StyleSheet.create({
   bubble: {
-    maxWidth: '86%',
+    maxWidth: '90%',
     paddingHorizontal: spacing.md,
     paddingVertical: PADDING_VERTICAL,
     borderRadius: radii.card,
@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
     boxShadow: shadows.card,
   },
-  wide: { width: '86%' },
+  wide: { width: '90%' },
   panel: {
     paddingHorizontal: spacing.sm,
     borderWidth: 1,

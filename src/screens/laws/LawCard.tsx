@@ -6,7 +6,6 @@ import { Icon, IconTile } from '../../components/Icon';
 import { Column, Row } from '../../components/Stack';
 import { Caption, Text } from '../../components/Text';
 import { useFormats } from '../../hooks/useFormats';
-import { joinCaption } from '../../i18n/formats';
 import { spacing, tones } from '../../theme';
 import type { Schema } from '../../types/api';
 
@@ -21,12 +20,12 @@ export function LawCard({ law, onPress }: { law: Omit<Schema<'Law'>, 'id'>; onPr
           <Text variant="label" numberOfLines={onPress ? 3 : undefined}>
             {law.lawTitle}
           </Text>
-          <Caption>
-            {joinCaption(
-              t('laws.number', { lawNo: law.lawNo }),
-              t('laws.effective', { date: formatDate(law.effectiveDate, 'date') }),
-            )}
-          </Caption>
+          <Row wrap style={styles.facts}>
+            <Caption>{t('laws.number', { lawNo: law.lawNo })}</Caption>
+            <Caption>
+              {t('laws.effective', { date: formatDate(law.effectiveDate, 'date') })}
+            </Caption>
+          </Row>
           <Row wrap gap="xs" style={styles.chips}>
             {law.isNational ? (
               <Chip tone="info" label={t('laws.national')} />
@@ -45,4 +44,7 @@ export function LawCard({ law, onPress }: { law: Omit<Schema<'Law'>, 'id'>; onPr
   );
 }
 
-const styles = StyleSheet.create({ chips: { marginTop: spacing.xs } });
+const styles = StyleSheet.create({
+  facts: { rowGap: 0, columnGap: spacing.md },
+  chips: { marginTop: spacing.xs },
+});
