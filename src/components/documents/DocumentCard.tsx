@@ -8,9 +8,8 @@ import type { Schema } from '../../types/api';
 import { Card } from '../Card';
 import { Row } from '../Stack';
 import { Caption } from '../Text';
-import { StatusChip, UrgencyChip, useDueText } from './DocumentChips';
+import { SignedChip, StatusChip, UrgencyChip, useDueText } from './DocumentChips';
 import { MatchableField, MatchExcerpt } from './SearchMatch';
-import { SignedChip } from './SignedChip';
 
 interface DocumentCardProps {
   document: Schema<'ListedDocument'>;
@@ -65,8 +64,8 @@ export function DocumentCard({ document, children }: DocumentCardProps) {
         </MatchableField>
         {due && (
           <Caption
-            weight={due.isPressing ? 'bold' : 'regular'}
-            color={due.isPressing ? tones.danger.text : colors.textSecondary}
+            weight={due.isDueOrOverdue ? 'bold' : 'regular'}
+            color={due.isDueOrOverdue ? tones.danger.text : colors.textSecondary}
           >
             {due.text}
           </Caption>

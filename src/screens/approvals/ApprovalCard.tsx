@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../components/Button';
+import { Button, ButtonRow } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
 import { DueChip, UrgencyChip } from '../../components/documents/DocumentChips';
@@ -14,6 +14,7 @@ import { useWaitingActions } from '../../hooks/useQueue';
 import { joinCaption } from '../../i18n/formats';
 import { spacing } from '../../theme';
 import type { Schema } from '../../types/api';
+import { ActingForChip } from './ActingForChip';
 import { DecisionChip } from './ApprovalSteps';
 import type { PendingDecision } from './DecisionPrompt';
 
@@ -27,7 +28,7 @@ function DecisionButtons({ item: { id: approvalId, document }, onDecide }: Appro
   const [waitingAction] = useWaitingActions(document.id);
   if (waitingAction) return <WaitingAction type={waitingAction.type} />;
   return (
-    <Row>
+    <ButtonRow>
       <Button
         fill
         label={t('documents.actions.reject')}
@@ -42,20 +43,16 @@ function DecisionButtons({ item: { id: approvalId, document }, onDecide }: Appro
         variant="success"
         onPress={() => onDecide({ decision: 'approve', approvalId, document })}
       />
-    </Row>
+    </ButtonRow>
   );
 }
 
 export function ApprovalCard({ item, onDecide }: ApprovalCardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatDay, formatDate } = useFormats();
+  const { formatDay } = useFormats();
   const { document, submitter, actingFor, actingUntil, decision } = item;
   const isPending = decision === 'pending';
-  const name = actingFor?.displayName;
-  const actingText = actingUntil
-    ? t('approvals.actingForUntil', { name, date: formatDate(actingUntil) })
-    : t('approvals.actingFor', { name });
 
   return (
     <Card label={document.title} style={styles.card}>
@@ -71,7 +68,7 @@ export function ApprovalCard({ item, onDecide }: ApprovalCardProps) {
       />
       <Row wrap gap="xs">
         {!isPending && <DecisionChip decision={decision} />}
-        {actingFor && <Chip tone="violet" icon="account-switch-outline" label={actingText} />}
+        {actingFor && <ActingForChip principal={actingFor} endDate={actingUntil} />}
         {isPending && <UrgencyChip urgency={document.urgency} />}
         {isPending && <DueChip document={document} />}
         <Chip label={t('approvals.step', { number: item.stepIndex + 1, total: item.stepCount })} />
