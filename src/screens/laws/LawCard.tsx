@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
 import { Icon, IconTile } from '../../components/Icon';
@@ -20,12 +20,12 @@ export function LawCard({ law, onPress }: { law: Omit<Schema<'Law'>, 'id'>; onPr
           <Text variant="label" numberOfLines={onPress ? 3 : undefined}>
             {law.lawTitle}
           </Text>
-          <Row wrap style={styles.facts}>
+          <View style={styles.facts}>
             <Caption>{t('laws.number', { lawNo: law.lawNo })}</Caption>
             <Caption>
               {t('laws.effective', { date: formatDate(law.effectiveDate, 'date') })}
             </Caption>
-          </Row>
+          </View>
           <Row wrap gap="xs" style={styles.chips}>
             {law.isNational ? (
               <Chip tone="info" label={t('laws.national')} />
@@ -45,6 +45,6 @@ export function LawCard({ law, onPress }: { law: Omit<Schema<'Law'>, 'id'>; onPr
 }
 
 const styles = StyleSheet.create({
-  facts: { rowGap: 0, columnGap: spacing.md },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
   chips: { marginTop: spacing.xs },
 });
