@@ -3,58 +3,40 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Button, IconButton } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { Bubble } from '../../components/chat/Bubble';
 import { ErrorNotice } from '../../components/Notice';
-import { OnlineButton } from '../../components/OnlineButton';
 import { Screen } from '../../components/Screen';
 import { Column } from '../../components/Stack';
-import { EmptyState, Skeleton } from '../../components/States';
-import { Caption, Text } from '../../components/Text';
-import { useLawConversation, useLawList } from '../../hooks/useLaws';
+import { Skeleton } from '../../components/States';
+import { Text } from '../../components/Text';
+import { useLawConversation } from '../../hooks/useLaws';
+import { useIsOnline } from '../../hooks/useServices';
 import type { RootScreenProps } from '../../navigation/routes';
-import { colors, radii, spacing } from '../../theme';
+import { colors, spacing } from '../../theme';
 import { AnswerCard } from './AnswerCard';
+import { Introduction } from './Introduction';
 import { QuestionComposer } from './QuestionComposer';
 
 function Exchange({ question, children }: { question: string; children: ReactNode }) {
   return (
     <Column gap="sm">
-      <View style={styles.question}>
-        <Text color={colors.onPrimary}>{question}</Text>
-      </View>
+      <Bubble isOwn>
+        <Text selectable color={colors.onPrimary}>
+          {question}
+        </Text>
+      </Bubble>
       <View aria-live="polite">{children}</View>
     </Column>
-  );
-}
-
-function Introduction({ onBrowse }: { onBrowse(): void }) {
-  const { t } = useTranslation();
-  const isLibraryEmpty = useLawList('').data?.length === 0;
-  return (
-    <EmptyState
-      icon="scale-balance"
-      title={isLibraryEmpty ? t('laws.library.empty') : t('laws.ask.introTitle')}
-      text={isLibraryEmpty ? t('laws.library.emptyHint') : t('laws.ask.introText')}
-    >
-      <Column gap="md">
-        <Button
-          variant="outline"
-          icon="bookshelf"
-          label={t('laws.ask.browse')}
-          onPress={onBrowse}
-        />
-        <Caption align="center">{t('laws.ask.disclaimer')}</Caption>
-      </Column>
-    </EmptyState>
   );
 }
 
 export function LawAssistantScreen({ navigation }: RootScreenProps<'LawAssistant'>) {
   const { t } = useTranslation();
   const { exchanges, ask } = useLawConversation();
+  const isOnline = useIsOnline();
   const list = useRef<FlatList>(null);
   const [contentHeight, setContentHeight] = useState(0);
   const [latestExchangeHeight, setLatestExchangeHeight] = useState(0);
-  const openLibrary = () => navigation.navigate('LawLibrary');
   const unansweredQuestion = ask.isSuccess ? undefined : ask.variables;
 
   // Shows the latest answer from its start, since it can be taller than the screen.
@@ -68,7 +50,11 @@ export function LawAssistantScreen({ navigation }: RootScreenProps<'LawAssistant
     <Screen
       title={t('laws.ask.title')}
       trailing={
-        <IconButton icon="bookshelf" label={t('laws.library.title')} onPress={openLibrary} />
+        <IconButton
+          icon="bookshelf"
+          label={t('laws.library.title')}
+          onPress={() => navigation.navigate('LawLibrary')}
+        />
       }
       footer={<QuestionComposer isBusy={ask.isPending} onAsk={ask.mutate} />}
     >
@@ -86,7 +72,7 @@ export function LawAssistantScreen({ navigation }: RootScreenProps<'LawAssistant
             </Exchange>
           </View>
         )}
-        ListEmptyComponent={unansweredQuestion ? null : <Introduction onBrowse={openLibrary} />}
+        ListEmptyComponent={unansweredQuestion ? null : <Introduction />}
         ListFooterComponent={
           unansweredQuestion ? (
             <Exchange question={unansweredQuestion}>
@@ -95,7 +81,8 @@ export function LawAssistantScreen({ navigation }: RootScreenProps<'LawAssistant
               ) : (
                 <Card>
                   <ErrorNotice error={ask.error} />
-                  <OnlineButton
+                  <Button
+                    disabled={!isOnline}
                     variant="tinted"
                     icon="refresh"
                     label={t('common.tryAgain')}
@@ -121,14 +108,5 @@ const styles = StyleSheet.create({
     gap: spacing.lg,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
-  },
-  question: {
-    maxWidth: '82%',
-    alignSelf: 'flex-end',
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
-    borderRadius: radii.card,
-    borderBottomRightRadius: spacing.xs,
-    backgroundColor: colors.primary,
   },
 });

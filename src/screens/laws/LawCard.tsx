@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
 import { Icon, IconTile } from '../../components/Icon';
 import { Column, Row } from '../../components/Stack';
 import { Caption, Text } from '../../components/Text';
 import { useFormats } from '../../hooks/useFormats';
-import { joinCaption } from '../../i18n/formats';
 import { spacing, tones } from '../../theme';
 import type { Schema } from '../../types/api';
 
@@ -18,15 +17,15 @@ export function LawCard({ law, onPress }: { law: Omit<Schema<'Law'>, 'id'>; onPr
       <Row gap="md">
         <IconTile name="book-open-variant" tone={law.isSuperseded ? 'neutral' : 'primary'} />
         <Column fill>
-          <Text variant="label" numberOfLines={onPress && 3}>
+          <Text variant="label" numberOfLines={onPress ? 3 : undefined}>
             {law.lawTitle}
           </Text>
-          <Caption>
-            {joinCaption(
-              t('laws.number', { lawNo: law.lawNo }),
-              t('laws.effective', { date: formatDate(law.effectiveDate, 'date') }),
-            )}
-          </Caption>
+          <View style={styles.facts}>
+            <Caption>{t('laws.number', { lawNo: law.lawNo })}</Caption>
+            <Caption>
+              {t('laws.effective', { date: formatDate(law.effectiveDate, 'date') })}
+            </Caption>
+          </View>
           <Row wrap gap="xs" style={styles.chips}>
             {law.isNational ? (
               <Chip tone="info" label={t('laws.national')} />
@@ -45,4 +44,7 @@ export function LawCard({ law, onPress }: { law: Omit<Schema<'Law'>, 'id'>; onPr
   );
 }
 
-const styles = StyleSheet.create({ chips: { marginTop: spacing.xs } });
+const styles = StyleSheet.create({
+  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
+  chips: { marginTop: spacing.xs },
+});

@@ -4,20 +4,21 @@ import { StyleSheet } from 'react-native';
 import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from '../../components/Button';
 import { QueryList } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
-import { EmptyState, NoResultsState } from '../../components/States';
+import { NoResultsState } from '../../components/States';
 import { SearchField } from '../../components/TextField';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { useLawList } from '../../hooks/useLaws';
-import { useOptionalMembership } from '../../hooks/useMembership';
+import { useCanManageLaws, useLawList } from '../../hooks/useLaws';
 import type { RootScreenProps } from '../../navigation/routes';
+import { EmptyLibrary } from './EmptyLibrary';
 import { LawCard } from './LawCard';
 
 export function LawLibraryScreen({ navigation }: RootScreenProps<'LawLibrary'>) {
   const { t } = useTranslation();
-  const isAdmin = useOptionalMembership()?.role === 'admin';
+  const canManage = useCanManageLaws();
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedValue(searchText.trim());
   const query = useLawList(search);
+  const isEmpty = search === '' && query.data?.length === 0;
 
   return (
     <Screen title={t('laws.library.title')} dataUpdatedAt={query.dataUpdatedAt}>
@@ -33,20 +34,10 @@ export function LawLibraryScreen({ navigation }: RootScreenProps<'LawLibrary'>) 
         renderItem={law => (
           <LawCard law={law} onPress={() => navigation.navigate('Law', { lawId: law.id })} />
         )}
-        emptyState={
-          search ? (
-            <NoResultsState />
-          ) : (
-            <EmptyState
-              icon="bookshelf"
-              title={t('laws.library.empty')}
-              text={t('laws.library.emptyHint')}
-            />
-          )
-        }
-        contentContainerStyle={isAdmin && styles.list}
+        emptyState={isEmpty ? <EmptyLibrary /> : <NoResultsState />}
+        contentContainerStyle={canManage && styles.list}
       />
-      {isAdmin && (
+      {canManage && !isEmpty && (
         <FloatingButton
           icon="plus"
           label={t('laws.import.title')}
