@@ -13,9 +13,10 @@ export function QueueToasts() {
   useEffect(
     () =>
       queue.subscribeToOutcomes(({ type, refusal }) => {
-        if (session.store.getState().isLocked) return;
+        // A message shows its outcome in its bubble, and elsewhere in the refusal banner.
+        if (type === 'message' || session.store.getState().isLocked) return;
         if (refusal) showToast(translateError(t, refusal), 'error');
-        else if (type !== 'message') showToast(t(`queue.sent.${type}`));
+        else showToast(t(`queue.sent.${type}`));
       }),
     [queue, session, t],
   );
