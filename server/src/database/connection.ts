@@ -8,14 +8,20 @@ export type PooledDatabase = NodePgDatabase & { $client: pg.Pool };
 
 const POOL_SIZE = 20;
 const CONNECTION_TIMEOUT_MS = 10_000;
+const SESSION_SETTINGS = [
+  // JIT compilation and starting parallel workers each take longer than they save here.
+  'jit=off',
+  'max_parallel_workers_per_gather=0',
+  // The default of 4 assumes uncached spinning disks, and scans a table to avoid a few index probes.
+  'random_page_cost=1.1',
+];
 
 export function createDatabase(databaseUrl: string): PooledDatabase {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    // JIT compilation and starting parallel workers each take longer than they save here.
-    options: '-c jit=off -c max_parallel_workers_per_gather=0',
+    options: SESSION_SETTINGS.map(setting => `-c ${setting}`).join(' '),
   });
   // A lost connection emits 'error' on the pool or on its client, which would end the process.
   // The affected query rejects with the same error, and the pool replaces the connection.

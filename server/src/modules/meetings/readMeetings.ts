@@ -1,4 +1,4 @@
-import { and, eq, gte, isNull, lt, ne, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, gte, isNotNull, isNull, lt, ne, sql, type SQLWrapper } from 'drizzle-orm';
 import type { MemberContext } from '../../context.ts';
 import { getPreparedQuery } from '../../database/queries.ts';
 import { requireFound } from '../../errors.ts';
@@ -9,7 +9,7 @@ import { listAgendaFiles } from './agendaFiles.ts';
 import { getDaysInterval } from './intervals.ts';
 import { roomColumns } from './rooms.ts';
 import type { Invitee, MeetingDetail, MeetingSummary } from './schemas.ts';
-import { meetingInvitees, meetings, rooms } from './tables.ts';
+import { meetingInvitees, meetings, rooms, type MeetingResponse } from './tables.ts';
 
 const personColumns = { id: users.id, displayName: users.displayName };
 
@@ -20,7 +20,6 @@ function getSummaryColumns(now: Date | SQLWrapper) {
     start: meetings.start,
     end: meetings.end,
     room: roomColumns,
-    ownResponse: meetingInvitees.response,
     hasEnded: sql<boolean>`${meetings.end} <= ${now}`,
   };
 }
@@ -32,14 +31,19 @@ export function listMeetings(
   dayCount: number,
 ): Promise<MeetingSummary[]> {
   const { database, clock, timeZone } = context;
+  // A subquery probes each meeting of the period. A join can read every invitation of the user's past.
+  const ownResponse = sql<MeetingResponse>`(
+    select ${meetingInvitees.response} from ${meetingInvitees} where ${isInvited(readerPlaceholders)}
+  )`;
   const query = getPreparedQuery(database, 'listMeetings', () =>
     database
-      .select(getSummaryColumns(sql.placeholder('now')))
+      .select({ ...getSummaryColumns(sql.placeholder('now')), ownResponse })
       .from(meetings)
-      .innerJoin(meetingInvitees, isInvited(readerPlaceholders))
       .leftJoin(rooms, eq(rooms.id, meetings.roomId))
       .where(
         and(
+          eq(meetings.orgId, readerPlaceholders.orgId),
+          isNotNull(ownResponse),
           isNull(meetings.cancelledAt),
           gte(meetings.start, sql.placeholder('start')),
           lt(meetings.start, sql.placeholder('end')),
@@ -81,6 +85,7 @@ export async function getMeetingDetail(
   const [row] = await database
     .select({
       ...getSummaryColumns(clock.now()),
+      ownResponse: meetingInvitees.response,
       revision: meetings.revision,
       isCancelled: sql<boolean>`${meetings.cancelledAt} is not null`,
       organiser: personColumns,
