@@ -112,7 +112,7 @@ defineCapture(
     await phone.fill(t('documents.fields.title'), LONG_TITLE);
     await phone.openField(t('documents.fields.access'));
     await phone.choose('Statistics');
-    await capture(phone, 'unit-picker');
+    await capture(phone, 'access-picker');
     await phone.press(t('common.done'));
     await scrollToText(phone, t('documents.fields.urgency'));
     await capture(phone, 'new-document', 'lower-fields');
