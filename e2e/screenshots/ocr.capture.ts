@@ -27,7 +27,8 @@ defineCapture('scan', async ({ openPhone, capture }) => {
   await capture(phone, 'scan-delete-sheet');
   await phone.press(t('scan.delete'));
   await phone.press(t('common.continue'));
-  await phone.page.getByText(t('files.pageCount', { count: 1 })).waitFor();
+  // The file's caption starts with its page count once it is uploaded.
+  await phone.getText(new RegExp(`^${t('files.pageCount', { count: 1 })}`)).waitFor();
   await capture(phone, 'new-document', 'suggestions');
   await phone.setNetwork('offline');
   await phone.pickFiles(t('files.sources.camera'), await createLetterPhoto(LAO_LETTER));
