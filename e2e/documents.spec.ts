@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { REJECTED_TITLE } from './support/documents';
+import { REJECTED_TITLE, selectAction } from './support/documents';
 import { createPhoto } from './support/files';
 import { expect, test } from './support/fixtures';
 
@@ -210,4 +210,26 @@ test('a saved attachment keeps its Lao name', async ({ openPhone }) => {
 
   expect(download.suggestedFilename()).toBe('ໃບສະເໜີຂໍງົບປະມານຝຶກອົບຮົມ.pdf');
   expect((await readFile(await download.path(), 'latin1')).slice(0, 5)).toBe('%PDF-');
+});
+
+test("an edit that conflicts with another user's keeps the changes of both", async ({
+  openPhone,
+  connectApi,
+}) => {
+  const admin = await connectApi('admin');
+  const fields = { direction: 'internal', title: TITLE, isVisibleToAllUnits: true };
+  const { id } = await admin.call('POST', '/documents', fields);
+  const secretariat = await openPhone('secretariat');
+  await secretariat.openDocument('internal', TITLE);
+  await selectAction(secretariat, 'edit');
+  await secretariat.fill('Title', 'Census tables');
+  await admin.call('PUT', `/documents/${id}`, { ...fields, urgency: 'urgent', revision: 1 });
+
+  await secretariat.press('Save');
+  await secretariat.getText(secretariat.t('errors.DOCUMENT_MERGED')).waitFor();
+  await secretariat.press('Save');
+
+  await expect
+    .poll(() => admin.call('GET', `/documents/${id}`))
+    .toMatchObject({ title: 'Census tables', urgency: 'urgent' });
 });

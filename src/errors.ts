@@ -5,6 +5,7 @@ export type ClientErrorCode =
   | 'UNREACHABLE'
   | 'UNEXPECTED'
   | 'ACTION_EXPIRED'
+  | 'DOCUMENT_MERGED'
   | 'SERVER_URL_INVALID'
   | 'CAMERA_DENIED'
   | 'CAMERA_UNAVAILABLE'

@@ -66,10 +66,7 @@ export function ScanScreen({ navigation, route }: RootScreenProps<'Scan'>) {
     draftForm.submit(async () => {
       const result = {
         text: joinTexts(pages.map(({ text }) => text)),
-        files: pages.map(({ file }, index) => ({
-          ...file,
-          name: `${t('files.page', { pageNumber: index + 1 })}.${file.mime === 'image/png' ? 'png' : 'jpg'}`,
-        })),
+        files: pages.map(({ file }) => file),
       };
       const { formRouteKey } = route.params;
       if (formRouteKey) {

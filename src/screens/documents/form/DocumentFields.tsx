@@ -4,6 +4,7 @@ import { SegmentedControl } from '../../../components/Choices';
 import { DateField } from '../../../components/DateField';
 import { Field } from '../../../components/Field';
 import { FormFilesField } from '../../../components/files/FilesField';
+import { Notice } from '../../../components/Notice';
 import { FormTextField } from '../../../components/TextField';
 import { useIsRegistrar, useMembership } from '../../../hooks/useMembership';
 import type { Schema } from '../../../types/api';
@@ -19,9 +20,11 @@ interface DocumentFieldsProps {
   form: UseFormReturn<DocumentFormValues>;
   /** A registered document keeps its direction. */
   isRegistered?: boolean;
+  /** A signed document keeps its files. */
+  isSigned?: boolean;
 }
 
-export function DocumentFields({ form, isRegistered }: DocumentFieldsProps) {
+export function DocumentFields({ form, isRegistered, isSigned }: DocumentFieldsProps) {
   const { t } = useTranslation();
   const membership = useMembership();
   const isRegistrar = useIsRegistrar();
@@ -61,12 +64,16 @@ export function DocumentFields({ form, isRegistered }: DocumentFieldsProps) {
       {!isRegistered && (
         <SegmentedControl options={directionOptions} value={direction} onChange={changeDirection} />
       )}
-      <FormFilesField
-        form={form}
-        name="fileIds"
-        label={t('documents.fields.attachments')}
-        onScan={openScan}
-      />
+      {isSigned ? (
+        <Notice icon="lock-outline" text={t('errors.FILES_FROZEN')} />
+      ) : (
+        <FormFilesField
+          form={form}
+          name="fileIds"
+          label={t('documents.fields.attachments')}
+          onScan={openScan}
+        />
+      )}
       <LetterSuggestions form={form} />
       <FormTextField
         control={control}

@@ -80,3 +80,13 @@ export function convertToRequestFields({
     fileIds: files.flatMap(file => file.fileId ?? []),
   };
 }
+
+export function selectChangedValues(
+  baseValues: DocumentFormValues,
+  values: DocumentFormValues,
+): Partial<DocumentFormValues> {
+  const changedNames = (Object.keys(baseValues) as (keyof DocumentFormValues)[]).filter(
+    name => JSON.stringify(values[name]) !== JSON.stringify(baseValues[name]),
+  );
+  return Object.fromEntries(changedNames.map(name => [name, values[name]]));
+}
