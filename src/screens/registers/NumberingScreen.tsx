@@ -69,12 +69,7 @@ function NumberingSheet({ numbering, onClose }: { numbering: Numbering; onClose(
         hint={t('registers.suffixHint')}
         autoCorrect={false}
       />
-      <SubmitButton
-        draftForm={draftForm}
-        icon="check"
-        label={t('common.save')}
-        onSubmit={submitNumbering}
-      />
+      <SubmitButton draftForm={draftForm} label={t('common.save')} onSubmit={submitNumbering} />
     </Sheet>
   );
 }

@@ -41,7 +41,7 @@ function EditForm({ member, onDone }: MemberFormProps) {
         key={[member.unit.id, member.role, member.position].join()}
         draftName={`member:${orgId}:${member.id}`}
         member={member}
-        button={{ label: t('common.save'), icon: 'check' }}
+        button={{ label: t('common.save') }}
         doneText={t('common.saved')}
         onSubmit={updateMember.mutateAsync}
         onDone={onDone}

@@ -55,14 +55,7 @@ export function RoutingRuleScreen({ navigation, route }: RootScreenProps<'Routin
           />
         )
       }
-      footer={
-        <SubmitButton
-          draftForm={draftForm}
-          icon="check"
-          label={t('common.save')}
-          onSubmit={submitRule}
-        />
-      }
+      footer={<SubmitButton draftForm={draftForm} label={t('common.save')} onSubmit={submitRule} />}
     >
       <ScrollBody>
         <RestoredDraftNotice {...draftForm} />

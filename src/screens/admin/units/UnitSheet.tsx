@@ -70,12 +70,7 @@ function UnitForm({ unit, parentUnitId, onClose }: UnitSheetProps) {
           />
         )}
       />
-      <SubmitButton
-        draftForm={draftForm}
-        icon="check"
-        label={t('common.save')}
-        onSubmit={submitUnit}
-      />
+      <SubmitButton draftForm={draftForm} label={t('common.save')} onSubmit={submitUnit} />
     </>
   );
 }
