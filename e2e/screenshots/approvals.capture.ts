@@ -4,7 +4,7 @@ import { captureHeldStates, scrollToText } from './documentSteps';
 
 defineCapture(
   'home and approvals',
-  async ({ openPhone, connectApi, capture, captureStates, captureOffline }) => {
+  async ({ openPhone, connectApi, capture, captureStates, captureOffline, captureForm }) => {
     const division = await connectApi('division');
     const [approval] = (await division.call('GET', '/approvals?view=waiting')).items;
     await division.call('POST', `/approvals/${approval.id}/approve`, {});
@@ -27,7 +27,7 @@ defineCapture(
 
     const card = phone.getByRole('group', LONG_TITLE);
     await phone.press(t('documents.actions.reject'), card);
-    await capture(phone, 'reject-sheet');
+    await captureForm(phone, 'reject-sheet');
     await phone.press(t('documents.actions.reject'));
     await capture(phone, 'reject-sheet', 'error');
     await phone.press(t('common.close'));

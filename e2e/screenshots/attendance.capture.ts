@@ -2,24 +2,27 @@ import { AT_OFFICE, getOfficeTime, LOCATION_DENIED } from '../support/attendance
 import { expect } from '../support/fixtures';
 import { defineCapture, LONG_LAO_TITLE } from './capture';
 
-defineCapture('own attendance', async ({ openPhone, server, capture, captureStates }) => {
-  await server.run('setClock', getOfficeTime('07:56'));
-  const phone = await openPhone('member', AT_OFFICE);
-  const { t } = phone;
-  await phone.press(t('queue.actions.check_in'));
-  await expect(phone.getText(`07:56 · ${t('attendance.statuses.on_time')}`)).toBeVisible();
-  await server.run('setClock', getOfficeTime('14:38'));
-  await phone.restart();
-  await capture(phone, 'home', 'checked-in');
-  await captureStates(phone, 'attendance', () => phone.press(t('attendance.phases.at_work')));
-  await phone.press(t('queue.actions.check_out'));
-  await capture(phone, 'check-out-sheet');
-  await phone.setNetwork('offline');
-  await phone.press(t('queue.actions.check_out'));
-  await capture(phone, 'attendance', 'waiting');
-  await phone.press(t('common.back'));
-  await capture(phone, 'home', 'check-out-waiting');
-});
+defineCapture(
+  'own attendance',
+  async ({ openPhone, server, capture, captureStates, captureForm }) => {
+    await server.run('setClock', getOfficeTime('07:56'));
+    const phone = await openPhone('member', AT_OFFICE);
+    const { t } = phone;
+    await phone.press(t('queue.actions.check_in'));
+    await expect(phone.getText(`07:56 · ${t('attendance.statuses.on_time')}`)).toBeVisible();
+    await server.run('setClock', getOfficeTime('14:38'));
+    await phone.restart();
+    await capture(phone, 'home', 'checked-in');
+    await captureStates(phone, 'attendance', () => phone.press(t('attendance.phases.at_work')));
+    await phone.press(t('queue.actions.check_out'));
+    await captureForm(phone, 'check-out-sheet');
+    await phone.setNetwork('offline');
+    await phone.press(t('queue.actions.check_out'));
+    await capture(phone, 'attendance', 'waiting');
+    await phone.press(t('common.back'));
+    await capture(phone, 'home', 'check-out-waiting');
+  },
+);
 
 defineCapture(
   'staff attendance',
@@ -43,7 +46,15 @@ defineCapture(
 
 defineCapture(
   'work hours and holidays',
-  async ({ openPhone, connectApi, capture, captureStates, captureOffline, captureFailedWrite }) => {
+  async ({
+    openPhone,
+    connectApi,
+    capture,
+    captureStates,
+    captureOffline,
+    captureFailedWrite,
+    captureForm,
+  }) => {
     const admin = await connectApi('admin');
     const holiday = { name: LONG_LAO_TITLE, date: '2040-10-21', repeatsYearly: false };
     await admin.call('POST', '/holidays', holiday);
@@ -71,7 +82,7 @@ defineCapture(
     await captureOffline(phone, 'holiday-sheet');
     await captureFailedWrite(phone, 'holiday-sheet', () => phone.press(t('common.save')));
     await phone.press(t('holidays.delete'));
-    await capture(phone, 'delete-holiday-sheet');
+    await captureForm(phone, 'delete-holiday-sheet');
     await captureFailedWrite(phone, 'delete-holiday-sheet', () =>
       phone.press(t('holidays.delete')),
     );

@@ -108,7 +108,24 @@ function createCaptureFunctions({ name, hasNetworkStates, runsAxe }) {
     await phone.setNetwork('online');
   }
 
-  return { capture, captureOffline, captureStates, captureFailedWrite };
+  /** Captures the filled and offline states of an open form or sheet. */
+  async function captureForm(phone, screen) {
+    await capture(phone, screen);
+    await captureOffline(phone, screen);
+  }
+
+  /** Like `captureForm`, and then captures the failure of the open sheet's last button. */
+  async function capturePrompt(phone, screen) {
+    await captureForm(phone, screen);
+    if (!hasNetworkStates) return;
+    await phone.setNetwork('failing');
+    await phone.getByRole('button').last().click();
+    await expect(phone.getByRole('alert').first()).toBeVisible();
+    await capture(phone, screen, 'error');
+    await phone.setNetwork('online');
+  }
+
+  return { capture, captureOffline, captureStates, captureFailedWrite, captureForm, capturePrompt };
 }
 
 /** Runs `visitScreens` once per language and size, as the test `<title> [<variant>]`. */

@@ -2,10 +2,10 @@ import { selectAction } from '../support/documents';
 import { expect } from '../support/fixtures';
 
 /** Captures the sheet of each action in `names` as `<name>-sheet`. */
-export async function captureActionSheets(capture, phone, names) {
+export async function captureActionSheets(capturePrompt, phone, names) {
   for (const name of names) {
     await selectAction(phone, name);
-    await capture(phone, `${name.replaceAll('_', '-')}-sheet`);
+    await capturePrompt(phone, `${name.replaceAll('_', '-')}-sheet`);
     await phone.press(phone.t('common.close'));
   }
 }

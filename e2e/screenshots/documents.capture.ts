@@ -10,13 +10,13 @@ import { expect } from '../support/fixtures';
 import { defineCapture } from './capture';
 import { captureActionSheets, captureHeldStates, scrollToText } from './documentSteps';
 
-defineCapture('document lists', async ({ openPhone, capture, captureStates }) => {
+defineCapture('document lists', async ({ openPhone, capture, captureStates, capturePrompt }) => {
   const phone = await openPhone('admin');
   const { t } = phone;
   await captureStates(phone, 'document-tasks', () => phone.press(t('documents.tasks.register')));
   await phone.press('Request for district population figures');
   await capture(phone, 'document', 'to-register');
-  await captureActionSheets(capture, phone, ['register', 'return_to_owner', 'archive']);
+  await captureActionSheets(capturePrompt, phone, ['register', 'return_to_owner', 'archive']);
   await phone.press(t('common.back'));
   await phone.press(t('common.back'));
 
@@ -25,21 +25,29 @@ defineCapture('document lists', async ({ openPhone, capture, captureStates }) =>
   await capture(phone, 'documents', 'outgoing');
   await phone.press('Notice on the budget plan review');
   await capture(phone, 'document', 'approved');
-  await captureActionSheets(capture, phone, ['mark_sent']);
+  await captureActionSheets(capturePrompt, phone, ['mark_sent']);
 });
 
 defineCapture(
   'document detail',
-  async ({ openPhone, capture, captureStates, captureOffline, captureFailedWrite }) => {
+  async ({
+    openPhone,
+    capture,
+    captureStates,
+    captureOffline,
+    captureFailedWrite,
+    captureForm,
+    capturePrompt,
+  }) => {
     const phone = await openPhone('member');
     const { t } = phone;
     await phone.press(REJECTED_TITLE);
     await capture(phone, 'document', 'rejected');
-    await captureActionSheets(capture, phone, ['revise']);
+    await captureActionSheets(capturePrompt, phone, ['revise']);
     await phone.press(t('common.back'));
     await phone.press('Notes for the data quality workshop');
     await capture(phone, 'document', 'draft');
-    await captureActionSheets(capture, phone, ['send_to_secretariat', 'discard']);
+    await captureActionSheets(capturePrompt, phone, ['send_to_secretariat', 'discard']);
     await phone.press(t('common.back'));
 
     await phone.openTab(t('tabs.Documents'));
@@ -48,7 +56,7 @@ defineCapture(
     await scrollToText(phone, t('documents.timeline'));
     await capture(phone, 'document', 'timeline');
     await selectAction(phone, 'withdraw');
-    await capture(phone, 'withdraw-sheet');
+    await captureForm(phone, 'withdraw-sheet');
     await captureFailedWrite(phone, 'withdraw-sheet', () =>
       phone.press(t('documents.actions.withdraw')),
     );

@@ -66,7 +66,7 @@ defineCapture('entry', async ({ openPhone, ...captureFunctions }) => {
   await capture(phone, 'forgot-pin');
 });
 
-defineCapture('join', async ({ openPhone, capture, captureFailedWrite }) => {
+defineCapture('join', async ({ openPhone, capture, captureFailedWrite, captureForm }) => {
   const phone = await openPhone('newcomer', { displayName: 'Dao P.' });
   const { t } = phone;
   const sendRequest = () => phone.press(t('organisations.sendRequest'));
@@ -74,7 +74,7 @@ defineCapture('join', async ({ openPhone, capture, captureFailedWrite }) => {
   await expect(phone.getText(t('common.noResults'))).toBeVisible();
   await capture(phone, 'join', 'no-results');
   await phone.choose(t('organisations.joinCode'));
-  await capture(phone, 'join-by-code');
+  await captureForm(phone, 'join-by-code');
   await phone.fill(t('organisations.joinCode'), 'ABCD2345');
   await sendRequest();
   await expect(phone.getText(t('errors.JOIN_CODE_UNKNOWN'))).toBeVisible();
@@ -82,13 +82,13 @@ defineCapture('join', async ({ openPhone, capture, captureFailedWrite }) => {
 
   await phone.choose(t('organisations.byName'));
   await phone.press(ORGANISATION_NAME);
-  await capture(phone, 'join-sheet');
+  await captureForm(phone, 'join-sheet');
   await captureFailedWrite(phone, 'join-sheet', sendRequest);
   await sendRequest();
   await expect(phone.getButton(t('organisations.cancelRequest'))).toBeVisible();
   await capture(phone, 'join', 'pending');
   await phone.press(t('organisations.cancelRequest'));
-  await capture(phone, 'cancel-request-sheet');
+  await captureForm(phone, 'cancel-request-sheet');
   await captureFailedWrite(phone, 'cancel-request-sheet', () =>
     phone.press(t('organisations.cancelRequest')),
   );
@@ -99,7 +99,15 @@ defineCapture('join', async ({ openPhone, capture, captureFailedWrite }) => {
 
 defineCapture(
   'settings',
-  async ({ openPhone, connectApi, capture, captureStates, captureOffline, captureFailedWrite }) => {
+  async ({
+    openPhone,
+    connectApi,
+    capture,
+    captureStates,
+    captureOffline,
+    captureFailedWrite,
+    captureForm,
+  }) => {
     // This session is the second row of the device list.
     await connectApi('admin');
     const phone = await openPhone('admin');
@@ -122,7 +130,7 @@ defineCapture(
     await captureStates(phone, 'push-sheet', () => phone.press(t('notifications.push.title')));
     await phone.press(t('common.close'));
     await phone.press(t('menu.signOut'));
-    await capture(phone, 'sign-out-sheet');
+    await captureForm(phone, 'sign-out-sheet');
     await phone.press(t('common.close'));
     await phone.press(t('pin.change'));
     await capture(phone, 'change-pin');
@@ -130,7 +138,7 @@ defineCapture(
 
     await captureStates(phone, 'devices', () => phone.press(t('settings.devices')));
     await phone.press(t('menu.signOut'));
-    await capture(phone, 'device-sheet');
+    await captureForm(phone, 'device-sheet');
     await captureFailedWrite(phone, 'device-sheet', () => phone.press(t('menu.signOut')));
   },
 );

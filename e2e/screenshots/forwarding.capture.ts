@@ -42,7 +42,7 @@ defineCapture(
 
 defineCapture(
   'forward inbox',
-  async ({ openPhone, connectApi, capture, captureOffline, captureFailedWrite }) => {
+  async ({ openPhone, connectApi, capture, captureOffline, captureFailedWrite, capturePrompt }) => {
     const secretariat = await connectApi('secretariat');
     const { id } = await secretariat.call('POST', '/documents', {
       direction: 'internal',
@@ -68,7 +68,7 @@ defineCapture(
       ['return_forward', 'return-forward-sheet'],
     ]) {
       await phone.press(t(`documents.actions.${command}`));
-      await capture(phone, sheet);
+      await capturePrompt(phone, sheet);
       await phone.press(t('common.close'));
     }
     const passOn = () => phone.press(t('documents.actions.pass_on'));

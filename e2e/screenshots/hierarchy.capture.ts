@@ -11,7 +11,7 @@ async function searchWithoutResults(phone, placeholderKey) {
 
 defineCapture(
   'administration',
-  async ({ openPhone, capture, captureStates, captureFailedWrite }) => {
+  async ({ openPhone, capture, captureStates, captureFailedWrite, captureForm }) => {
     const phone = await openPhone();
     const { t, page } = phone;
     // Home would otherwise put the overview in the cache.
@@ -22,7 +22,7 @@ defineCapture(
       await phone.openMenuItem(t('admin.title'));
     });
     await phone.press(t('admin.joinCode.rotate'));
-    await capture(phone, 'join-code-sheet');
+    await captureForm(phone, 'join-code-sheet');
     await captureFailedWrite(phone, 'join-code-sheet', () =>
       phone.press(t('admin.joinCode.rotate')),
     );
@@ -31,13 +31,13 @@ defineCapture(
 
     await captureStates(phone, 'join-requests', () => phone.press(t('joinRequests.title')));
     await phone.press(t('joinRequests.decline'));
-    await capture(phone, 'decline-request-sheet');
+    await captureForm(phone, 'decline-request-sheet');
     await captureFailedWrite(phone, 'decline-request-sheet', () =>
       phone.press(t('joinRequests.decline')),
     );
     await phone.press(t('common.close'));
     await phone.press(t('documents.actions.approve'));
-    await capture(phone, 'join-request-sheet');
+    await captureForm(phone, 'join-request-sheet');
     await phone.press(t('documents.actions.approve'));
     await capture(phone, 'join-request-sheet', 'error');
     await captureStates(phone, 'unit-picker', () => phone.openField(t('joinRequests.unit')));
@@ -46,32 +46,43 @@ defineCapture(
   },
 );
 
-defineCapture('members', async ({ openPhone, capture, captureStates, captureFailedWrite }) => {
-  const phone = await openPhone('admin');
-  const { t } = phone;
-  await phone.openMenuItem(t('admin.title'));
-  await captureStates(phone, 'members', () => phone.press(t('members.title')));
-  await phone.press(t('members.invite'));
-  await capture(phone, 'invitation-sheet');
-  await phone.press(t('common.close'));
-  await captureStates(phone, 'member-sheet', () => phone.press('Somchai K.'));
-  await phone.press(t('common.close'));
-  await phone.press('Manivanh V.');
-  await phone.press(t('members.remove'));
-  await capture(phone, 'member-removal-sheet');
-  await phone.press(t('common.close'));
-  await phone.press('Noy T.');
-  await phone.press(t('members.remove'));
-  await pickOption(phone, t('members.successor'), 'Linh N.');
-  await captureFailedWrite(phone, 'member-removal-sheet', () => phone.press(t('members.remove')));
-  await phone.press(t('common.close'));
-  await searchWithoutResults(phone, 'common.searchPeople');
-  await capture(phone, 'members', 'no-results');
-});
+defineCapture(
+  'members',
+  async ({ openPhone, capture, captureStates, captureFailedWrite, captureForm }) => {
+    const phone = await openPhone('admin');
+    const { t } = phone;
+    await phone.openMenuItem(t('admin.title'));
+    await captureStates(phone, 'members', () => phone.press(t('members.title')));
+    await phone.press(t('members.invite'));
+    await captureForm(phone, 'invitation-sheet');
+    await phone.press(t('common.close'));
+    await captureStates(phone, 'member-sheet', () => phone.press('Somchai K.'));
+    await phone.press(t('common.close'));
+    await phone.press('Manivanh V.');
+    await phone.press(t('members.remove'));
+    await captureForm(phone, 'member-removal-sheet');
+    await phone.press(t('common.close'));
+    await phone.press('Noy T.');
+    await phone.press(t('members.remove'));
+    await pickOption(phone, t('members.successor'), 'Linh N.');
+    await captureFailedWrite(phone, 'member-removal-sheet', () => phone.press(t('members.remove')));
+    await phone.press(t('common.close'));
+    await searchWithoutResults(phone, 'common.searchPeople');
+    await capture(phone, 'members', 'no-results');
+  },
+);
 
 defineCapture(
   'units and routing',
-  async ({ openPhone, connectApi, capture, captureStates, captureOffline }) => {
+  async ({
+    openPhone,
+    connectApi,
+    capture,
+    captureStates,
+    captureOffline,
+    captureForm,
+    capturePrompt,
+  }) => {
     const admin = await connectApi('admin');
     const { id: parentUnitId } = (await admin.call('GET', '/units')).find(
       unit => unit.name === PLANNING_UNIT_NAME,
@@ -82,13 +93,13 @@ defineCapture(
     await phone.openMenuItem(t('admin.title'));
     await captureStates(phone, 'units', () => phone.press(t('units.title')));
     await phone.press(PLANNING_UNIT_NAME);
-    await capture(phone, 'unit-sheet');
+    await captureForm(phone, 'unit-sheet');
     await pickOption(phone, t('units.parent'), 'Statistics');
     await phone.press(t('common.save'));
     await expect(phone.getText(t('errors.UNIT_CYCLE'))).toBeVisible();
     await capture(phone, 'unit-sheet', 'error');
     await phone.press(t('units.delete'));
-    await capture(phone, 'unit-deletion-sheet');
+    await captureForm(phone, 'unit-deletion-sheet');
     await phone.press(t('units.delete'));
     await expect(phone.getText(t('errors.UNIT_IN_USE'))).toBeVisible();
     await capture(phone, 'unit-deletion-sheet', 'error');
@@ -102,7 +113,7 @@ defineCapture(
     await capture(phone, 'routing-rule');
     await captureOffline(phone, 'routing-rule');
     await phone.press(t('routing.delete'));
-    await capture(phone, 'rule-deletion-sheet');
+    await capturePrompt(phone, 'rule-deletion-sheet');
     await phone.press(t('common.close'));
     await phone.press(t('routing.removeStep'));
     await phone.press(t('routing.removeStep'));
@@ -152,7 +163,14 @@ defineCapture('set-up', async ({ openPhone, server, capture }) => {
 
 defineCapture(
   'appointments',
-  async ({ openPhone, capture, captureStates, captureOffline, captureFailedWrite }) => {
+  async ({
+    openPhone,
+    capture,
+    captureStates,
+    captureOffline,
+    captureFailedWrite,
+    captureForm,
+  }) => {
     const phone = await openPhone('finance');
     const { t } = phone;
     await phone.openTab(t('tabs.Approvals'));
@@ -162,7 +180,7 @@ defineCapture(
     await phone.press(t('common.back'));
     await captureStates(phone, 'appointments', () => phone.openMenuItem(t('appointments.title')));
     await phone.press(t('appointments.revoke'));
-    await capture(phone, 'revocation-sheet');
+    await captureForm(phone, 'revocation-sheet');
     await captureFailedWrite(phone, 'revocation-sheet', () =>
       phone.press(t('appointments.revoke')),
     );

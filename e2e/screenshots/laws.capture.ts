@@ -49,8 +49,15 @@ defineCapture('law assistant', async ({ openPhone, capture, captureStates }) => 
 });
 
 defineCapture('law library', async tools => {
-  const { openPhone, connectApi, capture, captureStates, captureOffline, captureFailedWrite } =
-    tools;
+  const {
+    openPhone,
+    connectApi,
+    capture,
+    captureStates,
+    captureOffline,
+    captureFailedWrite,
+    capturePrompt,
+  } = tools;
   await importLongLaw(await connectApi('admin'));
   const phone = await openPhone('admin');
   const { t } = phone;
@@ -82,7 +89,7 @@ defineCapture('law library', async tools => {
   await phone.press(t('common.back'));
   await phone.press(t('common.moreActions'));
   await phone.press(t('laws.actions.restore'));
-  await capture(phone, 'law-restore-sheet');
+  await capturePrompt(phone, 'law-restore-sheet');
 });
 
 defineCapture('missing laws', async ({ openPhone, connectApi, capture }) => {
@@ -113,30 +120,33 @@ defineCapture('missing laws', async ({ openPhone, connectApi, capture }) => {
   await capture(phone, 'law-library', 'empty');
 });
 
-defineCapture('law import', async ({ openPhone, capture, captureOffline, captureFailedWrite }) => {
-  const phone = await openAssistant(openPhone, 'admin');
-  const { t } = phone;
-  await phone.press(t('laws.library.title'));
-  await phone.press(t('laws.import.title'));
-  await capture(phone, 'import-law', 'empty');
-  await phone.pickFiles(t('laws.import.chooseFile'), await createPhoto('scan.jpg'));
-  await expect(phone.getText(t('errors.LAW_FILE_IS_SCAN'))).toBeVisible();
-  await capture(phone, 'import-law', 'error');
-  await phone.press(t('files.remove', { name: 'scan.jpg' }));
-  await phone.press(t('laws.import.review'));
-  await capture(phone, 'import-law', 'invalid');
+defineCapture(
+  'law import',
+  async ({ openPhone, capture, captureOffline, captureFailedWrite, captureForm }) => {
+    const phone = await openAssistant(openPhone, 'admin');
+    const { t } = phone;
+    await phone.press(t('laws.library.title'));
+    await phone.press(t('laws.import.title'));
+    await capture(phone, 'import-law', 'empty');
+    await phone.pickFiles(t('laws.import.chooseFile'), await createPhoto('scan.jpg'));
+    await expect(phone.getText(t('errors.LAW_FILE_IS_SCAN'))).toBeVisible();
+    await capture(phone, 'import-law', 'error');
+    await phone.press(t('files.remove', { name: 'scan.jpg' }));
+    await phone.press(t('laws.import.review'));
+    await capture(phone, 'import-law', 'invalid');
 
-  await phone.pickFiles(t('laws.import.chooseFile'), createLawFile());
-  await expect(phone.getText(t('laws.import.found', { count: 3 }))).toBeVisible();
-  await fillLawDetails(phone);
-  await phone.fill(t('laws.import.lawTitle'), LONG_LAO_TITLE);
-  await phone.openField(t('laws.import.replaces'));
-  await capture(phone, 'law-picker');
-  await phone.choose('Sample Travel Rules');
-  await capture(phone, 'import-law');
-  await captureOffline(phone, 'import-law');
-  await phone.press(t('laws.import.review'));
-  await capture(phone, 'law-review');
-  await captureOffline(phone, 'law-review');
-  await captureFailedWrite(phone, 'law-review', () => phone.press(t('common.save')));
-});
+    await phone.pickFiles(t('laws.import.chooseFile'), createLawFile());
+    await expect(phone.getText(t('laws.import.found', { count: 3 }))).toBeVisible();
+    await fillLawDetails(phone);
+    await phone.fill(t('laws.import.lawTitle'), LONG_LAO_TITLE);
+    await phone.openField(t('laws.import.replaces'));
+    await captureForm(phone, 'law-picker');
+    await phone.choose('Sample Travel Rules');
+    await capture(phone, 'import-law');
+    await captureOffline(phone, 'import-law');
+    await phone.press(t('laws.import.review'));
+    await capture(phone, 'law-review');
+    await captureOffline(phone, 'law-review');
+    await captureFailedWrite(phone, 'law-review', () => phone.press(t('common.save')));
+  },
+);

@@ -13,7 +13,15 @@ import { defineCapture, LONG_LAO_TITLE } from './capture';
 
 defineCapture(
   'agenda and invitation',
-  async ({ openPhone, connectApi, server, capture, captureStates, captureFailedWrite }) => {
+  async ({
+    openPhone,
+    connectApi,
+    server,
+    capture,
+    captureStates,
+    captureFailedWrite,
+    captureForm,
+  }) => {
     await server.run('setClock', getOfficeTime('07:00'));
     const [member, director] = [await connectApi('member'), await connectApi('director')];
     const fields = {
@@ -40,7 +48,7 @@ defineCapture(
     await phone.press(t('common.back'));
 
     await phone.press(fields.title);
-    await capture(phone, 'invitation');
+    await captureForm(phone, 'invitation');
     await captureFailedWrite(phone, 'invitation', acceptInvitation);
     await acceptInvitation();
     await expect(phone.getText(t('meetings.canChangeResponse'))).toBeVisible();
@@ -108,7 +116,15 @@ defineCapture(
 
 defineCapture(
   'booking and rooms',
-  async ({ openPhone, connectApi, capture, captureStates, captureOffline, captureFailedWrite }) => {
+  async ({
+    openPhone,
+    connectApi,
+    capture,
+    captureStates,
+    captureOffline,
+    captureFailedWrite,
+    captureForm,
+  }) => {
     const admin = await connectApi('admin');
     const room = await admin.call('POST', '/rooms', { name: LONG_LAO_TITLE, capacity: 30 });
     await createMeeting(admin, { title: 'First booking', roomId: room.id });
@@ -136,7 +152,7 @@ defineCapture(
     await captureOffline(phone, 'room-sheet');
     await captureFailedWrite(phone, 'room-sheet', () => phone.press(t('common.save')));
     await phone.press(t('rooms.delete'));
-    await capture(phone, 'delete-room-sheet');
+    await captureForm(phone, 'delete-room-sheet');
     await phone.press(t('rooms.delete'));
     await expect(phone.getText(t('errors.ROOM_IN_USE', { meetingCount: 1 }))).toBeVisible();
     await capture(phone, 'delete-room-sheet', 'error');

@@ -9,7 +9,7 @@ import {
 import { defineCapture, LONG_LAO_TITLE } from './capture';
 import { captureActionSheets, captureHeldStates, scrollToText } from './documentSteps';
 
-defineCapture('signing', async ({ openPhone, capture, connectApi, server }) => {
+defineCapture('signing', async ({ openPhone, connectApi, server, capture, capturePrompt }) => {
   const phone = await openPhone();
   const { t, page } = phone;
   const pageRequests = await holdRequests(phone, /pages\/2\?size=reading/);
@@ -17,7 +17,7 @@ defineCapture('signing', async ({ openPhone, capture, connectApi, server }) => {
   await phone.press(SIGNING_TITLE);
   await scrollToText(phone, t('signing.yourTurn'));
   await capture(phone, 'document', 'signing');
-  await captureActionSheets(capture, phone, ['decline_signature']);
+  await captureActionSheets(capturePrompt, phone, ['decline_signature']);
   await phone.press(t('documents.actions.sign'));
   await captureHeldStates(capture, phone, 'place-signature', pageRequests);
   await capture(phone, 'place-signature');
@@ -55,20 +55,20 @@ defineCapture('signing', async ({ openPhone, capture, connectApi, server }) => {
 
 defineCapture(
   'saved signature',
-  async ({ openPhone, capture, captureStates, captureFailedWrite }) => {
+  async ({ openPhone, capture, captureStates, captureFailedWrite, captureForm, capturePrompt }) => {
     const phone = await openPhone('minister');
     const { t } = phone;
     await captureStates(phone, 'saved-signature', () =>
       phone.openMenuItem(t('signing.savedTitle')),
     );
     await phone.press(t('signing.deleteSaved'));
-    await capture(phone, 'delete-signature-sheet');
+    await capturePrompt(phone, 'delete-signature-sheet');
     await phone.press(t('signing.deleteSaved'));
     await phone.getText(t('signing.noSavedTitle')).waitFor();
     await capture(phone, 'saved-signature', 'empty');
     await phone.press(t('signing.drawNew'));
     await drawSignature(phone);
-    await capture(phone, 'signature-editor');
+    await captureForm(phone, 'signature-editor');
     await captureFailedWrite(phone, 'signature-editor', () => phone.press(t('common.save')));
     await phone.press(t('common.back'));
     await phone.press(t('common.back'));
@@ -79,7 +79,7 @@ defineCapture(
 
 defineCapture(
   'sign request',
-  async ({ openPhone, connectApi, capture, captureOffline, captureFailedWrite }) => {
+  async ({ openPhone, connectApi, capture, captureOffline, captureFailedWrite, capturePrompt }) => {
     const api = await connectApi('secretariat');
     await api.call('POST', '/documents', { direction: 'internal', title: 'Notice without a file' });
     const { id } = await createLetter(api, LONG_LAO_TITLE);
@@ -120,6 +120,6 @@ defineCapture(
     await phone.press(t('common.back'));
     await phone.openDocument('outgoing', SIGNING_TITLE);
     await capture(phone, 'document', 'signing-owner');
-    await captureActionSheets(capture, phone, ['remind_signers', 'cancel_signing']);
+    await captureActionSheets(capturePrompt, phone, ['remind_signers', 'cancel_signing']);
   },
 );
